@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { MEDIA_KEY_PATTERN } from '../media/keys';
+import { cleanText } from '../text/clean';
+
+const cleanedString = z.string().overwrite(cleanText).trim();
+const FOUR_DIGIT_YEAR = /^(19|2\d)\d\d-/;
+const YEAR_MESSAGE = 'year must be between 1900 and 2999';
+
+export const idField = z.guid().toLowerCase();
+/** A short label that may be empty. */
+export const labelField = cleanedString.max(LIMITS.nameLength);
+export const nameField = labelField.min(1);
+export const textField = cleanedString.max(LIMITS.textLength);
+export const dateField = z.iso.date().regex(FOUR_DIGIT_YEAR, YEAR_MESSAGE);
+/** Normalized to UTC with milliseconds, so that instants compare as strings. */
+export const instantField = z.iso
+  .datetime({ offset: true })
+  .regex(FOUR_DIGIT_YEAR, YEAR_MESSAGE)
+  .transform((value) => new Date(value).toISOString());
+export const mediaKeyField = z.string().regex(MEDIA_KEY_PATTERN);
+export const emailField = z.string().trim().toLowerCase().max(254).pipe(z.email());

@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import { AppError } from '../errors';
+import { parseElementPath } from '../sync/merge';
+import type { RowData } from '../sync/protocol';
+import type { InputDefinition, RuleContext } from './definition';
+import { ENTITY_POLICIES, type EntityType } from './registry';
+import { ENTITY_DEFINITIONS } from './schemas';
+
+const flagField = z.boolean();
+
+/** Parses `input`, or throws an `invalid` error that names each bad field. */
+export function parseInput<Output>(
+  schema: z.core.$ZodType<Output>,
+  input: unknown,
+  fieldName?: string,
+): Output {
+  const result = z.safeParse(schema, input);
+  if (result.success) return result.data;
+  const descriptions = result.error.issues.slice(0, 5).map((issue) => {
+    const path = fieldName ? [fieldName, ...issue.path] : issue.path;
+    return `${path.map(String).join('.') || 'body'}: ${issue.message}`;
+  });
+  throw new AppError('invalid', descriptions.join('; '));
+}
+
+function parseField(type: EntityType, path: string, value: unknown): unknown {
+  const { shape }: z.ZodObject = ENTITY_DEFINITIONS[type].schema;
+  if (path === 'deleted') return parseInput(flagField, value, path);
+  if (Object.hasOwn(shape, path)) return parseInput(shape[path], value, path);
+  const elementPath = parseElementPath(path);
+  if (!elementPath || !ENTITY_POLICIES[type].setFields?.includes(elementPath.field)) {
+    throw new AppError('invalid', `${path}: not a writable field of ${type}`);
+  }
+  parseInput(shape[elementPath.field], [elementPath.element], elementPath.field);
+  return parseInput(flagField, value, path);
+}
+
+function assertLinkedFieldsComplete(type: EntityType, fields: RowData): void {
+  for (const linkedFields of ENTITY_POLICIES[type].linkedFields ?? []) {
+    const missingFields = linkedFields.filter((field) => !(field in fields));
+    if (missingFields.length > 0 && missingFields.length < linkedFields.length) {
+      throw new AppError(
+        'invalid',
+        `${missingFields.join(', ')}: ${linkedFields.join(', ')} must be set together`,
+      );
+    }
+  }
+}
+
+/** Returns the cleaned fields of one mutation, with defaults filled in when it creates the row. */
+export function validateFields(
+  type: EntityType,
+  input: RowData,
+  context: RuleContext & { isCreate: boolean },
+): RowData {
+  const definition: InputDefinition = ENTITY_DEFINITIONS[type];
+  const paths = new Set([
+    ...(context.isCreate ? Object.keys(definition.schema.shape) : []),
+    ...Object.keys(input),
+  ]);
+  const fields: RowData = {};
+  for (const path of paths) {
+    const value = parseField(type, path, input[path]);
+    if (value !== undefined) fields[path] = value;
+  }
+  if (!context.isCreate) assertLinkedFieldsComplete(type, fields);
+  const [violation] = definition.checkRules?.(fields, context) ?? [];
+  if (violation) throw new AppError('invalid', `${violation.field}: ${violation.message}`);
+  return fields;
+}

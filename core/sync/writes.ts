@@ -1,0 +1,65 @@
+import { isJsonEqual } from '../collections';
+import type { Entity } from '../entities/entity';
+import { ENTITY_POLICIES, type EntityType } from '../entities/registry';
+import type { EntityData } from '../entities/schemas';
+import { createElementPath } from './merge';
+import type { RowData, Write } from './protocol';
+
+export interface EntityRef<Type extends EntityType = EntityType> {
+  type: Type;
+  space: string;
+  id: string;
+}
+
+function diffElements(field: string, before: readonly string[], after: readonly string[]): RowData {
+  const set: RowData = {};
+  for (const element of before) if (!after.includes(element)) set[createElementPath(field, element)] = false;
+  for (const element of after) if (!before.includes(element)) set[createElementPath(field, element)] = true;
+  return set;
+}
+
+/** The fields of `changes` that differ from `current`, with their linked fields. */
+export function diffFields(type: EntityType, current: RowData, changes: RowData): RowData {
+  const { setFields = [], linkedFields = [] } = ENTITY_POLICIES[type];
+  const set: RowData = {};
+  for (const [field, value] of Object.entries(changes)) {
+    const currentValue = current[field] ?? null;
+    if (value === undefined || isJsonEqual(currentValue, value)) continue;
+    if (setFields.includes(field) && Array.isArray(value) && Array.isArray(currentValue))
+      Object.assign(set, diffElements(field, currentValue, value));
+    else set[field] = value;
+  }
+  for (const fields of linkedFields) {
+    if (!fields.some((field) => field in set)) continue;
+    for (const field of fields) if (!(field in set)) set[field] = current[field] ?? null;
+  }
+  return set;
+}
+
+function buildWrite({ type, space, id }: EntityRef, set: RowData): Write {
+  return { type, space, row: id, set };
+}
+
+/** Creates the row. If its id already exists, as a derived id can, every given field is overwritten. */
+export function buildCreate<Type extends EntityType>(
+  ref: EntityRef<Type>,
+  data: EntityData<NoInfer<Type>>,
+): Write {
+  return buildWrite(ref, data);
+}
+
+/** Carries only what differs from `entity`, so that another device's edits to other fields survive. */
+export function buildEdit<Type extends EntityType>(
+  entity: EntityRef<Type> & Entity,
+  changes: Partial<EntityData<NoInfer<Type>>>,
+): Write {
+  return buildWrite(entity, diffFields(entity.type, { ...(entity as object) }, changes));
+}
+
+export function buildDelete(ref: EntityRef): Write {
+  return buildWrite(ref, { deleted: true });
+}
+
+export function buildRestore(ref: EntityRef): Write {
+  return buildWrite(ref, { deleted: false });
+}
