@@ -1,0 +1,36 @@
+import { AppError } from '@pawmanac/core/errors';
+import { LIMITS } from '@pawmanac/core/limits';
+import compression from 'compression';
+import express, { type Express } from 'express';
+import { createAuthenticator } from './auth/authenticate';
+import { createProfileRouter, createSignInRouter } from './auth/routes';
+import { createCatalogRouter } from './catalogs/routes';
+import type { ServerContext } from './context';
+import { createErrorHandler } from './http/errorHandler';
+import { createSecurityHeaders } from './http/securityHeaders';
+import { createWebAppRouter } from './http/webApp';
+import { createMediaRouter } from './media/routes';
+import { createRestRouter } from './rest/routes';
+import { createSyncRouter } from './sync/routes';
+
+export function createApp(context: ServerContext): Express {
+  const { webDirectory, trustProxy = false } = context.options;
+  const app = express().set('trust proxy', trustProxy).set('etag', false);
+  app.use(createSecurityHeaders(), compression());
+
+  if (webDirectory) app.use(createWebAppRouter(webDirectory));
+  app.use(createSignInRouter(context));
+
+  app.use(createAuthenticator(context), express.json({ limit: LIMITS.pushBytes }));
+  app.use(createSyncRouter(context));
+  app.use(createProfileRouter(context));
+  app.use(createMediaRouter(context));
+  app.use(createCatalogRouter(context));
+  app.use(createRestRouter(context));
+
+  app.use((request) => {
+    throw new AppError('not_found', `no route for ${request.method} ${request.path}`);
+  });
+  app.use(createErrorHandler(context.logger));
+  return app;
+}

@@ -1,0 +1,28 @@
+import { createAuthStore } from '../auth/store';
+import { createCatalogStore } from '../catalogs/store';
+import { createMediaStore } from '../media/store';
+import { createRateLimitStore } from '../rateLimits/store';
+import { createSpaceStore } from '../spaces/store';
+import { createRowStore } from '../sync/store';
+import type { Connection } from './connection';
+
+export function createStores(connection: Connection) {
+  return {
+    auth: createAuthStore(connection),
+    catalogs: createCatalogStore(connection),
+    media: createMediaStore(connection),
+    rateLimits: createRateLimitStore(connection),
+    rows: createRowStore(connection),
+    spaces: createSpaceStore(connection),
+  };
+}
+
+export type Stores = ReturnType<typeof createStores>;
+
+export interface Database {
+  /** Each call commits on its own. Never use these inside `transaction`: that takes a second connection. */
+  stores: Stores;
+  transaction<Result>(run: (stores: Stores) => Promise<Result>): Promise<Result>;
+  /** A read-only transaction in which every statement sees the same snapshot. */
+  readSnapshot<Result>(run: (stores: Stores) => Promise<Result>): Promise<Result>;
+}

@@ -1,0 +1,37 @@
+import type { User } from '@pawmanac/core/accounts/user';
+import type { EntityType } from '@pawmanac/core/entities/registry';
+import type { RowData, SyncRow, Write } from '@pawmanac/core/sync/protocol';
+import type { EntityRef } from '@pawmanac/core/sync/writes';
+import type { Stores } from '../db/stores';
+
+export interface RestScope {
+  stores: Stores;
+  user: User;
+  /** The user's private space and the spaces of their pets that are not deleted. */
+  spaceIds: string[];
+  /** Epoch milliseconds. */
+  now: number;
+}
+
+/** Translates between a REST resource and its rows, where the two differ. */
+export interface RestMapping {
+  /** A server-written type that is listed, read-only, with this one, except for the user's own rows. */
+  projectedType?: EntityType;
+  /** Read-only resources that lead the first page. */
+  fixedResources?: readonly RowData[];
+  /** Returns the extra fields of each of `rows`, in order. */
+  readFields?(rows: readonly SyncRow[], scope: RestScope): Promise<RowData[]> | RowData[];
+  /** Splits a request body into the row's own fields and writes to other rows. `current` is absent on create. */
+  splitBody?(
+    body: RowData,
+    target: EntityRef & { current?: SyncRow },
+    scope: RestScope,
+  ): Promise<SplitBody> | SplitBody;
+}
+
+interface SplitBody {
+  fields: RowData;
+  writes: Write[];
+}
+
+export type RestMappings = Partial<Record<EntityType, RestMapping>>;

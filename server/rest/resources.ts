@@ -1,0 +1,106 @@
+import type { User } from '@pawmanac/core/accounts/user';
+import { compareStrings } from '@pawmanac/core/collections';
+import { getUpdatedAt } from '@pawmanac/core/entities/entity';
+import { idField } from '@pawmanac/core/entities/fields';
+import { ENTITY_POLICIES, type EntityType } from '@pawmanac/core/entities/registry';
+import { AppError } from '@pawmanac/core/errors';
+import { getRowKey, type RowData, type SyncRow } from '@pawmanac/core/sync/protocol';
+import type { ServerContext } from '../context';
+import { listActiveRoles } from '../spaces/roles';
+import type { RestScope } from './mapping';
+import { REST_MAPPINGS } from './mappings';
+
+const PAGE_SIZE = 500;
+
+export async function loadScope(
+  { database: { stores }, getTime }: ServerContext,
+  user: User,
+): Promise<RestScope> {
+  const roles = await listActiveRoles(stores, user.id);
+  const rootRows = await stores.rows.findRootRows([...roles.keys()]);
+  const petIds = rootRows.filter(({ type, data }) => type === 'pet' && !data.deleted).map(({ id }) => id);
+  return { stores, user, spaceIds: [user.id, ...petIds], now: getTime() };
+}
+
+export function assertPetVisible({ spaceIds, user }: RestScope, petId: string): void {
+  if (petId === user.id || !spaceIds.includes(petId))
+    throw new AppError('not_found', `petId: pet ${petId} not found`);
+}
+
+function listRowTypes(type: EntityType): string[] {
+  const projectedType = REST_MAPPINGS[type]?.projectedType;
+  return projectedType ? [type, projectedType] : [type];
+}
+
+/** A row projected from the user's own private row would list the same thing twice. */
+function isOwnProjection(type: EntityType, row: SyncRow, userId: string): boolean {
+  return ENTITY_POLICIES[type].spaceKind === 'user' && row.space !== userId && row.data.authorId === userId;
+}
+
+function belongsToPet({ space, data }: SyncRow, petId: string): boolean {
+  return space === petId || (Array.isArray(data.petIds) && data.petIds.includes(petId));
+}
+
+export async function toResources(
+  scope: RestScope,
+  type: EntityType,
+  rows: readonly SyncRow[],
+): Promise<RowData[]> {
+  const mappedFields = await REST_MAPPINGS[type]?.readFields?.(rows, scope);
+  const isPrivateType = ENTITY_POLICIES[type].spaceKind === 'user';
+  return rows.map((row, index) => ({
+    id: row.id,
+    ...(isPrivateType && { ownerId: row.data.authorId }),
+    ...(!isPrivateType && type !== 'pet' && { petId: row.space === scope.user.id ? null : row.space }),
+    ...row.data,
+    deleted: undefined,
+    updatedAt: new Date(getUpdatedAt(row)).toISOString(),
+    ...mappedFields?.[index],
+  }));
+}
+
+/** Finds a live row by an unvalidated `id`, or throws `not_found`. */
+export async function findRow(scope: RestScope, type: EntityType, id: unknown): Promise<SyncRow> {
+  const rowId = idField.safeParse(id).data;
+  const rows = rowId ? await scope.stores.rows.findRows(scope.spaceIds, [rowId]) : [];
+  const match = rows.find(
+    (row) =>
+      listRowTypes(type).includes(row.type) &&
+      !row.data.deleted &&
+      !isOwnProjection(type, row, scope.user.id),
+  );
+  if (!match) throw new AppError('not_found', `id: ${type} not found`);
+  return match;
+}
+
+interface ListQuery {
+  petId?: string;
+  after?: Pick<SyncRow, 'space' | 'id'>;
+}
+
+/** A page can be shorter than the page size; only a null `next` ends the list. */
+export async function listResources(
+  scope: RestScope,
+  type: EntityType,
+  { petId, after }: ListQuery,
+): Promise<{ items: RowData[]; next: string | null }> {
+  if (petId) assertPetVisible(scope, petId);
+  const spaceIds = petId ? [petId, scope.user.id] : scope.spaceIds;
+  const rowsByType = await Promise.all(
+    listRowTypes(type).map((rowType) =>
+      scope.stores.rows.listLiveRows({ spaceIds, type: rowType, after, limit: PAGE_SIZE + 1 }),
+    ),
+  );
+  const candidates = rowsByType
+    .flat()
+    .sort((left, right) => compareStrings(getRowKey(left.space, left.id), getRowKey(right.space, right.id)));
+  const lastRow = candidates.length > PAGE_SIZE ? candidates[PAGE_SIZE - 1] : undefined;
+  const rows = candidates
+    .slice(0, PAGE_SIZE)
+    .filter((row) => !isOwnProjection(type, row, scope.user.id) && (!petId || belongsToPet(row, petId)));
+  const fixedResources = after ? [] : (REST_MAPPINGS[type]?.fixedResources ?? []);
+  return {
+    items: [...fixedResources, ...(await toResources(scope, type, rows))],
+    next: lastRow ? `${lastRow.space}_${lastRow.id}` : null,
+  };
+}

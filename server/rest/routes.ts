@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+import { idField } from '@pawmanac/core/entities/fields';
+import { ENTITY_POLICIES, ENTITY_TYPES, type EntityType } from '@pawmanac/core/entities/registry';
+import { parseInput } from '@pawmanac/core/entities/validate';
+import type { RowData, SyncRow } from '@pawmanac/core/sync/protocol';
+import { buildDelete, diffFields, type EntityRef } from '@pawmanac/core/sync/writes';
+import { Router } from 'express';
+import { z } from 'zod';
+import type { ServerContext } from '../context';
+import { applyWrites } from '../sync/push';
+import type { RestScope } from './mapping';
+import { REST_MAPPINGS } from './mappings';
+import { assertPetVisible, findRow, listResources, loadScope, toResources } from './resources';
+
+/** Ignored in a body, so that a client can send back a resource that it read. */
+const READ_ONLY_FIELDS = new Set(['id', 'petId', 'ownerId', 'authorId', 'updatedAt', 'builtIn', 'deleted']);
+
+const bodySchema = z.record(z.string(), z.unknown());
+
+const listQuerySchema = z.object({
+  petId: z
+    .string()
+    .optional()
+    .transform((petId) => petId || undefined)
+    .pipe(idField.optional()),
+  after: z
+    .string()
+    .optional()
+    .transform((after) => (after ? { space: after.slice(0, 36), id: after.slice(37) } : undefined))
+    .pipe(z.object({ space: idField, id: idField }).optional()),
+});
+
+function resolveNewRef(scope: RestScope, type: EntityType, body: RowData): EntityRef {
+  const id = parseInput(idField.default(randomUUID), body.id, 'id');
+  const { spaceKind } = ENTITY_POLICIES[type];
+  if (type === 'pet') return { type, space: id, id };
+  if (spaceKind === 'user' || (spaceKind === 'either' && !body.petId))
+    return { type, space: scope.user.id, id };
+  const petId = parseInput(idField, body.petId, 'petId');
+  assertPetVisible(scope, petId);
+  return { type, space: petId, id };
+}
+
+async function saveResource(
+  context: ServerContext,
+  scope: RestScope,
+  target: EntityRef & { current?: SyncRow },
+  body: RowData,
+): Promise<RowData | undefined> {
+  const { type, space, id, current } = target;
+  const writableBody = Object.fromEntries(
+    Object.entries(body).filter(([field]) => !READ_ONLY_FIELDS.has(field)),
+  );
+  const { fields, writes } = (await REST_MAPPINGS[type]?.splitBody?.(writableBody, target, scope)) ?? {
+    fields: writableBody,
+    writes: [],
+  };
+  const set = current ? diffFields(type, current.data, fields) : fields;
+  const ownWrites =
+    current && Object.keys(set).length === 0 ? [] : [{ type: current?.type ?? type, space, row: id, set }];
+  await applyWrites(context, scope.user, [...ownWrites, ...writes]);
+  const [resource] = await toResources(
+    await loadScope(context, scope.user),
+    type,
+    await scope.stores.rows.findRows([space], [id]),
+  );
+  return resource;
+}
+
+function addCollectionRoutes(router: Router, context: ServerContext, type: EntityType, path: string): void {
+  router.get(`/${path}`, async (request, response) => {
+    const scope = await loadScope(context, response.locals.user);
+    response.json(await listResources(scope, type, parseInput(listQuerySchema, request.query)));
+  });
+  router.post(`/${path}`, async (request, response) => {
+    const scope = await loadScope(context, response.locals.user);
+    const body = parseInput(bodySchema, request.body);
+    response.status(201).json(await saveResource(context, scope, resolveNewRef(scope, type, body), body));
+  });
+  router.get(`/${path}/:id`, async (request, response) => {
+    const scope = await loadScope(context, response.locals.user);
+    const [resource] = await toResources(scope, type, [await findRow(scope, type, request.params.id)]);
+    response.json(resource);
+  });
+  router.patch(`/${path}/:id`, async (request, response) => {
+    const scope = await loadScope(context, response.locals.user);
+    const current = await findRow(scope, type, request.params.id);
+    response.json(
+      await saveResource(
+        context,
+        scope,
+        { type, space: current.space, id: current.id, current },
+        parseInput(bodySchema, request.body),
+      ),
+    );
+  });
+  router.delete(`/${path}/:id`, async (request, response) => {
+    const scope = await loadScope(context, response.locals.user);
+    const row = await findRow(scope, type, request.params.id);
+    await applyWrites(context, scope.user, [buildDelete({ ...row, type: row.type as EntityType })]);
+    response.status(204).end();
+  });
+}
+
+/** One collection for each entity type whose policy has a `restPath`. */
+export function createRestRouter(context: ServerContext): Router {
+  const router = Router();
+  for (const type of ENTITY_TYPES) {
+    const { restPath } = ENTITY_POLICIES[type];
+    if (restPath) addCollectionRoutes(router, context, type, restPath);
+  }
+  return router;
+}

@@ -1,0 +1,83 @@
+import { AppError } from '@pawmanac/core/errors';
+import type { PullReply } from '@pawmanac/core/sync/protocol';
+import type { ServerContext } from '../context';
+import type { Stores } from '../db/stores';
+import { decodeCursor, encodeCursor, type Cursor } from './cursor';
+
+interface PullRequest {
+  tokenHash: string;
+  since: string;
+  limit: number;
+}
+
+/** A reply whose rows are already serialized. */
+export type Page = Omit<PullReply, 'rows' | 'serverTime'> & { rowFragments: string[] };
+
+async function readPage(stores: Stores, { tokenHash, since, limit }: PullRequest): Promise<Page> {
+  // Read under the snapshot: the token can end, and the user can change, while a pull waits.
+  const user = (await stores.auth.findToken(tokenHash))?.user;
+  if (!user) throw new AppError('unauthorized', 'Authorization: bearer token was revoked');
+  const previous = decodeCursor(since);
+  const memberships = await stores.spaces.listMemberships(user.id);
+  const spaceIds = memberships.filter(({ leftAt }) => !leftAt).map(({ space }) => space);
+
+  // A pet edited recently has a high version, so it is sent ahead of its history.
+  const newSpaceIds = spaceIds.filter((spaceId) => !previous.has(spaceId));
+  const rootRows = newSpaceIds.length > 0 ? await stores.rows.findRootRows(newSpaceIds) : [];
+
+  const next: Cursor = new Map();
+  const rowFragments: string[] = [];
+  let remainingRowCount = limit;
+  let more = false;
+  for (const space of await stores.spaces.listSpaces(spaceIds)) {
+    let version = previous.get(space.id)?.version ?? 0;
+    if (version < space.version && remainingRowCount > 0) {
+      const page = await stores.rows.readPage(space.id, version, remainingRowCount);
+      if (page.rowCount > 0) rowFragments.push(page.json);
+      version = page.rowCount < remainingRowCount ? space.version : page.lastVersion;
+      remainingRowCount -= page.rowCount;
+    }
+    const rootRow = rootRows.find((row) => row.space === space.id && row.version > version);
+    if (rootRow) rowFragments.push(JSON.stringify(rootRow));
+    more ||= version < space.version;
+    next.set(space.id, { version, tag: space.tag });
+  }
+
+  return {
+    rowFragments,
+    cursor: encodeCursor(next),
+    more,
+    removed: memberships
+      .filter(({ space, leftAt }) => leftAt && previous.has(space))
+      .map(({ space }) => space),
+    user,
+    members: await stores.spaces.listMembers(spaceIds.filter((spaceId) => spaceId !== user.id)),
+  };
+}
+
+/** Reads the next page. If nothing changed, waits up to `waitMs` without holding a database connection. */
+export async function pullPage(
+  { database, changes }: ServerContext,
+  request: PullRequest,
+  waitMs: number,
+  signal: AbortSignal,
+): Promise<Page> {
+  const readNextPage = (): Promise<Page> => database.readSnapshot((stores) => readPage(stores, request));
+  if (waitMs === 0) return readNextPage();
+
+  let endWait: () => void = () => undefined;
+  const waitEnded = new Promise<void>((resolve) => (endWait = resolve));
+  // Subscribing before the first read leaves no gap in which a commit could be missed.
+  const unsubscribe = changes.subscribe([...decodeCursor(request.since).keys()], endWait);
+  const timer = setTimeout(endWait, waitMs);
+  signal.addEventListener('abort', endWait);
+  try {
+    const page = await readNextPage();
+    if (page.cursor !== request.since) return page;
+    await waitEnded;
+    return signal.aborted ? page : await readNextPage();
+  } finally {
+    unsubscribe();
+    clearTimeout(timer);
+  }
+}

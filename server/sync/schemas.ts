@@ -1,0 +1,28 @@
+import { idField } from '@pawmanac/core/entities/fields';
+import { LIMITS } from '@pawmanac/core/limits';
+import { z } from 'zod';
+
+const opaqueIdField = z.string().regex(/^[\w.:-]{1,100}$/);
+
+export const pullQuerySchema = z.object({
+  since: z.string().default(''),
+  wait: z.coerce.number().min(0).max(LIMITS.pullWaitSeconds).default(0),
+  limit: z.coerce.number().int().min(1).max(LIMITS.pullPageRows).default(LIMITS.pullPageRows),
+});
+
+/** Only what a result needs to name its mutation; any other fault refuses that mutation alone. */
+export const pushBodySchema = z.object({
+  mutations: z
+    .array(z.looseObject({ id: opaqueIdField, group: opaqueIdField.optional() }))
+    .max(LIMITS.pushMutations),
+});
+
+export const mutationSchema = z.object({
+  id: opaqueIdField,
+  space: idField,
+  type: opaqueIdField,
+  row: idField,
+  at: z.int().min(0),
+  set: z.record(z.string(), z.unknown()),
+  group: opaqueIdField.optional(),
+});
