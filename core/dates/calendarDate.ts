@@ -26,3 +26,9 @@ export function addCalendarDays(calendarDate: string, dayCount: number): string 
   date.setDate(date.getDate() + dayCount);
   return toCalendarDate(date);
 }
+
+/** The UTC instant of a local `date` and `time`; `previous`, seconds included, if it has that date and time. */
+export function toInstant(date: string, time: string, previous?: string): string {
+  const isUnchanged = previous && toCalendarDate(previous) === date && toWallTime(previous) === time;
+  return isUnchanged ? previous : toLocalDate(date, time).toISOString();
+}

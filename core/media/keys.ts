@@ -18,3 +18,9 @@ export function getMediaKind(key: string): MediaKind {
 export function isUploadedBy(key: string, userId: string): boolean {
   return key.startsWith(userId);
 }
+
+/** A media key in a form. `localUri` is set while the file exists only where the picker left it. */
+export interface Attachment {
+  key: string;
+  localUri?: string;
+}

@@ -63,3 +63,27 @@ export function buildDelete(ref: EntityRef): Write {
 export function buildRestore(ref: EntityRef): Write {
   return buildWrite(ref, { deleted: false });
 }
+
+interface MultiPetEntry<Type extends EntityType> {
+  type: Type;
+  existing: (EntityRef<Type> & Entity) | undefined;
+  petIds: readonly string[];
+  data: EntityData<NoInfer<Type>>;
+  createId: () => string;
+}
+
+/** Saves one entry for each pet. Leaving out the pet of `existing` moves it, so save an edit atomically. */
+export function buildWritesForPets<Type extends EntityType>({
+  type,
+  existing,
+  petIds,
+  data,
+  createId,
+}: MultiPetEntry<Type>): Write[] {
+  const writes = petIds.map((space) =>
+    existing?.space === space
+      ? buildEdit<Type>(existing, data)
+      : buildCreate({ type, space, id: createId() }, data),
+  );
+  return existing && !petIds.includes(existing.space) ? [...writes, buildDelete(existing)] : writes;
+}

@@ -1,0 +1,14 @@
+import type { Role } from '@pawmanac/core/accounts/user';
+import type { RootState } from '../store';
+
+export function selectIsPremium({ account }: RootState): boolean {
+  return account.user.isPremium || account.hasPurchase;
+}
+
+/** The user owns their private space and any pet that the server has not listed yet. */
+export function selectRole({ account }: RootState, spaceId: string): Role {
+  return (
+    account.members.find(({ petId, userId }) => petId === spaceId && userId === account.user.id)?.role ??
+    'owner'
+  );
+}

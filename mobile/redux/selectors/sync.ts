@@ -1,0 +1,30 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from '../store';
+
+export interface SyncSummary {
+  status: 'saved' | 'waiting' | 'offline' | 'notSaved';
+  waitingCount: number;
+  notSavedCount: number;
+}
+
+export function selectIsOffline(state: RootState): boolean {
+  return state.sync.lastAttempt?.succeeded === false;
+}
+
+/** False while totals and searches could be missing older entries. */
+export function selectIsHistoryComplete(state: RootState): boolean {
+  return state.diary.isHistoryLoaded && state.sync.lastSyncedAt !== null;
+}
+
+export const selectSyncSummary = createSelector(
+  [(state: RootState) => state.queue, selectIsOffline],
+  ({ pending, refusals, uploads }, isOffline): SyncSummary => {
+    const counts = {
+      waitingCount: pending.length + uploads.filter(({ isUploaded, error }) => !isUploaded && !error).length,
+      notSavedCount: refusals.length + uploads.filter(({ error }) => error).length,
+    };
+    if (counts.notSavedCount > 0) return { status: 'notSaved', ...counts };
+    if (isOffline) return { status: 'offline', ...counts };
+    return { status: counts.waitingCount > 0 ? 'waiting' : 'saved', ...counts };
+  },
+);

@@ -1,0 +1,90 @@
+import { createSerialExecutor } from '@pawmanac/core/async';
+import type { SyncRow } from '@pawmanac/core/sync/protocol';
+import type { DeviceStorage, StorageChange, SyncCheckpoint, Upload } from '@/services/storage/contract';
+import { diaryChanged, historyLoaded } from '../actions';
+import type { DiaryStore } from '../store';
+import { Replica } from './replica';
+
+const AFTER_ALL_MONTHS = '9999';
+const FIRST_HISTORY_CHUNK_ROWS = 250;
+const MAX_HISTORY_CHUNK_ROWS = 4000;
+
+/** Keeps the device's database and the Redux store in step: a change is on disk before it is shown. */
+export class LocalDiary {
+  readonly replica: Replica;
+  checkpoint: SyncCheckpoint | undefined;
+  uploads: readonly Upload[] = [];
+  private readonly store: DiaryStore;
+  private readonly storage: DeviceStorage;
+  private readonly onCommit: (change: StorageChange) => void;
+  private readonly runSerially = createSerialExecutor();
+
+  constructor(store: DiaryStore, storage: DeviceStorage, onCommit: (change: StorageChange) => void) {
+    this.replica = new Replica(store.getState().account.user.id);
+    this.store = store;
+    this.storage = storage;
+    this.onCommit = onCommit;
+  }
+
+  /** Loads what Home needs. */
+  loadStartupData(): Promise<void> {
+    return this.runSerially(async () => {
+      const { rows, queue, uploads, checkpoint } = await this.storage.readStartupData();
+      this.publishChange({ rows, putEntries: queue, putUploads: uploads, checkpoint });
+    });
+  }
+
+  /** Loads history newest first. Chunks double, so that recent entries show early and renders stay few. */
+  async loadHistory(): Promise<void> {
+    let month: string | undefined = AFTER_ALL_MONTHS;
+    let chunkSize = FIRST_HISTORY_CHUNK_ROWS;
+    while (month !== undefined) {
+      month = await this.loadHistoryChunk(month, chunkSize);
+      chunkSize = Math.min(chunkSize * 2, MAX_HISTORY_CHUNK_ROWS);
+    }
+    this.store.dispatch(historyLoaded());
+  }
+
+  /** `buildChange` runs after all earlier commits, so it reads current state. */
+  commitChange(buildChange: () => StorageChange): Promise<void> {
+    return this.runSerially(async () => {
+      const change = buildChange();
+      await this.storage.commit(change);
+      this.publishChange(change);
+      this.onCommit(change);
+    });
+  }
+
+  /** Shows a change that another instance of the app has committed. */
+  receiveChange(change: StorageChange): Promise<void> {
+    return this.runSerially(async () => this.publishChange(change));
+  }
+
+  /** Returns the oldest month loaded, or undefined at the end of the history. */
+  private loadHistoryChunk(beforeMonth: string, minRowCount: number): Promise<string | undefined> {
+    return this.runSerially(async () => {
+      let rows: SyncRow[] = [];
+      let month: string | undefined = beforeMonth;
+      while (month !== undefined && rows.length < minRowCount) {
+        const stored = await this.storage.readMonthBefore(month);
+        rows = rows.concat(stored?.rows ?? []);
+        month = stored?.month;
+      }
+      this.publishChange({ rows: rows.filter((row) => !this.replica.hasServerRow(row)) });
+      return month;
+    });
+  }
+
+  private publishChange(change: StorageChange): void {
+    const { putUploads = [], deleteUploadKeys = [], checkpoint } = change;
+    const replacedKeys = new Set([...deleteUploadKeys, ...putUploads.map(({ key }) => key)]);
+    if (replacedKeys.size > 0)
+      this.uploads = [...this.uploads.filter(({ key }) => !replacedKeys.has(key)), ...putUploads];
+    this.checkpoint = checkpoint ?? this.checkpoint;
+    const bucketChanges = this.replica.applyChange(change);
+    const { pending, refusals } = this.replica;
+    this.store.dispatch(
+      diaryChanged({ bucketChanges, pending, refusals, uploads: this.uploads, checkpoint }),
+    );
+  }
+}

@@ -1,0 +1,2 @@
+/** Buttons on the web give no haptic feedback. */
+export function playTapFeedback(): void {}
