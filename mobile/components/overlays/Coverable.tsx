@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/** Hides `children` from screen readers while a modal layer is above them. */
+export function Coverable({ isCovered, children }: { isCovered: boolean; children: ReactNode }): ReactNode {
+  return (
+    <View aria-hidden={isCovered} collapsable={false} style={styles.layer}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' } });

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { createPortal } from 'react-dom';
+import { Modal } from 'react-native';
+import type { ModalLayerProps } from './layerContract';
+
+/** One above react-native-web's `Modal`. */
+const TOP_LAYER_STYLE = { position: 'fixed', top: 0, left: 0, right: 0, zIndex: 10_000 } as const;
+
+/** `Modal` traps the focus and handles the Escape key. */
+export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps): ReactNode {
+  return (
+    <Modal transparent aria-label={label} onRequestClose={onRequestClose}>
+      {children}
+    </Modal>
+  );
+}
+
+export function TopLayer({ children }: { children: ReactNode }): ReactNode {
+  return createPortal(<div style={TOP_LAYER_STYLE}>{children}</div>, document.body);
+}

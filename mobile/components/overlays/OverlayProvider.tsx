@@ -1,0 +1,86 @@
+import {
+  createElement,
+  useCallback,
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useFeatures } from '@/hooks/useFeatures';
+import { CloseSheetContext, OverlaysContext, type Overlays, type Toast } from '@/hooks/useOverlays';
+import type { Feature, SheetProps } from '@/lib/features';
+import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
+import { Coverable } from './Coverable';
+import { TopLayer } from './Layers';
+import { ToastCard } from './ToastCard';
+
+interface OpenSheet {
+  name: keyof SheetProps;
+  element: ReactElement;
+}
+
+function getSheetComponent<Name extends keyof SheetProps>(
+  features: readonly Feature[],
+  name: Name,
+): ComponentType<SheetProps[Name]> {
+  for (const { sheets } of features) {
+    const component = sheets?.[name];
+    if (component) return component;
+  }
+  throw new Error(`no feature registers the sheet ${name}`);
+}
+
+/** Hosts the sheet stack, the confirmation dialog and the toast above `children`. */
+export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
+  const features = useFeatures();
+  const [sheets, setSheets] = useState<OpenSheet[]>([]);
+  const [confirmation, setConfirmation] = useState<ConfirmDialogProps>();
+  const [toast, setToast] = useState<Toast>();
+  const dismissToast = useCallback(() => setToast(undefined), []);
+
+  const overlays = useMemo<Overlays>(
+    () => ({
+      openSheet(name, props) {
+        const element = createElement(getSheetComponent(features, name), props);
+        // A double tap opens one sheet.
+        setSheets((open) =>
+          open.some((sheet) => sheet.name === name) ? open : [...open, { name, element }],
+        );
+      },
+      closeAllSheets: () => setSheets([]),
+      showToast: setToast,
+      requestConfirmation: (request) =>
+        new Promise((resolve) => {
+          setConfirmation({
+            ...request,
+            onAnswer(isConfirmed) {
+              setConfirmation(undefined);
+              resolve(isConfirmed);
+            },
+          });
+        }),
+    }),
+    [features],
+  );
+
+  return (
+    <OverlaysContext value={overlays}>
+      <Coverable isCovered={sheets.length > 0 || Boolean(confirmation)}>{children}</Coverable>
+      {sheets.map((sheet) => (
+        <CloseSheetContext
+          key={sheet.name}
+          value={() => setSheets((open) => open.filter((other) => other !== sheet))}
+        >
+          <Coverable isCovered={sheet !== sheets.at(-1) || Boolean(confirmation)}>{sheet.element}</Coverable>
+        </CloseSheetContext>
+      ))}
+      {confirmation && <ConfirmDialog {...confirmation} />}
+      {toast && (
+        <TopLayer>
+          <ToastCard toast={toast} onDismiss={dismissToast} />
+        </TopLayer>
+      )}
+    </OverlaysContext>
+  );
+}

@@ -1,0 +1,105 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Easing, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTENT_COLUMN, RADIUS, ROW_GAP, SPACING } from '@/constants/tokens';
+import { useCloseSheet } from '@/hooks/useOverlays';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { createStyles } from '@/hooks/useTheme';
+import type { SubjectIconName } from '@/lib/icons';
+import { ModalLayer } from '../overlays/Layers';
+import { Gradient } from '../ui/Gradient';
+import { SubjectIcon } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { RoundButton } from '../ui/RoundButton';
+import { Typography } from '../ui/Typography';
+
+export interface SheetFrameProps {
+  title: string;
+  icon: SubjectIconName;
+  children: ReactNode;
+  /** Stays visible above the keyboard. */
+  footer?: ReactNode;
+}
+
+const ENTRY_OFFSET = 160;
+const ENTRY_DURATION_MS = 180;
+
+export function Sheet({ title, icon, children, footer }: SheetFrameProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const closeSheet = useCloseSheet();
+  const isMotionReduced = useReducedMotion();
+  const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : ENTRY_OFFSET));
+
+  useEffect(() => {
+    Animated.timing(translateY, {
+      toValue: 0,
+      duration: ENTRY_DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: true,
+    }).start();
+  }, [translateY]);
+
+  return (
+    <ModalLayer label={title} onRequestClose={closeSheet}>
+      {/* Android draws edge to edge and does not resize the window, so both platforms need padding. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={closeSheet}
+          style={[styles.dismissArea, { minHeight: top + SPACING.lg }]}
+        />
+        <Animated.View style={[styles.sheet, { paddingBottom: bottom, transform: [{ translateY }] }]}>
+          <Gradient style={styles.head}>
+            <View style={styles.handle} />
+            <Row gap={ROW_GAP}>
+              <SubjectIcon name={icon} size={26} color="onHero" />
+              <Column isFlexible>
+                <Typography role="heading" variant="heading" color="onHero" numberOfLines={2}>
+                  {title}
+                </Typography>
+              </Column>
+              <RoundButton variant="hero" icon="close" label={t('actions.close')} onPress={closeSheet} />
+            </Row>
+          </Gradient>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </ModalLayer>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  dismissArea: { flexGrow: 1 },
+  sheet: {
+    ...CONTENT_COLUMN,
+    flexShrink: 1,
+    maxHeight: '92%',
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+  },
+  head: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm, paddingBottom: ROW_GAP },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.heroLine,
+  },
+  content: { gap: SPACING.md, padding: SPACING.md },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: ROW_GAP,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

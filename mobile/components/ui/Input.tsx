@@ -1,0 +1,105 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { MIN_TOUCH_SIZE, RADIUS, ROW_GAP, SPACING } from '@/constants/tokens';
+import { createStyles, useTheme } from '@/hooks/useTheme';
+import type { ControlIconName } from '@/lib/icons';
+import { ControlIcon } from './Icon';
+import { Tag } from './Tag';
+
+interface InputFrameProps {
+  hasError?: boolean;
+  isFocused?: boolean;
+  children: ReactNode;
+}
+
+export function InputFrame({ hasError, isFocused, children }: InputFrameProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid]}>{children}</View>
+  );
+}
+
+export interface InputProps extends TextInputProps {
+  label: string;
+  icon?: ControlIconName;
+  unit?: string;
+  hasError?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function Input({ label, icon, unit, hasError, onBlur, ...inputProps }: InputProps): ReactNode {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <InputFrame hasError={hasError} isFocused={isFocused}>
+      {icon && <ControlIcon name={icon} color="muted" size={18} />}
+      <TextInput
+        {...inputProps}
+        aria-label={label}
+        placeholderTextColor={colors.placeholder}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        onFocus={() => setIsFocused(true)}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, inputProps.multiline && styles.multiline]}
+      />
+      {unit ? <Tag label={unit} tone="neutral" /> : null}
+    </InputFrame>
+  );
+}
+
+export function SearchInput({
+  label,
+  value,
+  onChange,
+}: {
+  label: string;
+  value: string;
+  onChange: (query: string) => void;
+}): ReactNode {
+  return (
+    <Input
+      role="searchbox"
+      label={label}
+      placeholder={label}
+      icon="search"
+      value={value}
+      onChangeText={onChange}
+      autoCorrect={false}
+      autoCapitalize="none"
+      enterKeyHint="search"
+      clearButtonMode="while-editing"
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: ROW_GAP,
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.input,
+  },
+  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  invalid: { borderColor: colors.error },
+  // Below 16 points, Safari zooms the page when a field takes focus.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    fontSize: 16,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 88, paddingTop: ROW_GAP, paddingBottom: ROW_GAP, textAlignVertical: 'top' },
+}));

@@ -1,0 +1,30 @@
+import type { Entity } from '@pawmanac/core/entities/entity';
+import { canChangeRow } from '@pawmanac/core/sync/permissions';
+import { useTranslation } from 'react-i18next';
+import { selectRole } from '@/redux/selectors/account';
+import { useStoreSelector } from './useSession';
+
+export function useIsOwner(spaceId: string | undefined): boolean {
+  return useStoreSelector((state) => spaceId === undefined || selectRole(state, spaceId) === 'owner');
+}
+
+export function useCanChange(entity: Entity): boolean {
+  return useStoreSelector((state) =>
+    canChangeRow(entity, state.account.user.id, selectRole(state, entity.space)),
+  );
+}
+
+/** True if anyone else is, or has been, a member. */
+export function useHasOtherAuthors(spaceId: string): boolean {
+  return useStoreSelector(({ account }) =>
+    account.members.some(({ petId, userId }) => petId === spaceId && userId !== account.user.id),
+  );
+}
+
+export function useAuthorName(authorId: string): string {
+  const { t } = useTranslation();
+  const { user, members } = useStoreSelector((state) => state.account);
+  if (authorId === user.id) return t('authors.you');
+  const member = members.find(({ userId }) => userId === authorId);
+  return member ? member.displayName || t('authors.unnamed') : t('authors.unknown');
+}

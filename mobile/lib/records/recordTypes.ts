@@ -1,0 +1,71 @@
+import type { Entity } from '@pawmanac/core/entities/entity';
+import { BUILT_IN_TYPES, type BuiltInTypeKey } from '@pawmanac/core/records/builtInTypes';
+import type { TFunction } from 'i18next';
+import type { Tone } from '@/constants/themes';
+import type { SubjectIconName } from '../icons';
+
+/** A built-in or custom type, as screens show it. */
+export interface RecordTypeOption {
+  id: string;
+  name: string;
+  icon: SubjectIconName;
+  tone: Tone;
+  hasValue: boolean;
+  /** Default first. */
+  units: readonly string[];
+  builtInKey?: BuiltInTypeKey;
+  /** Its records still open, but forms do not offer it. */
+  isArchived: boolean;
+}
+
+const APPEARANCE_BY_KEY: Record<BuiltInTypeKey, Pick<RecordTypeOption, 'icon' | 'tone'>> = {
+  vaccine: { icon: 'needle', tone: 'vaccine' },
+  checkUp: { icon: 'stethoscope', tone: 'care' },
+  medical: { icon: 'medical-bag', tone: 'medicine' },
+  deworming: { icon: 'shield-bug', tone: 'medicine' },
+  care: { icon: 'content-cut', tone: 'care' },
+  pregnancy: { icon: 'baby-bottle', tone: 'vaccine' },
+  note: { icon: 'note-text', tone: 'brand' },
+  majorEvent: { icon: 'star', tone: 'brand' },
+  excretion: { icon: 'emoticon-poop', tone: 'care' },
+  bloodGlucose: { icon: 'water', tone: 'measure' },
+  heartRate: { icon: 'heart-pulse', tone: 'measure' },
+  bloodOxygen: { icon: 'water-percent', tone: 'measure' },
+  temperature: { icon: 'thermometer', tone: 'measure' },
+  bloodPressure: { icon: 'gauge', tone: 'measure' },
+  respiratoryRate: { icon: 'lungs', tone: 'measure' },
+};
+
+export function listBuiltInOptions(t: TFunction): RecordTypeOption[] {
+  return BUILT_IN_TYPES.map(({ id, key, units }) => ({
+    id,
+    name: t(`records.types.${key}`),
+    ...APPEARANCE_BY_KEY[key],
+    hasValue: units.length > 0,
+    units,
+    builtInKey: key,
+    isArchived: false,
+  }));
+}
+
+export function toCustomOption({
+  id,
+  name,
+  hasValue,
+  unit,
+  archived,
+  deleted,
+}: Pick<
+  Entity<'recordType'>,
+  'id' | 'name' | 'hasValue' | 'unit' | 'archived' | 'deleted'
+>): RecordTypeOption {
+  return {
+    id,
+    name,
+    icon: hasValue ? 'chart-line' : 'tag',
+    tone: hasValue ? 'measure' : 'neutral',
+    hasValue,
+    units: hasValue && unit ? [unit] : [],
+    isArchived: Boolean(archived || deleted),
+  };
+}
