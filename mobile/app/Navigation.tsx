@@ -1,0 +1,55 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OverlayProvider } from '@/components/overlays/OverlayProvider';
+import { TabBar } from '@/components/shell/TabBar';
+import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
+import { useTheme } from '@/hooks/useTheme';
+import { sortByOrder } from '@/lib/features';
+import { FEATURES } from './features';
+import { LINKING } from './linking';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+const MAIN_TABS = sortByOrder(FEATURES.flatMap(({ tabs = [] }) => tabs));
+const SCREENS = FEATURES.flatMap(({ screens = {} }) => Object.entries(screens));
+
+function MainTabs(): ReactNode {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state, navigation }) => (
+        <TabBar tabs={MAIN_TABS} activeIndex={state.index} onSelect={(name) => navigation.navigate(name)} />
+      )}
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+    >
+      {MAIN_TABS.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+export function Navigation(): ReactNode {
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background: colors.page } }),
+    [colors, isDark],
+  );
+  return (
+    <NavigationContainer linking={LINKING} theme={theme} documentTitle={{ formatter: () => t('appName') }}>
+      <OverlayProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={MainTabs} />
+          {SCREENS.map(([name, { component }]) => (
+            <Stack.Screen key={name} name={name} component={component as ComponentType} />
+          ))}
+        </Stack.Navigator>
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,14 @@
+import type { Feature } from '@/lib/features';
+import { createLazyComponent } from '@/lib/lazyComponent';
+
+declare module '@/lib/features' {
+  interface ScreenParams {
+    Sync: undefined;
+  }
+}
+
+export const syncFeature: Feature = {
+  screens: {
+    Sync: { path: 'sync', component: createLazyComponent(async () => (await import('./SyncView')).SyncView) },
+  },
+};

@@ -1,0 +1,111 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ROW_GAP, SPACING } from '@/constants/tokens';
+import { useRecordTypes } from '@/hooks/records/useRecordTypes';
+import { useTimelineEntries } from '@/hooks/timeline/useTimelineEntries';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useToday } from '@/hooks/useClock';
+import { useOverlays } from '@/hooks/useOverlays';
+import { groupMonthByDay } from '@/lib/timeline/groupMonthByDay';
+import { HistoryBanner } from '../sync/HistoryBanner';
+import { ChipFilter } from '../ui/Chip';
+import { SearchInput } from '../ui/Input';
+import { Column, Row } from '../ui/Layout';
+import { RoundButton } from '../ui/RoundButton';
+import { EmptyTimeline } from './EmptyTimeline';
+import { MonthCalendar } from './MonthCalendar';
+import { TimelineList } from './TimelineList';
+
+/** Search, filters, and the timeline or calendar of one pet, or of all pets. */
+export function TimelineBrowser({
+  petId,
+  petFilter,
+}: {
+  petId: string | undefined;
+  petFilter?: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { openSheet } = useOverlays();
+  const today = useToday();
+  const types = useRecordTypes();
+  const [query, setQuery] = useState('');
+  const [typeId, setTypeId] = useState<string>();
+  // Undefined while the timeline shows instead of the calendar.
+  const [calendarDate, setCalendarDate] = useState<string>();
+
+  const entries = useTimelineEntries({ petId, typeId, query }, types);
+  const month = calendarDate?.slice(0, 7);
+  const entriesByDay = useMemo(() => (month ? groupMonthByDay(entries, month) : undefined), [entries, month]);
+  const typeOptions = types.options
+    .filter(({ isArchived }) => !isArchived)
+    .map(({ id, name, icon, tone }) => ({ value: id, label: name, icon, tone }));
+  const addRecord = (): void => openSheet('record', { petId, typeId, date: calendarDate });
+  const isFiltered = query.trim() !== '' || typeId !== undefined;
+  const visibleEntries = calendarDate ? (entriesByDay?.get(calendarDate) ?? []) : entries;
+
+  function clearFilters(): void {
+    setQuery('');
+    setTypeId(undefined);
+  }
+
+  const header = (
+    <Column gap={0}>
+      {petFilter}
+      <ChipFilter
+        label={t('records.fields.type')}
+        options={[{ value: undefined, label: t('records.allTypes') }, ...typeOptions]}
+        value={typeId}
+        onChange={setTypeId}
+      />
+      {(isFiltered || calendarDate !== undefined) && <HistoryBanner />}
+      {calendarDate !== undefined && (
+        <MonthCalendar
+          selectedDate={calendarDate}
+          dottedDates={[...(entriesByDay?.keys() ?? [])]}
+          onSelect={setCalendarDate}
+        />
+      )}
+    </Column>
+  );
+
+  return (
+    <>
+      <Row style={styles.toolbar}>
+        <Column isFlexible>
+          <SearchInput label={t('records.search')} value={query} onChange={setQuery} />
+        </Column>
+        <RoundButton
+          icon={calendarDate ? 'list' : 'calendar-outline'}
+          label={t(calendarDate ? 'records.showTimeline' : 'records.showCalendar')}
+          onPress={() => setCalendarDate(calendarDate ? undefined : today)}
+        />
+        <RoundButton
+          icon="pricetags-outline"
+          label={t('recordTypes.manage')}
+          onPress={() => navigation.navigate('RecordTypes')}
+        />
+      </Row>
+      <TimelineList
+        entries={visibleEntries}
+        types={types}
+        showsPetName={petId === undefined}
+        scrollResetKey={`${query}/${calendarDate === undefined}`}
+        header={header}
+        emptyNotice={
+          <EmptyTimeline
+            isDay={calendarDate !== undefined}
+            onClearFilters={isFiltered ? clearFilters : undefined}
+            onAdd={addRecord}
+          />
+        }
+      />
+      <RoundButton variant="floating" icon="add" label={t('records.add')} onPress={addRecord} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { paddingTop: ROW_GAP, paddingBottom: SPACING.xs, paddingHorizontal: SPACING.md },
+});

@@ -1,0 +1,81 @@
+import { toInstant } from '@pawmanac/core/dates/calendarDate';
+import { BUILT_IN_TYPE_IDS } from '@pawmanac/core/records/builtInTypes';
+import { buildWritesForPets } from '@pawmanac/core/sync/writes';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { SheetProps } from '@/lib/features';
+import {
+  createRecordFormValues,
+  recordFormDefinition,
+  toRecordInput,
+  type RecordFormValues,
+} from '@/lib/records/recordForm';
+import type { RecordTypeOption } from '@/lib/records/recordTypes';
+import { useSheetForm, type SheetSubmission } from '../forms/useSheetForm';
+import type { ValidatedForm } from '../forms/useValidatedForm';
+import { useDefaultPetId } from '../pets/useDefaultPetId';
+import { useEntities } from '../useEntities';
+import { useOverlays } from '../useOverlays';
+import { useWrites } from '../useWrites';
+import { useRecordTypes } from './useRecordTypes';
+
+interface RecordForm {
+  form: ValidatedForm<RecordFormValues> & SheetSubmission;
+  selectedType: RecordTypeOption;
+  selectType: (typeId: string) => void;
+}
+
+export function useRecordForm({ record, petId, typeId, date }: SheetProps['record']): RecordForm {
+  const { t } = useTranslation();
+  const { createId, saveWrites } = useWrites();
+  const { showToast } = useOverlays();
+  const types = useRecordTypes();
+  const records = useEntities('record');
+  const defaultPetId = useDefaultPetId(records[0]?.space);
+
+  /** A record keeps its value field even if its type has since dropped it. */
+  function getType(id: string): RecordTypeOption {
+    const type = types.getType(id);
+    return record?.typeId === id && record.value !== null ? { ...type, hasValue: true } : type;
+  }
+
+  function getInitialUnit({ id, units }: RecordTypeOption): string {
+    if (record?.typeId === id) return record.unit ?? units[0] ?? '';
+    const lastUnit = records.find((other) => other.typeId === id)?.unit;
+    return units.find((unit) => unit === lastUnit) ?? units[0] ?? '';
+  }
+
+  const initialType = getType(record?.typeId ?? typeId ?? BUILT_IN_TYPE_IDS.note);
+  const form = useSheetForm({
+    draftKey: `record/${record?.id ?? petId ?? 'new'}`,
+    defaultValues: createRecordFormValues(record, {
+      petId: petId ?? defaultPetId,
+      typeId: initialType.id,
+      unit: getInitialUnit(initialType),
+      date,
+    }),
+    definition: recordFormDefinition,
+    toInput: (values) => toRecordInput(values, getType(values.typeId)),
+    async onSubmit({ petIds, date: localDate, time, ...fields }, { attachments }) {
+      const data = {
+        ...fields,
+        at: toInstant(localDate, time, record?.at),
+        mediaKeys: attachments.map(({ key }) => key),
+      };
+      await saveWrites(buildWritesForPets({ type: 'record', existing: record, petIds, data, createId }), {
+        attachments,
+        isAtomic: Boolean(record),
+      });
+      showToast({ message: t('records.saved') });
+    },
+  });
+
+  return {
+    form,
+    selectedType: getType(useWatch({ control: form.control, name: 'typeId' })),
+    selectType(id) {
+      form.setValue('typeId', id);
+      form.setValue('unit', getInitialUnit(getType(id)));
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import type { Entity } from '@pawmanac/core/entities/entity';
+import { cacheNormalizedText, searchItems } from '@pawmanac/core/text/search';
+import { useDeferredValue, useMemo } from 'react';
+import { formatRecordValue } from '@/lib/records/display';
+import type { RecordTypes } from '../records/useRecordTypes';
+import { useEntities } from '../useEntities';
+
+interface TimelineFilter {
+  petId: string | undefined;
+  typeId: string | undefined;
+  query: string;
+}
+
+/** Newest first; with a query, word-start matches lead. */
+export function useTimelineEntries(
+  { petId, typeId, query }: TimelineFilter,
+  { getType }: RecordTypes,
+): readonly Entity<'record'>[] {
+  const records = useEntities('record', petId);
+  const deferredQuery = useDeferredValue(query);
+  const getSearchText = useMemo(
+    () =>
+      cacheNormalizedText((record: Entity<'record'>) => {
+        const type = getType(record.typeId);
+        return `${type.name} ${record.text} ${record.excretion ? formatRecordValue(record, type) : (record.value ?? '')}`;
+      }),
+    [getType],
+  );
+  return useMemo(
+    () =>
+      searchItems(
+        typeId ? records.filter((record) => record.typeId === typeId) : records,
+        deferredQuery,
+        getSearchText,
+      ),
+    [records, typeId, deferredQuery, getSearchText],
+  );
+}
