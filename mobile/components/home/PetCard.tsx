@@ -57,7 +57,12 @@ export function PetCard({ pet, isCompact, shouldIgnorePress }: PetCardProps): Re
           <Column gap={isCompact ? SPACING.xs : 0} isFlexible>
             <Row>
               <Column isFlexible>
-                <Typography variant={isCompact ? 'heading' : 'title'} color="onHero" numberOfLines={1}>
+                <Typography
+                  testID="pet-name"
+                  variant={isCompact ? 'heading' : 'title'}
+                  color="onHero"
+                  numberOfLines={1}
+                >
                   {pet.name}
                 </Typography>
               </Column>

@@ -1,0 +1,77 @@
+import { compareStrings } from '@pawmanac/core/collections';
+import { getRowKey } from '@pawmanac/core/sync/protocol';
+import type { SpaceStore } from '@pawmanac/server/spaces/store';
+import type { RowStore } from '@pawmanac/server/sync/store';
+import type { Tables } from './tables';
+
+export function createSpaceStore(tables: Tables): SpaceStore {
+  const listSpaces = async (ids) =>
+    tables
+      .listRows('spaces')
+      .filter(({ id }) => ids.includes(id))
+      .sort((left, right) => compareStrings(left.id, right.id));
+  return {
+    insertSpace: async (id) => tables.insertRow('spaces', id, { id, version: 0, tag: 0 }),
+    listSpaces,
+    lockSpaces: listSpaces,
+    async saveCommits(commits) {
+      for (const commit of commits) {
+        tables.updateRow('spaces', commit.id, commit);
+        tables.insertRow('spaceCommits', `${commit.id}/${commit.tag}`, commit);
+      }
+    },
+    listMemberships: async (userId) =>
+      tables.listRows('members').filter((member) => member.userId === userId),
+    listMembers: async (spaceIds) =>
+      tables
+        .listRows('members')
+        .filter(({ space }) => spaceIds.includes(space))
+        .map(({ space, userId, role, joinedAt, leftAt }) => ({
+          petId: space,
+          userId,
+          displayName: tables.getTable('users').get(userId).displayName,
+          role,
+          joinedAt: joinedAt.toISOString(),
+          leftAt: leftAt?.toISOString() ?? null,
+        })),
+    putMember: async (member) =>
+      void tables.getTable('members').set(`${member.space}/${member.userId}`, member),
+  };
+}
+
+export function createRowStore(tables: Tables): RowStore {
+  const getKey = ({ space, id }) => getRowKey(space, id);
+  const listSpaceRows = (spaceIds) => tables.listRows('rows').filter(({ space }) => spaceIds.includes(space));
+  return {
+    findRows: async (spaceIds, ids) => listSpaceRows(spaceIds).filter(({ id }) => ids.includes(id)),
+    findRootRows: async (spaceIds) => listSpaceRows(spaceIds).filter(({ id, space }) => id === space),
+    listLiveRows: async ({ spaceIds, type, after, limit }) =>
+      listSpaceRows(spaceIds)
+        .filter((row) => row.type === type && !row.data.deleted && (!after || getKey(row) > getKey(after)))
+        .sort((left, right) => compareStrings(getKey(left), getKey(right)))
+        .slice(0, limit),
+    async readPage(spaceId, afterVersion, limit) {
+      const rows = listSpaceRows([spaceId])
+        .filter(({ version }) => version > afterVersion)
+        .sort((left, right) => left.version - right.version)
+        .slice(0, limit);
+      return {
+        json: JSON.stringify(rows).slice(1, -1),
+        rowCount: rows.length,
+        lastVersion: rows.at(-1)?.version ?? 0,
+      };
+    },
+    async putRows(rows, now) {
+      for (const row of rows) {
+        tables.getTable('rows').set(getKey(row), JSON.parse(JSON.stringify(row)));
+        if (row.data.deleted && !row.data.purged)
+          tables.insertRow('deletions', getKey(row), { space: row.space, id: row.id, deletedAt: now });
+        else tables.getTable('deletions').delete(getKey(row));
+      }
+    },
+    listAcceptedIds: async (userId, ids) =>
+      ids.filter((id) => tables.getTable('acceptedMutations').has(`${userId}/${id}`)),
+    insertAcceptedIds: async (userId, ids) =>
+      ids.forEach((id) => tables.insertRow('acceptedMutations', `${userId}/${id}`, { userId, id })),
+  };
+}

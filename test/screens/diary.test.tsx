@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+import { buildPetWrite, buildRecordWrite } from '../support/writes';
+import { enterText, pressLabel, renderApp, renderSignedOutApp } from './support/renderApp';
+
+const pet = buildPetWrite({ dailyFeedG: 60 });
+const writes = [pet, buildRecordWrite(pet.row, { text: 'Slept all day' })];
+
+test('sign-in asks for the code once it is sent', async () => {
+  renderSignedOutApp({ 'POST /auth/code': '' });
+  await enterText('E-mail', 'user@pawmanac.test');
+  await pressLabel('Send code');
+  expect(await screen.findByText('Check your mail')).toBeOnTheScreen();
+});
+
+test('Home shows stored pets without a connection', async () => {
+  await renderApp('', { writes });
+  expect(await screen.findByLabelText(/^Miso.*Daily feed 60 g/)).toBeTruthy();
+});
+
+test('a pet saved in the form appears on Home', async () => {
+  await renderApp('');
+  await pressLabel('Add pet');
+  await enterText('Name', 'Tofu');
+  await pressLabel('Save');
+  expect(await screen.findByLabelText(/^Tofu · Healthy/)).toBeTruthy();
+});
+
+test('a record opens from Pet detail into its form', async () => {
+  await renderApp(`pets/${pet.row}`, { writes });
+  await pressLabel(/Slept all day/);
+  await pressLabel('Edit');
+  expect(await screen.findByDisplayValue('Slept all day')).toBeOnTheScreen();
+});
+
+test('the calendar dots the day of a record', async () => {
+  await renderApp('records', { writes });
+  await pressLabel('Show calendar');
+  expect(await screen.findByLabelText(/has entries$/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['record-types', 'Respiratory rate'],
+  ['profile', 'Sign out'],
+  ['sync', 'Sync now'],
+  ['premium', 'Purchases are not available in this build.'],
+])('/app/%s shows %j', async (screenPath, text) => {
+  await renderApp(screenPath);
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});

@@ -1,0 +1,14 @@
+import { randomBytes } from 'node:crypto';
+import {
+  DEV_DATABASE_URL,
+  ensureDatabase,
+  replaceDatabaseName,
+  runDatabaseCommand,
+} from '../../dev/server/database';
+
+/** A new empty database on the PostgreSQL server that `DATABASE_URL` names. */
+export async function createTemporaryDatabase() {
+  const url = replaceDatabaseName(DEV_DATABASE_URL, `pawmanac_test_${randomBytes(6).toString('hex')}`);
+  await ensureDatabase(url);
+  return { url, drop: () => runDatabaseCommand(url, 'DROP DATABASE', 'WITH (FORCE)') };
+}

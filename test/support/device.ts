@@ -1,0 +1,57 @@
+import 'fake-indexeddb/auto';
+import { randomUUID } from 'node:crypto';
+import type { Credentials } from '@pawmanac/core/accounts/user';
+import { selectEntities } from '@/redux/selectors/entities';
+import { createStore } from '@/redux/store';
+import { LocalDiary } from '@/redux/sync/localDiary';
+import type { SyncParts } from '@/redux/sync/parts';
+import { runSyncRound } from '@/redux/sync/syncRound';
+import { enqueueWrites } from '@/redux/sync/writeQueue';
+import { createApiClient } from '@/services/api/client';
+import { openMediaFiles } from '@/services/media/openMediaFiles.web';
+import { openStorage } from '@/services/storage/openStorage.web';
+
+interface DeviceOptions {
+  deviceId?: string;
+  clockErrorMs?: number;
+  pageSize?: number;
+}
+
+/** The app's real queue, storage and sync code without a UI. A test decides when it syncs. */
+export async function openDevice(
+  server: { url: string },
+  { user, token }: Credentials,
+  options: DeviceOptions = {},
+) {
+  const { deviceId = randomUUID(), clockErrorMs = 0, pageSize } = options;
+  const store = createStore(user);
+  const storage = await openStorage(deviceId);
+  const api = createApiClient({ apiUrl: server.url, token });
+  api.defaults.params = { limit: pageSize };
+  api.defaults.proxy = false;
+  const diary = new LocalDiary(store, storage, () => undefined);
+  const mediaFiles = openMediaFiles({ userId: deviceId, apiUrl: server.url, token });
+  const parts: SyncParts = {
+    store,
+    storage,
+    api,
+    diary,
+    mediaFiles,
+    createId: randomUUID,
+    getTime: () => Date.now() + clockErrorMs,
+  };
+  await diary.loadStartupData();
+  await diary.loadHistory();
+
+  return {
+    parts,
+    saveWrites: (writes, writeOptions?) => enqueueWrites(parts, writes, writeOptions),
+    runSyncRound: () => runSyncRound(parts),
+    listEntities: (type) => selectEntities(store.getState(), type),
+    getQueue: () => store.getState().queue,
+    async restart() {
+      await storage.close();
+      return openDevice(server, { user, token }, { ...options, deviceId });
+    },
+  };
+}
