@@ -15,7 +15,7 @@ const LIGHT_COLORS = {
   onBrand: '#FFFFFF',
   /** The brand colour as text or an icon on `page`, `surface` or `tint`. */
   accent: '#256B29',
-  tint: '#E8F5E9',
+  tint: '#DDEEDF',
   error: '#C62828',
   onError: '#FFFFFF',
   border: '#E2E5EA',
@@ -39,6 +39,8 @@ export interface Theme {
   colors: Record<ColorName, string>;
   tones: Record<Tone, { foreground: string; background: string }>;
   gradients: Record<'hero' | 'memorial' | 'premium', Gradient>;
+  /** Distinguishable fills for the series or slices of a chart. */
+  chartColors: readonly string[];
   shadows: Record<'card' | 'raised', string>;
 }
 
@@ -53,7 +55,7 @@ const LIGHT_THEME: Theme = {
   isDark: false,
   colors: LIGHT_COLORS,
   tones: {
-    brand: { foreground: '#256B29', background: '#E8F5E9' },
+    brand: { foreground: '#256B29', background: '#DDEEDF' },
     food: { foreground: '#B45309', background: '#FEF3C7' },
     measure: { foreground: '#1D4ED8', background: '#DBEAFE' },
     medicine: { foreground: '#9333EA', background: '#F3E8FF' },
@@ -64,6 +66,7 @@ const LIGHT_THEME: Theme = {
     danger: { foreground: '#C62828', background: '#FFEBEE' },
   },
   gradients: GRADIENTS,
+  chartColors: ['#2E7D32', '#1D4ED8', '#D97706', '#9333EA', '#0D9488', '#BE185D', '#78350F', '#64748B'],
   shadows: { card: '0 2px 8px rgba(26, 43, 78, 0.06)', raised: '0 6px 18px rgba(27, 94, 32, 0.2)' },
 };
 
@@ -100,6 +103,7 @@ const DARK_THEME: Theme = {
     warning: { foreground: '#FDBA74', background: '#42250F' },
     danger: { foreground: '#FF9C94', background: '#431A18' },
   },
+  chartColors: ['#6FCB77', '#7FB3FA', '#FBBF24', '#C99BFB', '#4FD8C4', '#F490C1', '#D6A77A', '#9AA9B4'],
   gradients: { ...GRADIENTS, hero: ['#123F18', '#22612A'], memorial: ['#4A4A4A', '#6B6B6B'] },
   shadows: { card: '0 2px 8px rgba(0, 0, 0, 0.25)', raised: '0 6px 18px rgba(0, 0, 0, 0.45)' },
 };
@@ -115,7 +119,7 @@ function addPremiumTrim(theme: Theme, colors: Partial<Theme['colors']>): Theme {
 export const THEMES = {
   free: { light: LIGHT_THEME, dark: DARK_THEME },
   premium: {
-    light: addPremiumTrim(LIGHT_THEME, { accent: '#8A6500', tint: '#FDF6DD' }),
+    light: addPremiumTrim(LIGHT_THEME, { accent: '#7D5B00', tint: '#F8ECC2' }),
     dark: addPremiumTrim(DARK_THEME, { accent: '#EBC65B', tint: '#362C0F' }),
   },
 };

@@ -26,6 +26,8 @@ export interface SlotProps {
   petHeaderActions: { pet: Entity<'pet'> };
   recordDetail: { record: Entity<'record'> };
   photoActions: { mediaKey: string };
+  /** `captureImage` resolves to a local URI of the pet card as an image. */
+  cardActions: { captureImage: () => Promise<string> };
   profilePreferences: object;
   profileSections: object;
 }

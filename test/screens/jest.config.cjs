@@ -1,4 +1,7 @@
+const { readdirSync } = require('node:fs');
 const path = require('node:path');
+
+const MOCKS_DIRECTORY = path.join(__dirname, 'mocks');
 
 /** These packages publish only ES modules or untranspiled source. */
 const TRANSFORMED_PACKAGES = [
@@ -39,7 +42,7 @@ function createProject(platform) {
     },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-    setupFilesAfterEnv: ['<rootDir>/test/screens/support/nativeMocks.ts'],
+    setupFilesAfterEnv: readdirSync(MOCKS_DIRECTORY).map((name) => path.join(MOCKS_DIRECTORY, name)),
   };
 }
 

@@ -26,9 +26,13 @@ export function EmptyNotice({ icon, title, message, action }: EmptyNoticeProps):
           {message}
         </Typography>
       </Column>
-      {action && <Button {...action} />}
+      {action && (
+        <Column style={styles.action}>
+          <Button {...action} />
+        </Column>
+      )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ notice: { padding: SPACING.lg } });
+const styles = StyleSheet.create({ notice: { padding: SPACING.lg }, action: { minWidth: 180 } });

@@ -40,9 +40,8 @@ export function useRecordForm({ record, petId, typeId, date }: SheetProps['recor
   }
 
   function getInitialUnit({ id, units }: RecordTypeOption): string {
-    if (record?.typeId === id) return record.unit ?? units[0] ?? '';
-    const lastUnit = records.find((other) => other.typeId === id)?.unit;
-    return units.find((unit) => unit === lastUnit) ?? units[0] ?? '';
+    const savedUnit = record?.typeId === id ? record.unit : null;
+    return savedUnit ?? units[0] ?? '';
   }
 
   const initialType = getType(record?.typeId ?? typeId ?? BUILT_IN_TYPE_IDS.note);

@@ -23,6 +23,7 @@ interface Fixtures {
 /** Every journey also fails on an uncaught error or a request to a third party. */
 export const test = base.extend<Fixtures, { server: TestServer }>({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, provide) => {
       const server = await startTestServer('postgres', { webDirectory: WEB_DIRECTORY });
       await provide(server);

@@ -1,0 +1,38 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+const SERVER_BUNDLE_PATH = path.join(import.meta.dirname, '../../server/dist/main.js');
+
+/** Starts the output of `npm run build` as its own process on loopback. */
+export async function startProductionServer(settings: Record<string, string>) {
+  const child = spawn(process.execPath, [SERVER_BUNDLE_PATH], {
+    env: {
+      PATH: process.env.PATH,
+      HOST: '127.0.0.1',
+      PORT: '0',
+      MAIL_FROM: 'no-reply@pawmanac.test',
+      ...settings,
+    },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  const logLines: string[] = [];
+  const url = await new Promise<string>((resolve, reject) => {
+    createInterface(child.stdout).on('line', (line) => {
+      logLines.push(line);
+      if (line.includes('"listening"')) resolve(JSON.parse(line).url);
+    });
+    void exited.then(() => reject(new Error(`the server exited before listening:\n${logLines.join('\n')}`)));
+  });
+  return {
+    url,
+    pid: child.pid,
+    logLines,
+    async stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
+      await exited;
+    },
+  };
+}
