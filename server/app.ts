@@ -2,15 +2,21 @@ import { AppError } from '@pawmanac/core/errors';
 import { LIMITS } from '@pawmanac/core/limits';
 import compression from 'compression';
 import express, { type Express } from 'express';
+import { createAccountRouter } from './account/routes';
+import { createAdminRouter } from './admin/routes';
+import { createArchiveRouter } from './archive/routes';
 import { createAuthenticator } from './auth/authenticate';
 import { createProfileRouter, createSignInRouter } from './auth/routes';
 import { createCatalogRouter } from './catalogs/routes';
+import { createCommunityRouter } from './community/routes';
 import type { ServerContext } from './context';
+import { createDrugRouter } from './drugs/routes';
 import { createErrorHandler } from './http/errorHandler';
 import { createSecurityHeaders } from './http/securityHeaders';
 import { createWebAppRouter } from './http/webApp';
 import { createMediaRouter } from './media/routes';
 import { createRestRouter } from './rest/routes';
+import { createSharingRouter } from './sharing/routes';
 import { createSyncRouter } from './sync/routes';
 
 export function createApp(context: ServerContext): Express {
@@ -19,12 +25,18 @@ export function createApp(context: ServerContext): Express {
   app.use(createSecurityHeaders(), compression());
 
   if (webDirectory) app.use(createWebAppRouter(webDirectory));
+  app.use(createAdminRouter(context));
   app.use(createSignInRouter(context));
 
   app.use(createAuthenticator(context), express.json({ limit: LIMITS.pushBytes }));
   app.use(createSyncRouter(context));
   app.use(createProfileRouter(context));
   app.use(createMediaRouter(context));
+  app.use(createSharingRouter(context));
+  app.use(createDrugRouter(context));
+  app.use(createCommunityRouter(context));
+  app.use(createAccountRouter(context));
+  app.use(createArchiveRouter(context));
   app.use(createCatalogRouter(context));
   app.use(createRestRouter(context));
 

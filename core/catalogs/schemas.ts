@@ -1,9 +1,19 @@
 import type { z } from 'zod';
+import { careCatalogSchemas } from '../care/catalogs';
+import { communityCatalogSchemas } from '../community/catalogs';
+import { drugCatalogSchemas } from '../drugs/catalogs';
+import { healthCatalogSchemas } from '../health/catalogs';
+import { kitchenCatalogSchemas } from '../kitchen/catalogs';
 import { petCatalogSchemas } from '../pets/catalogs';
 
 /** Reference tables, keyed by their path in the API. */
 export const CATALOG_SCHEMAS = {
   ...petCatalogSchemas,
+  ...careCatalogSchemas,
+  ...healthCatalogSchemas,
+  ...drugCatalogSchemas,
+  ...kitchenCatalogSchemas,
+  ...communityCatalogSchemas,
 };
 
 export type CatalogName = keyof typeof CATALOG_SCHEMAS;

@@ -1,4 +1,7 @@
+import { carePolicies } from '../care/policies';
+import { expensePolicies } from '../expenses/policies';
 import { healthPolicies } from '../health/policies';
+import { kitchenPolicies } from '../kitchen/policies';
 import { petPolicies } from '../pets/policies';
 import { recordPolicies } from '../records/policies';
 import { settingsPolicies } from '../settings/policies';
@@ -8,6 +11,9 @@ const policies = {
   ...petPolicies,
   ...recordPolicies,
   ...healthPolicies,
+  ...carePolicies,
+  ...expensePolicies,
+  ...kitchenPolicies,
   ...settingsPolicies,
 };
 

@@ -1,5 +1,8 @@
 import type { z } from 'zod';
+import { careDefinitions } from '../care/schemas';
+import { expenseDefinitions } from '../expenses/schemas';
 import { healthDefinitions } from '../health/schemas';
+import { kitchenDefinitions } from '../kitchen/schemas';
 import { petDefinitions } from '../pets/schemas';
 import { recordDefinitions } from '../records/schemas';
 import { settingsDefinitions } from '../settings/schemas';
@@ -10,6 +13,9 @@ export const ENTITY_DEFINITIONS = {
   ...petDefinitions,
   ...recordDefinitions,
   ...healthDefinitions,
+  ...careDefinitions,
+  ...expenseDefinitions,
+  ...kitchenDefinitions,
   ...settingsDefinitions,
 } satisfies Record<EntityType, InputDefinition>;
 

@@ -79,6 +79,7 @@ Pawmanac is running.
 
   App          http://localhost:${APP_PORT}/app/
   API          http://localhost:${API_PORT}
+  Back office  http://localhost:${API_PORT}/admin
   Inbox        http://localhost:${API_PORT}/dev/inbox (codes are also printed here)
 
 Sign in with any address, or with a demo login: ${Object.values(DEMO_EMAILS).join(', ')}

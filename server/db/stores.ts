@@ -1,7 +1,12 @@
+import { createAccountStore } from '../account/store';
+import { createAdminStore } from '../admin/store';
 import { createAuthStore } from '../auth/store';
 import { createCatalogStore } from '../catalogs/store';
+import { createCommunityStore } from '../community/store';
+import { createDrugStore } from '../drugs/store';
 import { createMediaStore } from '../media/store';
 import { createRateLimitStore } from '../rateLimits/store';
+import { createSharingStore } from '../sharing/store';
 import { createSpaceStore } from '../spaces/store';
 import { createRowStore } from '../sync/store';
 import type { Connection } from './connection';
@@ -14,6 +19,11 @@ export function createStores(connection: Connection) {
     rateLimits: createRateLimitStore(connection),
     rows: createRowStore(connection),
     spaces: createSpaceStore(connection),
+    sharing: createSharingStore(connection),
+    drugs: createDrugStore(connection),
+    community: createCommunityStore(connection),
+    account: createAccountStore(connection),
+    admin: createAdminStore(connection),
   };
 }
 

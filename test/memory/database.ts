@@ -1,8 +1,12 @@
 import { createSerialExecutor } from '@pawmanac/core/async';
 import type { Database, Stores } from '@pawmanac/server/db/stores';
+import { createAccountStore } from './accountStore';
 import { createAuthStore, createRateLimitStore } from './authStores';
 import { createCatalogStore } from './catalogStore';
+import { createCommunityStore } from './communityStore';
+import { createDrugStore } from './drugStore';
 import { createMediaStore } from './mediaStore';
+import { createSharingStore } from './sharingStore';
 import { createRowStore, createSpaceStore } from './syncStores';
 import { Tables } from './tables';
 
@@ -10,6 +14,7 @@ import { Tables } from './tables';
 export function createMemoryDatabase(): Database {
   const tables = new Tables();
   const runSerially = createSerialExecutor();
+  // The back office has no in-memory store; it is tested on PostgreSQL.
   const stores = {
     auth: createAuthStore(tables),
     catalogs: createCatalogStore(tables),
@@ -17,6 +22,10 @@ export function createMemoryDatabase(): Database {
     rateLimits: createRateLimitStore(tables),
     rows: createRowStore(tables),
     spaces: createSpaceStore(tables),
+    sharing: createSharingStore(tables),
+    drugs: createDrugStore(tables),
+    community: createCommunityStore(tables),
+    account: createAccountStore(tables),
   } as Stores;
 
   return {

@@ -1,0 +1,3 @@
+import type { Projection } from '../sync/projection';
+
+export const expenseProjections: Projection[] = [];

@@ -1,0 +1,3 @@
+import type { EntityPolicies } from '../entities/policy';
+
+export const kitchenPolicies = {} satisfies EntityPolicies;

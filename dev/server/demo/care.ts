@@ -1,0 +1,3 @@
+import type { DemoHousehold } from './household';
+
+export async function seedCare(_household: DemoHousehold): Promise<void> {}

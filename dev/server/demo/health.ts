@@ -1,0 +1,3 @@
+import type { DemoHousehold } from './household';
+
+export async function seedHealth(_household: DemoHousehold): Promise<void> {}

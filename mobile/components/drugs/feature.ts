@@ -1,0 +1,3 @@
+import type { Feature } from '@/lib/features';
+
+export const drugsFeature: Feature = {};

@@ -1,0 +1,3 @@
+import type { attachments as english } from '../en/attachments';
+
+export const attachments: typeof english = {};

@@ -1,0 +1,3 @@
+import type { community as english } from '../en/community';
+
+export const community: typeof english = {};

@@ -1,0 +1,3 @@
+import type { drugs as english } from '../en/drugs';
+
+export const drugs: typeof english = {};

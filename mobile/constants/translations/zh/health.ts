@@ -1,0 +1,3 @@
+import type { health as english } from '../en/health';
+
+export const health: typeof english = {};

@@ -1,0 +1,3 @@
+import type { kitchen as english } from '../en/kitchen';
+
+export const kitchen: typeof english = {};

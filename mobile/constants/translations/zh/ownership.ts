@@ -1,0 +1,3 @@
+import type { ownership as english } from '../en/ownership';
+
+export const ownership: typeof english = {};

@@ -1,0 +1,3 @@
+import type { spreadsheets as english } from '../en/spreadsheets';
+
+export const spreadsheets: typeof english = {};

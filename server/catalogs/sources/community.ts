@@ -1,0 +1,3 @@
+import type { CatalogSource } from '../source';
+
+export const communityCatalogSources = {} satisfies Record<string, CatalogSource>;

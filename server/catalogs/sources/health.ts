@@ -1,0 +1,3 @@
+import type { CatalogSource } from '../source';
+
+export const healthCatalogSources = {} satisfies Record<string, CatalogSource>;

@@ -1,0 +1,3 @@
+import type { CatalogSource } from '../source';
+
+export const kitchenCatalogSources = {} satisfies Record<string, CatalogSource>;

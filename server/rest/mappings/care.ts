@@ -1,0 +1,3 @@
+import type { RestMappings } from '../mapping';
+
+export const careMappings: RestMappings = {};

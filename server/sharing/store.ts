@@ -1,0 +1,5 @@
+import type { Connection } from '../db/connection';
+
+export function createSharingStore(_connection: Connection): object {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Tables } from './tables';
+
+export function createAccountStore(_tables: Tables) {
+  return {};
+}

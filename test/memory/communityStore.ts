@@ -1,0 +1,5 @@
+import type { Tables } from './tables';
+
+export function createCommunityStore(_tables: Tables) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Tables } from './tables';
+
+export function createDrugStore(_tables: Tables) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Tables } from './tables';
+
+export function createSharingStore(_tables: Tables) {
+  return {};
+}
