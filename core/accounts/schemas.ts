@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { emailField, nameField } from '../entities/fields';
 import { LIMITS } from '../limits';
+import { LANGUAGES } from '../settings/languages';
 
 /** Accepts a code as pasted from a mail: with spaces, or in full-width digits. */
 const signInCodeField = z
@@ -8,6 +9,9 @@ const signInCodeField = z
   .overwrite((code) => code.normalize('NFKC').replace(/\s/g, ''))
   .length(LIMITS.signInCodeDigits);
 
-export const codeRequestSchema = z.object({ email: emailField });
+/** The language of the mail; English if absent. */
+const languageField = z.enum(LANGUAGES).optional();
+
+export const codeRequestSchema = z.object({ email: emailField, language: languageField });
 export const verifyRequestSchema = z.object({ email: emailField, code: signInCodeField });
 export const profileSchema = z.object({ displayName: nameField });

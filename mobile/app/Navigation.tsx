@@ -18,13 +18,15 @@ const MAIN_TABS = sortByOrder(FEATURES.flatMap(({ tabs = [] }) => tabs));
 const SCREENS = FEATURES.flatMap(({ screens = {} }) => Object.entries(screens));
 
 function MainTabs(): ReactNode {
+  const { i18n } = useTranslation();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={({ state, navigation }) => (
         <TabBar tabs={MAIN_TABS} activeIndex={state.index} onSelect={(name) => navigation.navigate(name)} />
       )}
-      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      // The key remounts each tab on a language change, which discards memoized dates and numbers.
+      screenLayout={({ children }) => <ErrorBoundary key={i18n.language}>{children}</ErrorBoundary>}
     >
       {MAIN_TABS.map(({ name, component }) => (
         <Tabs.Screen key={name} name={name} component={component} />

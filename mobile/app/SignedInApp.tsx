@@ -2,6 +2,7 @@ import { SECOND_MS } from '@pawmanac/core/limits';
 import { useEffect, type ReactNode } from 'react';
 import { BillingContext, useBillingConnection } from '@/hooks/account/useBilling';
 import { FeaturesContext } from '@/hooks/useFeatures';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useStoreSelector } from '@/hooks/useSession';
 import { useSettings } from '@/hooks/useSettings';
 import { preloadLazyComponents } from '@/lib/lazyComponent';
@@ -17,7 +18,8 @@ const PRELOAD_DELAY_MS = SECOND_MS;
 export function SignedInApp({ createBilling }: { createBilling: BillingFactory | undefined }): ReactNode {
   const billing = useBillingConnection(createBilling);
   const isPremium = useStoreSelector(selectIsPremium);
-  const { theme } = useSettings();
+  const { theme, language } = useSettings();
+  const isLanguageReady = useLanguage(language);
 
   useEffect(() => {
     const controller = new AbortController();
@@ -28,6 +30,7 @@ export function SignedInApp({ createBilling }: { createBilling: BillingFactory |
     };
   }, []);
 
+  if (!isLanguageReady) return null;
   return (
     <ThemeProvider scheme={theme} isPremium={isPremium}>
       <BillingContext value={billing}>

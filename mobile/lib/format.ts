@@ -1,7 +1,8 @@
 import { addCalendarDays, toLocalDate } from '@pawmanac/core/dates/calendarDate';
 import { MINUTE_MS } from '@pawmanac/core/limits';
+import { LANGUAGE_TAGS } from '@pawmanac/core/settings/languages';
 import { getLocales } from 'expo-localization';
-import { i18n } from './i18n';
+import { getLanguage, i18n } from './i18n';
 
 const DATE_STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
@@ -22,7 +23,8 @@ const numberFormatters = new Map<string, Intl.NumberFormat>();
 
 /** The app's language with the device's regional conventions. */
 export function getFormatLocale(): string {
-  return deviceLocale.regionCode ? `${i18n.language}-${deviceLocale.regionCode}` : i18n.language;
+  const tag = LANGUAGE_TAGS[getLanguage()];
+  return deviceLocale.regionCode ? `${tag}-${deviceLocale.regionCode}` : tag;
 }
 
 export function formatInstant(instant: Date | number | string, style: keyof typeof DATE_STYLES): string {

@@ -1,3 +1,5 @@
+import { chooseLanguage, type Language } from '@pawmanac/core/settings/languages';
+import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from '@/constants/translations/en';
@@ -18,3 +20,34 @@ void i18n.use(initReactI18next).init({
   // React renders strings as text.
   interpolation: { escapeValue: false },
 });
+
+let requestedLanguage: Language = 'en';
+
+export function getLanguage(): Language {
+  return chooseLanguage([i18n.language]);
+}
+
+export function resolveLanguage(setting: Language | null | undefined): Language {
+  return setting ?? chooseLanguage(getLocales().map(({ languageCode }) => languageCode));
+}
+
+async function loadChinese(): Promise<void> {
+  if (i18n.hasResourceBundle('zh', 'translation')) return;
+  const { zh } = await import('@/constants/translations/zh');
+  i18n.addResourceBundle('zh', 'translation', zh);
+}
+
+/**
+ * Switches to `setting`, or to the device's language without one. If a browser cannot download the
+ * strings, the current language stays.
+ */
+export async function applyLanguage(setting: Language | null | undefined): Promise<void> {
+  const language = resolveLanguage(setting);
+  requestedLanguage = language;
+  try {
+    if (language === 'zh') await loadChinese();
+  } catch {
+    return;
+  }
+  if (language === requestedLanguage && language !== i18n.language) await i18n.changeLanguage(language);
+}

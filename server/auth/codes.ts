@@ -1,9 +1,11 @@
 import { randomInt } from 'node:crypto';
 import { AppError } from '@pawmanac/core/errors';
-import { LIMITS, MINUTE_MS } from '@pawmanac/core/limits';
+import { LIMITS } from '@pawmanac/core/limits';
+import type { Language } from '@pawmanac/core/settings/languages';
 import type { ServerContext } from '../context';
 import { hashText } from '../hash';
 import { enforceHourlyLimit } from '../rateLimits/enforce';
+import { composeCodeMail } from './codeMail';
 
 interface CodeSubject {
   /** A code is valid only for the purpose that it was sent for. */
@@ -20,6 +22,7 @@ export async function sendCode(
   context: ServerContext,
   subject: CodeSubject,
   ipAddress: string,
+  language: Language = 'en',
 ): Promise<void> {
   await enforceHourlyLimit(context, {
     name: 'codes per IP address',
@@ -39,11 +42,7 @@ export async function sendCode(
     guessCount: 0,
   });
   try {
-    await context.mailer.sendMail({
-      to: subject.email,
-      subject: 'Your Pawmanac code',
-      text: `Your Pawmanac code is ${code}\n\nIt works once, for ${LIMITS.signInCodeLifetimeMs / MINUTE_MS} minutes. If you didn't ask for it, you can ignore this message.\n`,
-    });
+    await context.mailer.sendMail({ to: subject.email, ...composeCodeMail(code, subject.purpose, language) });
   } catch (error) {
     context.logger.error({ code: (error as NodeJS.ErrnoException).code }, 'SMTP delivery failed');
     throw new AppError('unavailable', 'the SMTP server did not accept the message');

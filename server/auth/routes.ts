@@ -11,8 +11,8 @@ export function createSignInRouter(context: ServerContext): Router {
   const parseJson = express.json({ limit: '4kb' });
   return Router()
     .post('/auth/code', parseJson, async (request, response) => {
-      const { email } = parseInput(codeRequestSchema, request.body);
-      await sendCode(context, { purpose: SIGN_IN_PURPOSE, email }, request.ip ?? '');
+      const { email, language } = parseInput(codeRequestSchema, request.body);
+      await sendCode(context, { purpose: SIGN_IN_PURPOSE, email }, request.ip ?? '', language);
       response.status(204).end();
     })
     .post('/auth/verify', parseJson, async (request, response) => {

@@ -1,3 +1,4 @@
+import { LANGUAGES, type Language } from '@pawmanac/core/settings/languages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignOut } from '@/hooks/account/useSignOut';
@@ -18,12 +19,15 @@ import { PremiumCard } from './PremiumCard';
 
 const THEME_CHOICES = [null, 'light', 'dark'] as const;
 
+/** Each name is in its own language, so that it can be found from any other. */
+const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', zh: '简体中文' };
+
 export function ProfileView(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { openSheet } = useOverlays();
   const user = useStoreSelector((state) => state.account.user);
-  const { theme = null } = useSettings();
+  const { theme = null, language = null } = useSettings();
   const updateSettings = useUpdateSettings();
   const signOut = useSignOut();
 
@@ -41,6 +45,17 @@ export function ProfileView(): ReactNode {
         />
         <Section title={t('profile.preferences')}>
           <Card>
+            <Field label={t('profile.language')}>
+              <Segments
+                label={t('profile.language')}
+                options={[
+                  { value: null, label: t('profile.deviceLanguage') },
+                  ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
+                ]}
+                value={language}
+                onChange={(value) => updateSettings({ language: value })}
+              />
+            </Field>
             <Field label={t('profile.theme')}>
               <Segments
                 label={t('profile.theme')}

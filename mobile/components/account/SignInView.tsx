@@ -6,6 +6,7 @@ import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import logo from '@/assets/logo.png';
 import { RADIUS, SPACING } from '@/constants/tokens';
+import { useLanguage } from '@/hooks/useLanguage';
 import { createStyles } from '@/hooks/useTheme';
 import { requestSignInCode, verifySignInCode } from '@/services/api/auth';
 import { createApiClient } from '@/services/api/client';
@@ -26,6 +27,7 @@ interface SignInViewProps {
 export function SignInView({ apiUrl, expiredEmail, onSignedIn }: SignInViewProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isLanguageReady = useLanguage(null);
   const { top, bottom } = useSafeAreaInsets();
   const api = useMemo(() => createApiClient({ apiUrl }), [apiUrl]);
   const [{ email, isCodeSent }, setStep] = useState({ email: expiredEmail ?? '', isCodeSent: false });
@@ -35,6 +37,7 @@ export function SignInView({ apiUrl, expiredEmail, onSignedIn }: SignInViewProps
     setStep({ email: address, isCodeSent: true });
   }
 
+  if (!isLanguageReady) return null;
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={styles.page}>
       <ScrollView

@@ -1,8 +1,9 @@
 import type { Credentials, User } from '@pawmanac/core/accounts/user';
+import { getLanguage } from '@/lib/i18n';
 import type { ApiClient } from './client';
 
 export async function requestSignInCode(api: ApiClient, email: string): Promise<void> {
-  await api.post('/auth/code', { email });
+  await api.post('/auth/code', { email, language: getLanguage() });
 }
 
 export async function verifySignInCode(api: ApiClient, email: string, code: string): Promise<Credentials> {

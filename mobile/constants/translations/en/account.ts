@@ -19,6 +19,8 @@ export const account = {
     preferences: 'Preferences',
     displayName: 'Display name',
     displayNameHint: 'Co-carers and the community see this name, never your e-mail address.',
+    language: 'Language',
+    deviceLanguage: 'Automatic',
     theme: 'Appearance',
     themes: { device: 'Device', light: 'Light', dark: 'Dark' },
     signOut: 'Sign out',

@@ -1,0 +1,30 @@
+import type { en } from '../en';
+import { account } from './account';
+import { attachments } from './attachments';
+import { care } from './care';
+import { common } from './common';
+import { community } from './community';
+import { drugs } from './drugs';
+import { expenses } from './expenses';
+import { health } from './health';
+import { kitchen } from './kitchen';
+import { ownership } from './ownership';
+import { pets } from './pets';
+import { records } from './records';
+import { spreadsheets } from './spreadsheets';
+
+export const zh: typeof en = {
+  ...common,
+  ...account,
+  ...pets,
+  ...records,
+  ...care,
+  ...health,
+  ...drugs,
+  ...expenses,
+  ...spreadsheets,
+  ...kitchen,
+  ...community,
+  ...ownership,
+  ...attachments,
+};
