@@ -8,6 +8,8 @@ export const healthDefinitions = {
   measurement: defineInput({
     schema: z.object({
       date: dateField,
+      /** The `HH:mm` wall time, which orders several measurements of one date. */
+      time: z.iso.time({ precision: -1 }).nullish(),
       weightKg: measureField,
       lengthCm: measureField,
       widthCm: measureField,

@@ -1,9 +1,21 @@
+import { convertWeight, type WeightUnit } from './convert';
+import type { UnitPreferences } from './preferences';
+
+type PreferredWeightUnit = UnitPreferences['weightUnit'];
+
 export interface DisplayWeight {
   value: number;
-  unit: 'g' | 'kg';
+  unit: WeightUnit;
+}
+
+/** Grams under 1 kg, else `preferredUnit`. */
+export function chooseWeightUnit(weightKg: number, preferredUnit: PreferredWeightUnit): WeightUnit {
+  return weightKg < 1 ? 'g' : preferredUnit;
 }
 
 /** Weights under 1 kg show in whole grams. */
-export function toDisplayWeight(weightKg: number): DisplayWeight {
-  return weightKg < 1 ? { value: Math.round(weightKg * 1000), unit: 'g' } : { value: weightKg, unit: 'kg' };
+export function toDisplayWeight(weightKg: number, preferredUnit: PreferredWeightUnit): DisplayWeight {
+  const unit = chooseWeightUnit(weightKg, preferredUnit);
+  const value = convertWeight(weightKg, 'kg', unit);
+  return { value: unit === 'g' ? Math.round(value) : value, unit };
 }

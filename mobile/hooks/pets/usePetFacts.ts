@@ -4,23 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { formatQuantity } from '@/lib/format';
 import type { ControlIconName } from '@/lib/icons';
 import { formatPetAge } from '@/lib/pets/display';
+import { useLatestWeightKg } from '../health/useLatestWeightKg';
+import { useUnits } from '../health/useUnits';
 import { useToday } from '../useClock';
-import { useEntities } from '../useEntities';
 
 const NO_VALUE = '–';
 
 export function usePetFacts(pet: Entity<'pet'>): { icon: ControlIconName; label: string; value: string }[] {
   const { t } = useTranslation();
   const today = useToday();
-  const weightKg = useEntities('measurement', pet.id).find(
-    (measurement) => measurement.weightKg !== null,
-  )?.weightKg;
+  const weightKg = useLatestWeightKg(pet.id);
+  const { weightUnit } = useUnits();
   return [
     { icon: 'gift-outline', label: t('pets.facts.age'), value: formatPetAge(pet, today) ?? NO_VALUE },
     {
       icon: 'scale-outline',
       label: t('pets.facts.weight'),
-      value: weightKg ? formatQuantity(toDisplayWeight(weightKg)) : NO_VALUE,
+      value: weightKg ? formatQuantity(toDisplayWeight(weightKg, weightUnit)) : NO_VALUE,
     },
     {
       icon: 'restaurant-outline',

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listBuiltInOptions, toCustomOption, type RecordTypeOption } from '@/lib/records/recordTypes';
 import { selectDeletedEntities } from '@/redux/selectors/entities';
+import { useUnits } from '../health/useUnits';
 import { useEntities } from '../useEntities';
 import { useStoreSelector } from '../useSession';
 
@@ -14,6 +15,7 @@ export interface RecordTypes {
 export function useRecordTypes(): RecordTypes {
   const { t } = useTranslation();
   const userId = useStoreSelector((state) => state.account.user.id);
+  const units = useUnits();
   const liveTypes = useEntities('recordType');
   const deletedOwnTypes = useStoreSelector((state) => selectDeletedEntities(state, 'recordType', userId));
 
@@ -26,7 +28,7 @@ export function useRecordTypes(): RecordTypes {
     ];
     const customOptions = [...new Map(customTypes.map((type) => [type.id, toCustomOption(type)])).values()];
     const options = [
-      ...listBuiltInOptions(t),
+      ...listBuiltInOptions(t, units),
       ...customOptions.sort((left, right) => left.name.localeCompare(right.name)),
     ];
     const optionById = new Map(options.map((option) => [option.id, option]));
@@ -37,5 +39,5 @@ export function useRecordTypes(): RecordTypes {
         optionById.get(id) ??
         toCustomOption({ id, name: t('records.quickAction'), hasValue: false, unit: null, archived: true }),
     };
-  }, [liveTypes, deletedOwnTypes, userId, t]);
+  }, [liveTypes, deletedOwnTypes, userId, units, t]);
 }

@@ -18,5 +18,5 @@ export function formatRecordValue(
     );
   if (value === null) return '';
   const readings = diastolic === null ? [value] : [value, diastolic];
-  return `${readings.map((reading) => formatNumber(reading, READING_FRACTION_DIGITS)).join('/')} ${unit ?? type.units[0] ?? ''}`.trim();
+  return `${readings.map((reading) => formatNumber(reading, READING_FRACTION_DIGITS)).join('/')} ${unit ?? type.defaultUnit}`.trim();
 }

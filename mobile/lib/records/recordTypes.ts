@@ -1,5 +1,6 @@
 import type { Entity } from '@pawmanac/core/entities/entity';
 import { BUILT_IN_TYPES, type BuiltInTypeKey } from '@pawmanac/core/records/builtInTypes';
+import type { UnitPreferences } from '@pawmanac/core/units/preferences';
 import type { TFunction } from 'i18next';
 import type { Tone } from '@/constants/themes';
 import type { SubjectIconName } from '../icons';
@@ -11,8 +12,10 @@ export interface RecordTypeOption {
   icon: SubjectIconName;
   tone: Tone;
   hasValue: boolean;
-  /** Default first. */
+  /** The user's preferred unit first. */
   units: readonly string[];
+  /** The unit of a record whose `unit` is null; it does not depend on the user's preference. */
+  defaultUnit: string;
   builtInKey?: BuiltInTypeKey;
   /** Its records still open, but forms do not offer it. */
   isArchived: boolean;
@@ -36,13 +39,22 @@ const APPEARANCE_BY_KEY: Record<BuiltInTypeKey, Pick<RecordTypeOption, 'icon' | 
   respiratoryRate: { icon: 'lungs', tone: 'measure' },
 };
 
-export function listBuiltInOptions(t: TFunction): RecordTypeOption[] {
+function sortPreferredFirst(units: readonly string[], preferences: UnitPreferences): string[] {
+  const preferredUnits: string[] = Object.values(preferences);
+  return [
+    ...units.filter((unit) => preferredUnits.includes(unit)),
+    ...units.filter((unit) => !preferredUnits.includes(unit)),
+  ];
+}
+
+export function listBuiltInOptions(t: TFunction, preferences: UnitPreferences): RecordTypeOption[] {
   return BUILT_IN_TYPES.map(({ id, key, units }) => ({
     id,
     name: t(`records.types.${key}`),
     ...APPEARANCE_BY_KEY[key],
     hasValue: units.length > 0,
-    units,
+    units: sortPreferredFirst(units, preferences),
+    defaultUnit: units[0] ?? '',
     builtInKey: key,
     isArchived: false,
   }));
@@ -66,6 +78,7 @@ export function toCustomOption({
     tone: hasValue ? 'measure' : 'neutral',
     hasValue,
     units: hasValue && unit ? [unit] : [],
+    defaultUnit: unit ?? '',
     isArchived: Boolean(archived || deleted),
   };
 }
