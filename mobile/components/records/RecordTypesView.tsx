@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUnits } from '@/hooks/health/useUnits';
 import { useEntities } from '@/hooks/useEntities';
 import { useOverlays } from '@/hooks/useOverlays';
 import { useStoreSelector } from '@/hooks/useSession';
@@ -26,6 +27,7 @@ function TypeRow({ type, onPress }: { type: RecordTypeOption; onPress?: () => vo
 export function RecordTypesView(): ReactNode {
   const { t } = useTranslation();
   const { openSheet } = useOverlays();
+  const units = useUnits();
   const ownTypes = useEntities(
     'recordType',
     useStoreSelector((state) => state.account.user.id),
@@ -60,7 +62,7 @@ export function RecordTypesView(): ReactNode {
           ))}
         </Section>
         <Section title={t('recordTypes.builtIn')}>
-          {listBuiltInOptions(t).map((type) => (
+          {listBuiltInOptions(t, units).map((type) => (
             <TypeRow key={type.id} type={type} />
           ))}
         </Section>
