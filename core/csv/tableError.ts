@@ -1,0 +1,23 @@
+import { LIMITS, MEGABYTE } from '../limits';
+
+const MESSAGES = {
+  tooLarge: `The file is larger than ${LIMITS.importBytes / MEGABYTE} MB.`,
+  tooManyRows: `The file has more than ${LIMITS.importRows} rows.`,
+  notUtf8: 'The file is not UTF-8 text. Save it as "CSV UTF-8".',
+  empty: 'The file has no rows.',
+  unbalancedQuote: 'A cell starts with a quotation mark and does not end with one.',
+};
+
+type TableErrorCode = keyof typeof MESSAGES;
+
+/** A file that cannot be read as a table. The app translates `code`. */
+export class TableError extends Error {
+  readonly code: TableErrorCode;
+  readonly lineNumber: number | undefined;
+
+  constructor(code: TableErrorCode, lineNumber?: number) {
+    super(lineNumber === undefined ? MESSAGES[code] : `Line ${lineNumber}: ${MESSAGES[code]}`);
+    this.code = code;
+    this.lineNumber = lineNumber;
+  }
+}
