@@ -51,11 +51,25 @@ function countFilledCells({ cells }: TableRow): number {
   return cells.filter(Boolean).length;
 }
 
-function listHeaderCandidates(text: string, separator: string, isKnownName: ColumnNamePredicate): HeaderCandidate[] {
-  const { data } = Papa.parse<string[]>(text, { delimiter: separator, newline: '\n', preview: HEADER_SEARCH_ROW_COUNT, fastMode: false });
+function listHeaderCandidates(
+  text: string,
+  separator: string,
+  isKnownName: ColumnNamePredicate,
+): HeaderCandidate[] {
+  const { data } = Papa.parse<string[]>(text, {
+    delimiter: separator,
+    newline: '\n',
+    preview: HEADER_SEARCH_ROW_COUNT,
+    fastMode: false,
+  });
   const rows = toTableRows(data).filter(({ cells }) => cells.length > 0);
   const splitCellCount = rows.flatMap(({ cells }) => (cells.length > 1 ? cells : [])).length;
-  return rows.map((row) => ({ separator, row, knownNameCount: row.cells.filter(isKnownName).length, splitCellCount }));
+  return rows.map((row) => ({
+    separator,
+    row,
+    knownNameCount: row.cells.filter(isKnownName).length,
+    splitCellCount,
+  }));
 }
 
 /** The first row with the most known column names, under the separator that yields them. */
@@ -85,7 +99,9 @@ export function readTable(bytes: Uint8Array, isKnownName: ColumnNamePredicate): 
   const [quoteError] = errors;
   if (quoteError) throw new TableError('unbalancedQuote', allRows[quoteError.row ?? 0]?.lineNumber);
 
-  const rows = allRows.filter(({ lineNumber, cells }) => lineNumber > header.row.lineNumber && cells.length > 0);
+  const rows = allRows.filter(
+    ({ lineNumber, cells }) => lineNumber > header.row.lineNumber && cells.length > 0,
+  );
   if (rows.length > LIMITS.importRows) throw new TableError('tooManyRows');
   return { header: header.row.cells, rows };
 }

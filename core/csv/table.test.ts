@@ -48,7 +48,15 @@ test('a file past the row limit is rejected', () => {
 });
 
 test('the writer emits a byte-order mark and escapes formulas but not numbers', () => {
-  expect(writeTable(['food', 'minKg'], [['猫饭', -1], ['=1+1', null]])).toBe("\uFEFFfood,minKg\r\n猫饭,-1\r\n'=1+1,\r\n");
+  expect(
+    writeTable(
+      ['food', 'minKg'],
+      [
+        ['猫饭', -1],
+        ['=1+1', null],
+      ],
+    ),
+  ).toBe("\uFEFFfood,minKg\r\n猫饭,-1\r\n'=1+1,\r\n");
 });
 
 test('any trimmed text survives a round trip', () => {

@@ -1,1 +1,3 @@
-export const expenseSettingsShape = {};
+import { currencyField } from '../money/fields';
+
+export const expenseSettingsShape = { currency: currencyField.nullish() };
