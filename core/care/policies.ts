@@ -1,3 +1,19 @@
 import type { EntityPolicies } from '../entities/policy';
 
-export const carePolicies = {} satisfies EntityPolicies;
+export const carePolicies = {
+  reminder: { spaceKind: 'either', writer: 'author', restPath: 'reminders' },
+  medicine: {
+    spaceKind: 'pet',
+    writer: 'author',
+    linkedFields: [
+      ['timeZone', 'startDate', 'times', 'repeat', 'interval', 'endDate', 'pastSchedules'],
+      ['supply', 'supplyCountedAt'],
+    ],
+  },
+  /** One person's answer to one occurrence. For a medicine, this is the dose. */
+  completion: { spaceKind: 'either', writer: 'author', timeField: 'at' },
+  feedLog: { spaceKind: 'pet', writer: 'author', timeField: 'at', restPath: 'feed-logs' },
+  item: { spaceKind: 'user', writer: 'author', restPath: 'items' },
+  mute: { spaceKind: 'user', writer: 'author' },
+  snooze: { spaceKind: 'user', writer: 'author', linkedFields: [['dueAt', 'until']] },
+} satisfies EntityPolicies;
