@@ -1,3 +1,6 @@
+import { coupons } from '../../db/schema/community';
 import type { CatalogSource } from '../source';
 
-export const communityCatalogSources = {} satisfies Record<string, CatalogSource>;
+export const communityCatalogSources = {
+  coupons: { table: coupons, isKeptOnDevice: false },
+} satisfies Record<string, CatalogSource>;
