@@ -5,7 +5,7 @@ import { users } from '../db/schema/auth';
 import { members, spaceCommits, spaces } from '../db/schema/sync';
 
 export type Space = typeof spaces.$inferSelect;
-type Membership = typeof members.$inferSelect;
+export type Membership = typeof members.$inferSelect;
 
 export interface SpaceStore {
   /** Returns false if `id` was ever used. */
@@ -14,7 +14,9 @@ export interface SpaceStore {
   /** Locks in id order, until the transaction ends. */
   lockSpaces(ids: readonly string[]): Promise<Space[]>;
   /** Stores each space's new version and tag, and adds the tag to its commit history. */
-  saveCommits(commits: readonly Space[]): Promise<void>;
+  saveCommits(commits: readonly Pick<Space, 'id' | 'version' | 'tag'>[]): Promise<void>;
+  /** The ids of the spaces whose commit history holds the given tag. */
+  listIdsWithCommit(commits: readonly Pick<Space, 'id' | 'tag'>[]): Promise<string[]>;
   /** The user's current and former memberships. */
   listMemberships(userId: string): Promise<Membership[]>;
   /** Current and former members, in joining order. */
@@ -49,6 +51,14 @@ export function createSpaceStore(connection: Connection): SpaceStore {
           returning incoming.id, incoming.tag
         )
         insert into ${spaceCommits} (space, tag) select id, tag from updated on conflict do nothing`);
+    },
+    async listIdsWithCommit(commits) {
+      const incoming = sql`jsonb_to_recordset(${JSON.stringify(commits)}) as incoming(id uuid, tag bigint)`;
+      const rows = await connection
+        .select({ id: spaceCommits.space })
+        .from(spaceCommits)
+        .where(sql`(${spaceCommits.space}, ${spaceCommits.tag}) in (select id, tag from ${incoming})`);
+      return rows.map(({ id }) => id);
     },
     listMemberships: (userId) => connection.select().from(members).where(eq(members.userId, userId)),
     async listMembers(spaceIds) {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { compareStrings } from '@pawmanac/core/collections';
 import { getRowKey } from '@pawmanac/core/sync/protocol';
 import type { SpaceStore } from '@pawmanac/server/spaces/store';
@@ -11,7 +12,8 @@ export function createSpaceStore(tables: Tables): SpaceStore {
       .filter(({ id }) => ids.includes(id))
       .sort((left, right) => compareStrings(left.id, right.id));
   return {
-    insertSpace: async (id) => tables.insertRow('spaces', id, { id, version: 0, tag: 0 }),
+    insertSpace: async (id) =>
+      tables.insertRow('spaces', id, { id, version: 0, tag: 0, signingKey: randomUUID() }),
     listSpaces,
     lockSpaces: listSpaces,
     async saveCommits(commits) {
@@ -20,6 +22,10 @@ export function createSpaceStore(tables: Tables): SpaceStore {
         tables.insertRow('spaceCommits', `${commit.id}/${commit.tag}`, commit);
       }
     },
+    listIdsWithCommit: async (commits) =>
+      commits
+        .filter(({ id, tag }) => tables.getTable('spaceCommits').has(`${id}/${tag}`))
+        .map(({ id }) => id),
     listMemberships: async (userId) =>
       tables.listRows('members').filter((member) => member.userId === userId),
     listMembers: async (spaceIds) =>

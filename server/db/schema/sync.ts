@@ -20,6 +20,8 @@ export const spaces = pgTable('spaces', {
   id: uuid().primaryKey(),
   version: integer().notNull().default(0),
   tag: bigint({ mode: 'number' }).notNull().default(0),
+  /** The key of a user's private space signs their cursors. It never leaves the server. */
+  signingKey: uuid().notNull().defaultRandom(),
 });
 
 /** Every tag that a space has had. A cursor with another tag comes from before a restore. */
