@@ -7,7 +7,7 @@ import { FOOD_GROUPS, KITCHEN_LIMITS } from './options';
 const MAX_MICRONUTRIENT_VALUE = 1e8;
 
 export const percentField = z.number().min(0).max(100);
-export const micronutrientField = z.number().min(0).max(MAX_MICRONUTRIENT_VALUE);
+const micronutrientField = z.number().min(0).max(MAX_MICRONUTRIENT_VALUE);
 
 /** The fields that an ingredient copies from a reference food. A null or absent figure is unknown, not zero. */
 export const compositionShape = {
@@ -24,3 +24,5 @@ export const compositionShape = {
   /** True if the figures were measured per 100 g of the boneless part only. */
   isMeasuredBoneless: z.boolean().default(false),
 };
+
+export type Composition = z.output<z.ZodObject<typeof compositionShape>>;

@@ -30,8 +30,9 @@ export const FOOD_GROUPS = [
 export const KITCHEN_LIMITS = {
   recipeLines: 100,
   servings: 1000,
-  /** For a recipe line, a stock count or a purchase. */
-  grams: 10_000_000,
+  /** For a recipe line, a stock count or a purchase. Stock is exact to `minGrams`. */
+  minGrams: 0.001,
+  maxGrams: 10_000_000,
   pricePerKg: 99_999_999,
   minPetKg: 0.1,
   maxPetKg: 100,

@@ -1,3 +1,14 @@
 import type { EntityPolicies } from '../entities/policy';
 
-export const kitchenPolicies = {} satisfies EntityPolicies;
+export const kitchenPolicies = {
+  ingredient: {
+    spaceKind: 'user',
+    writer: 'author',
+    linkedFields: [['pricePerKg', 'currency']],
+    restPath: 'ingredients',
+  },
+  recipe: { spaceKind: 'user', writer: 'author', restPath: 'recipes' },
+  stockMovement: { spaceKind: 'user', writer: 'author', timeField: 'at' },
+  /** A cooked batch. It takes its lines from stock itself, so deleting it puts them back. */
+  batch: { spaceKind: 'user', writer: 'author', timeField: 'at' },
+} satisfies EntityPolicies;

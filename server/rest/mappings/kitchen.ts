@@ -1,3 +1,40 @@
-import type { RestMappings } from '../mapping';
+import { randomUUID } from 'node:crypto';
+import { toEntity, type Entity } from '@pawmanac/core/entities/entity';
+import type { EntityType } from '@pawmanac/core/entities/registry';
+import { parseInput } from '@pawmanac/core/entities/validate';
+import { stockField } from '@pawmanac/core/kitchen/schemas';
+import { calculateStock, getNextEventTime, type StockEvent } from '@pawmanac/core/kitchen/stock';
+import { buildCreate } from '@pawmanac/core/sync/writes';
+import type { RestMappings, RestScope } from '../mapping';
 
-export const kitchenMappings: RestMappings = {};
+async function listOwnEntities<Type extends EntityType>(
+  { stores, user }: RestScope,
+  type: Type,
+): Promise<Entity<Type>[]> {
+  return (await stores.rows.listLiveRows({ spaceIds: [user.id], type })).map(toEntity<Type>);
+}
+
+async function listStockEvents(scope: RestScope): Promise<StockEvent[]> {
+  return [...(await listOwnEntities(scope, 'stockMovement')), ...(await listOwnEntities(scope, 'batch'))];
+}
+
+export const kitchenMappings: RestMappings = {
+  /** `stockG` is read from the stock events, and writing it records a count. */
+  ingredient: {
+    async readFields(rows, scope) {
+      const stock = calculateStock(await listStockEvents(scope));
+      return rows.map(({ id }) => ({ stockG: stock.get(id) ?? 0 }));
+    },
+    async splitBody({ stockG, ...fields }, { space, id }, scope) {
+      if (stockG === undefined) return { fields, writes: [] };
+      const grams = parseInput(stockField, stockG, 'stockG');
+      const events = await listStockEvents(scope);
+      if (grams === (calculateStock(events).get(id) ?? 0)) return { fields, writes: [] };
+      const count = buildCreate(
+        { type: 'stockMovement', space, id: randomUUID() },
+        { ingredientId: id, at: getNextEventTime(events, scope.now), kind: 'count', grams },
+      );
+      return { fields, writes: [count] };
+    },
+  },
+};
