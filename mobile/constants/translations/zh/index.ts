@@ -11,6 +11,7 @@ import { kitchen } from './kitchen';
 import { ownership } from './ownership';
 import { pets } from './pets';
 import { records } from './records';
+import { recovery } from './recovery';
 import { spreadsheets } from './spreadsheets';
 
 export const zh: typeof en = {
@@ -27,4 +28,5 @@ export const zh: typeof en = {
   ...community,
   ...ownership,
   ...attachments,
+  ...recovery,
 };
