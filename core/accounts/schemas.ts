@@ -15,3 +15,6 @@ const languageField = z.enum(LANGUAGES).optional();
 export const codeRequestSchema = z.object({ email: emailField, language: languageField });
 export const verifyRequestSchema = z.object({ email: emailField, code: signInCodeField });
 export const profileSchema = z.object({ displayName: nameField });
+export const deletionCodeRequestSchema = z.object({ language: languageField });
+export const confirmationSchema = z.object({ code: signInCodeField });
+export const emailChangeSchema = verifyRequestSchema.extend({ language: languageField });

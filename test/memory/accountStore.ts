@@ -1,5 +1,67 @@
+import { listUnique } from '@pawmanac/core/collections';
+import type { AccountStore } from '@pawmanac/server/account/store';
 import type { Tables } from './tables';
 
-export function createAccountStore(_tables: Tables) {
-  return {};
+export function createAccountStore(tables: Tables): AccountStore {
+  function deleteRows(tableName: string, isMatch) {
+    const table = tables.getTable(tableName);
+    const matches = [...table].filter(([, row]) => isMatch(row));
+    for (const [key] of matches) table.delete(key);
+    return matches.map(([, row]) => row);
+  }
+  const listDeletions = (deletedBefore: Date) =>
+    tables.listRows('deletions').filter(({ deletedAt }) => deletedAt <= deletedBefore);
+  const isReferenced = ({ key }) =>
+    tables.listRows('mediaReferences').some(({ keys }) => keys.includes(key)) ||
+    tables
+      .listRows('posts')
+      .some((post) => tables.getTable('users').has(post.authorId) && post.mediaKeys.includes(key));
+
+  return {
+    async deleteUser(userId) {
+      tables.getTable('users').delete(userId);
+      for (const tableName of ['tokens', 'members', 'acceptedMutations'])
+        deleteRows(tableName, (row) => row.userId === userId);
+    },
+    async deleteOtherTokens(userId, keptTokenHash) {
+      deleteRows('tokens', (token) => token.userId === userId && token.tokenHash !== keptTokenHash);
+    },
+    async deleteExpiredCredentials(now, idleCutoff) {
+      for (const tableName of ['codes', 'rateLimits'])
+        deleteRows(tableName, ({ expiresAt }) => expiresAt <= now);
+      deleteRows('tokens', ({ lastUsedAt }) => lastUsedAt <= idleCutoff);
+    },
+    listSpacesWithDeletions: async (deletedBefore) =>
+      listUnique(listDeletions(deletedBefore).map(({ space }) => space)),
+    listDeletedRowIds: async (spaceId, deletedBefore, limit) =>
+      listDeletions(deletedBefore)
+        .filter(({ space }) => space === spaceId)
+        .map(({ id }) => id)
+        .slice(0, limit),
+    async deleteSpaceContent(spaceId) {
+      const isInSpace = ({ space }) => space === spaceId;
+      for (const tableName of ['rows', 'deletions']) deleteRows(tableName, isInSpace);
+      return deleteRows('mediaReferences', isInSpace).flatMap(({ keys }) => keys);
+    },
+    async scheduleUnreferencedMedia(dueAt, { keys, uploaderId }) {
+      const schedule = tables.getTable('mediaDeletions');
+      for (const file of tables.listRows('media')) {
+        const isSelected =
+          (!keys || keys.includes(file.key)) && (!uploaderId || file.uploaderId === uploaderId);
+        const isDueEarlier = schedule.get(file.key)?.dueAt <= dueAt;
+        if (isSelected && !isDueEarlier && !isReferenced(file))
+          schedule.set(file.key, { key: file.key, dueAt });
+      }
+    },
+    unscheduleReferencedMedia: async () => void deleteRows('mediaDeletions', isReferenced),
+    listDueMedia: async (now, limit) =>
+      tables
+        .listRows('mediaDeletions')
+        .filter((deletion) => deletion.dueAt <= now && !isReferenced(deletion))
+        .map(({ key }) => tables.getTable('media').get(key))
+        .slice(0, limit),
+    async deleteMedia(key) {
+      for (const tableName of ['media', 'mediaDeletions']) tables.getTable(tableName).delete(key);
+    },
+  };
 }
