@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { OverlayProvider } from '@/components/overlays/OverlayProvider';
 import { TabBar } from '@/components/shell/TabBar';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
+import { Slot } from '@/components/ui/Slot';
 import { useTheme } from '@/hooks/useTheme';
 import { sortByOrder } from '@/lib/features';
 import { FEATURES } from './features';
@@ -51,6 +52,7 @@ export function Navigation(): ReactNode {
             <Stack.Screen key={name} name={name} component={component as ComponentType} />
           ))}
         </Stack.Navigator>
+        <Slot name="background" props={{}} />
       </OverlayProvider>
     </NavigationContainer>
   );

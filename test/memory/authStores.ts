@@ -42,5 +42,9 @@ export function createRateLimitStore(tables: Tables): RateLimitStore {
       tables.getTable('rateLimits').set(keyHash, next);
       return next.hitCount;
     },
+    async decrementHits(keyHash) {
+      const current = tables.getTable('rateLimits').get(keyHash);
+      if (current) tables.updateRow('rateLimits', keyHash, { hitCount: Math.max(0, current.hitCount - 1) });
+    },
   };
 }

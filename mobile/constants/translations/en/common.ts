@@ -69,6 +69,7 @@ export const common = {
     unavailable: 'The service is unavailable right now. Try again shortly.',
   },
   crash: { title: 'Something went wrong', message: 'Everything you saved is still on this device.' },
+  update: { ready: 'A new version is ready.', reload: 'Reload' },
   sync: {
     title: 'Sync',
     status: {

@@ -71,6 +71,7 @@ export const common: typeof english = {
     unavailable: '服务暂时不可用，请稍后再试。',
   },
   crash: { title: '出错了', message: '你保存过的内容都还在本机上。' },
+  update: { ready: '新版本已就绪。', reload: '重新加载' },
   sync: {
     title: '同步',
     status: {
