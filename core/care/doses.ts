@@ -24,7 +24,7 @@ export interface DoseEntry {
 }
 
 /** True if two doses answer the same occurrence or are closer than the medicine's minimum gap. */
-export function areDosesInConflict({ minGapHours }: Medicine, left: DoseTimes, right: DoseTimes): boolean {
+function areDosesInConflict({ minGapHours }: Medicine, left: DoseTimes, right: DoseTimes): boolean {
   const areScheduled = left.dueAt !== null && right.dueAt !== null;
   if (areScheduled && left.dueAt === right.dueAt) return true;
   const distanceMs = Math.abs(Date.parse(left.at) - Date.parse(right.at));
@@ -34,6 +34,18 @@ export function areDosesInConflict({ minGapHours }: Medicine, left: DoseTimes, r
 
 export function listGivenDoses(medicine: Medicine, completions: readonly Completion[]): Completion[] {
   return completions.filter(({ taskId, status }) => taskId === medicine.id && status === 'done');
+}
+
+/** The latest given dose that a new dose at `at` would conflict with. `completions` is newest first. */
+export function findConflictingDose(
+  medicine: Medicine,
+  completions: readonly Completion[],
+  { at, occurrence }: { at: string; occurrence: Occurrence | undefined },
+): Completion | undefined {
+  const dueTimes = occurrence?.aliases.map((alias) => new Date(alias).toISOString()) ?? [null];
+  return listGivenDoses(medicine, completions).find((dose) =>
+    dueTimes.some((dueAt) => areDosesInConflict(medicine, dose, { at, dueAt })),
+  );
 }
 
 /** Maps each instant of an occurrence that a schedule change moved to the occurrence's final instant. */
@@ -65,7 +77,7 @@ export function findPossibleDoubleIds(medicine: Medicine, completions: readonly 
 }
 
 /** An unanswered dose due before this instant is missed: a later one has come due, or a day has passed. */
-export function getMissedCutoff(medicine: Medicine, now: number): number {
+function getMissedCutoff(medicine: Medicine, now: number): number {
   return listOccurrences(medicine, { start: now - DAY_MS, end: now + 1 }).at(-1)?.dueAt ?? now - DAY_MS;
 }
 

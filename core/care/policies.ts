@@ -16,4 +16,6 @@ export const carePolicies = {
   item: { spaceKind: 'user', writer: 'author', restPath: 'items' },
   mute: { spaceKind: 'user', writer: 'author' },
   snooze: { spaceKind: 'user', writer: 'author', linkedFields: [['dueAt', 'until']] },
+  /** The owner's open offer of the pet to a member. */
+  handover: { spaceKind: 'pet', writer: 'server' },
 } satisfies EntityPolicies;

@@ -107,6 +107,8 @@ export const careDefinitions = {
       remindDaysBefore: dayCountField.default(7),
     }),
   }),
+  /** `toUserId` is null once the offer is answered or withdrawn. */
+  handover: defineInput({ schema: z.object({ toUserId: idField.nullable() }) }),
   /** `targetId` is a pet, a reminder or a medicine. */
   mute: defineInput({ schema: z.object({ targetId: idField, isMuted: z.boolean() }) }),
   snooze: defineInput({ schema: z.object({ taskId: idField, dueAt: instantField, until: instantField }) }),
