@@ -1,6 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { buildCareState, buildCompletion, buildMedicine, buildPet, buildReminder, formatUtc, parseUtc, toIsoInstant } from '../../test/support/care';
+import {
+  buildCareState,
+  buildCompletion,
+  buildMedicine,
+  buildPet,
+  buildReminder,
+  formatUtc,
+  parseUtc,
+  toIsoInstant,
+} from '../../test/support/care';
 import { buildAgenda, listMultiPetGroups } from './agenda';
 import { isOpen } from './careState';
 import { buildPastSchedules } from './occurrences';
@@ -14,15 +23,22 @@ function listOpenTimes(tasks, now: number, completions = []) {
 }
 
 test('an unanswered monthly reminder stays overdue', () => {
-  expect(listOpenTimes([buildReminder('2026-11-05 09:00', { repeat: 'monthly' })], NOON)).toEqual(['2027-01-05 09:00']);
+  expect(listOpenTimes([buildReminder('2026-11-05 09:00', { repeat: 'monthly' })], NOON)).toEqual([
+    '2027-01-05 09:00',
+  ]);
 });
 
 test('a daily reminder ten years old is due once', () => {
-  expect(listOpenTimes([buildReminder('2017-01-08 09:00', { repeat: 'daily' })], NOON)).toEqual(['2027-01-08 09:00']);
+  expect(listOpenTimes([buildReminder('2017-01-08 09:00', { repeat: 'daily' })], NOON)).toEqual([
+    '2027-01-08 09:00',
+  ]);
 });
 
 test('an hourly reminder shows its latest and next occurrence', () => {
-  expect(listOpenTimes([buildReminder('2027-01-01 09:30', { repeat: 'hourly' })], NOON)).toEqual(['2027-01-08 11:30', '2027-01-08 12:30']);
+  expect(listOpenTimes([buildReminder('2027-01-01 09:30', { repeat: 'hourly' })], NOON)).toEqual([
+    '2027-01-08 11:30',
+    '2027-01-08 12:30',
+  ]);
 });
 
 test('a one-off reminder done on an earlier day is finished', () => {
@@ -64,7 +80,11 @@ describe('changing a schedule', () => {
     const addDate = (time: string) => `2027-01-08 ${time}`;
     const now = parseUtc(addDate(at));
     const before = buildMedicine({ startDate: '2027-01-08', times: from });
-    const after = { ...before, times: to, pastSchedules: buildPastSchedules(before, { ...before, times: to }, now) };
+    const after = {
+      ...before,
+      times: to,
+      pastSchedules: buildPastSchedules(before, { ...before, times: to }, now),
+    };
     const doses = given.map((time) => buildCompletion(before, addDate(time)));
     expect(listOpenTimes([after], now, doses)).toEqual(open.map(addDate));
   });

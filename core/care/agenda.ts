@@ -45,7 +45,11 @@ function isStillExpected({ task, schedule }: ScheduledTask, { dueAt }: Occurrenc
   return listDueTimes(schedule, day).length > 0;
 }
 
-function listCurrentOccurrences({ task, schedule }: ScheduledTask, today: TimeRange, now: number): Occurrence[] {
+function listCurrentOccurrences(
+  { task, schedule }: ScheduledTask,
+  today: TimeRange,
+  now: number,
+): Occurrence[] {
   const occurrences = listOccurrences(schedule, today);
   const elapsed = occurrences.filter(({ dueAt }) => dueAt <= now);
   const remaining = occurrences.slice(elapsed.length);
@@ -56,7 +60,12 @@ function listCurrentOccurrences({ task, schedule }: ScheduledTask, today: TimeRa
   return isHourlyReminder ? [...elapsed.slice(-1), ...remaining.slice(0, 1)] : [...elapsed, ...remaining];
 }
 
-function listCurrentEntries(state: CareState, scheduled: ScheduledTask, today: TimeRange, now: number): DueEntry[] {
+function listCurrentEntries(
+  state: CareState,
+  scheduled: ScheduledTask,
+  today: TimeRange,
+  now: number,
+): DueEntry[] {
   const { task, schedule } = scheduled;
   const yesterday = toZonedDate(today.start - 1, schedule.timeZone);
   if (task.type === 'medicine' && task.endDate !== null && task.endDate < yesterday) return [];
@@ -93,7 +102,9 @@ export function buildAgenda(state: CareState, now: number): Agenda {
     current: sortEntries(current, state),
     upcoming: sortEntries(upcoming, state),
     paused: state.tasks.filter((task) => isPaused(state, task)),
-    finished: activeTasks.map(({ task }) => task).filter((task) => task.type === 'reminder' && !listedTasks.has(task)),
+    finished: activeTasks
+      .map(({ task }) => task)
+      .filter((task) => task.type === 'reminder' && !listedTasks.has(task)),
   };
 }
 

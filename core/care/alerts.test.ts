@@ -1,16 +1,30 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { buildCareState, buildCompletion, buildEntity, buildItem, buildMedicine, buildPet, buildReminder, formatUtc, parseUtc, toIsoInstant } from '../../test/support/care';
+import {
+  buildCareState,
+  buildCompletion,
+  buildEntity,
+  buildItem,
+  buildMedicine,
+  buildPet,
+  buildReminder,
+  formatUtc,
+  parseUtc,
+  toIsoInstant,
+} from '../../test/support/care';
 import { MAX_PENDING_ALERTS, planAlerts } from './alerts';
 
 const NOW = parseUtc('2027-01-08 06:00');
 
 const listAlerts = (tasks, overrides = {}) => planAlerts(buildCareState(tasks, overrides), NOW, {}).alerts;
-const listAlertTimes = (tasks, overrides = {}) => listAlerts(tasks, overrides).map(({ fireAt }) => formatUtc(fireAt));
+const listAlertTimes = (tasks, overrides = {}) =>
+  listAlerts(tasks, overrides).map(({ fireAt }) => formatUtc(fireAt));
 
 test('alerts of the same minute are joined', () => {
   const pets = Array.from({ length: 12 }, () => buildPet({}, randomUUID()));
-  const medicines = pets.map(({ id }) => buildMedicine({ space: id, times: ['08:00', '20:00'], endDate: '2027-01-14' }));
+  const medicines = pets.map(({ id }) =>
+    buildMedicine({ space: id, times: ['08:00', '20:00'], endDate: '2027-01-14' }),
+  );
   expect(listAlerts(medicines, { pets }).map(({ entries }) => entries.length)).toEqual(Array(14).fill(12));
 });
 
@@ -41,13 +55,19 @@ test.each(['id', 'space'])("muting a task's %s removes its alerts", (field) => {
 
 test('a snoozed overdue reminder alerts when the snooze ends', () => {
   const reminder = buildReminder('2027-01-05 09:00');
-  const snooze = buildEntity('snooze', { taskId: reminder.id, dueAt: reminder.fireAt, until: toIsoInstant('2027-01-08 07:00') });
+  const snooze = buildEntity('snooze', {
+    taskId: reminder.id,
+    dueAt: reminder.fireAt,
+    until: toIsoInstant('2027-01-08 07:00'),
+  });
   expect(listAlertTimes([reminder], { snoozes: [snooze] })).toEqual(['2027-01-08 07:00']);
 });
 
 describe('item reminders', () => {
   test('the alert is at 09:00 local time, 7 days before expiry', () => {
-    expect(listAlertTimes([buildItem({ expiresAt: '2027-02-08' })], { timeZone: 'Asia/Shanghai' })).toEqual(['2027-02-01 01:00']);
+    expect(listAlertTimes([buildItem({ expiresAt: '2027-02-08' })], { timeZone: 'Asia/Shanghai' })).toEqual([
+      '2027-02-01 01:00',
+    ]);
   });
 
   test('a reminder whose time has passed fires once', () => {

@@ -67,7 +67,9 @@ function listSoonestAlerts(state: CareState, tasks: readonly ScheduledTask[], no
     alerts = joinByMinute(tasks.flatMap((task) => listAlertEntries(state, task, range)));
     const maxCount = MAX_PENDING_ALERTS + alerts.filter(({ fireAt }) => fireAt <= now).length;
     if (alerts.length > maxCount)
-      return alerts.slice(0, maxCount).map((alert, index) => ({ ...alert, isLastScheduled: index === maxCount - 1 }));
+      return alerts
+        .slice(0, maxCount)
+        .map((alert, index) => ({ ...alert, isLastScheduled: index === maxCount - 1 }));
   }
   return alerts;
 }

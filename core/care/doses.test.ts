@@ -15,15 +15,24 @@ function describeHistory(medicine, completions = [], deathDate = null) {
 describe('history', () => {
   test('lists given, skipped and missed doses, but not one that is only late', () => {
     const medicine = buildMedicine();
-    const completions = [buildCompletion(medicine, '2027-01-02 08:00', { status: 'skipped' }), buildCompletion(medicine, '2027-01-01 08:00')];
-    expect(describeHistory(medicine, completions)).toEqual(['2027-01-03 08:00 missed', '2027-01-02 08:00 skipped', '2027-01-01 08:00 given']);
+    const completions = [
+      buildCompletion(medicine, '2027-01-02 08:00', { status: 'skipped' }),
+      buildCompletion(medicine, '2027-01-01 08:00'),
+    ];
+    expect(describeHistory(medicine, completions)).toEqual([
+      '2027-01-03 08:00 missed',
+      '2027-01-02 08:00 skipped',
+      '2027-01-01 08:00 given',
+    ]);
   });
 
   test('no past dose turns missed when the time changes', () => {
     const before = buildMedicine({ startDate: '2027-01-03' });
     const after = { ...before, times: ['09:00'] };
     const medicine = { ...after, pastSchedules: buildPastSchedules(before, after, NOW) };
-    expect(describeHistory(medicine, [buildCompletion(before, '2027-01-03 08:00')])).toEqual(['2027-01-03 08:00 given']);
+    expect(describeHistory(medicine, [buildCompletion(before, '2027-01-03 08:00')])).toEqual([
+      '2027-01-03 08:00 given',
+    ]);
   });
 
   test('nothing is missed before the course was entered', () => {
@@ -43,7 +52,10 @@ describe('logging at 09:30', () => {
   }
 
   test('the 07:00 dose records 07:00 and when it was given', () => {
-    expect(logFirstDose({ times: ['07:00', '19:00'] })).toEqual({ dueAt: '2027-01-04 07:00', at: '2027-01-04 09:30' });
+    expect(logFirstDose({ times: ['07:00', '19:00'] })).toEqual({
+      dueAt: '2027-01-04 07:00',
+      at: '2027-01-04 09:30',
+    });
   });
 
   test('a dose that a later one has superseded is recorded at its due time', () => {
@@ -63,7 +75,9 @@ describe('double doses', () => {
     ['2027-01-04 15:59', dose],
     ['2027-01-04 16:00', undefined],
   ])('a dose at %s is checked against the minimum gap', (at, expected) => {
-    expect(findConflictingDose(medicine, [dose], { at: toIsoInstant(at), occurrence: undefined })).toBe(expected);
+    expect(findConflictingDose(medicine, [dose], { at: toIsoInstant(at), occurrence: undefined })).toBe(
+      expected,
+    );
   });
 
   test('two doses of one occurrence are both flagged, however far apart', () => {

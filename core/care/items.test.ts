@@ -20,7 +20,12 @@ test.each([
 });
 
 test('undated and used-up items sort after dated ones', () => {
-  const expected = [{ expiresAt: '2027-01-02' }, { expiresAt: '2027-02-01' }, {}, { expiresAt: '2027-01-01', qty: 0 }].map(buildItem);
+  const expected = [
+    { expiresAt: '2027-01-02' },
+    { expiresAt: '2027-02-01' },
+    {},
+    { expiresAt: '2027-01-01', qty: 0 },
+  ].map(buildItem);
   expect(sortItems([...expected].reverse())).toEqual(expected);
 });
 

@@ -10,7 +10,8 @@ const AFTER_ALL_DATES = '9999';
 
 /** The last day on which the item is good: the printed date, or sooner once it is opened. */
 export function getExpiryDate({ expiresAt, openedAt, useWithinDays }: Item): string | undefined {
-  const openedExpiry = openedAt && useWithinDays !== null ? addRepeatUnits(openedAt, 'daily', useWithinDays) : null;
+  const openedExpiry =
+    openedAt && useWithinDays !== null ? addRepeatUnits(openedAt, 'daily', useWithinDays) : null;
   return [expiresAt, openedExpiry].filter((date) => date !== null).sort()[0];
 }
 

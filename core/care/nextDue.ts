@@ -62,7 +62,11 @@ export function suggestNextDueDate(
   const dueDates = [...intervalsByItem.values()].flatMap((itemIntervals) => {
     const interval = findIntervalForAge(itemIntervals, ageWeeks);
     if (!interval?.intervalMin) return [];
-    return addRepeatUnits(date, interval.intervalUnit === 'week' ? 'weekly' : 'monthly', interval.intervalMin);
+    return addRepeatUnits(
+      date,
+      interval.intervalUnit === 'week' ? 'weekly' : 'monthly',
+      interval.intervalMin,
+    );
   });
   return dueDates.sort()[0];
 }

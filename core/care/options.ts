@@ -3,7 +3,19 @@ export const REPEATS = ['none', 'hourly', 'daily', 'weekly', 'monthly', 'yearly'
 export type Repeat = (typeof REPEATS)[number];
 
 export const ITEM_CATEGORIES = [
-  'dryFood', 'wetFood', 'treats', 'medicine', 'supplements', 'parasiteControl', 'litter', 'grooming', 'dental', 'cleaning', 'toys', 'gear', 'other',
+  'dryFood',
+  'wetFood',
+  'treats',
+  'medicine',
+  'supplements',
+  'parasiteControl',
+  'litter',
+  'grooming',
+  'dental',
+  'cleaning',
+  'toys',
+  'gear',
+  'other',
 ] as const;
 
 export type ItemCategory = (typeof ITEM_CATEGORIES)[number];

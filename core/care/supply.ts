@@ -28,10 +28,16 @@ function countNeededDoses(medicine: Medicine, now: number): number {
 }
 
 /** The latest count less the doses given since, so that doses logged on two devices both count. */
-export function calculateSupply(medicine: Medicine, completions: readonly Completion[], now: number): Supply | undefined {
+export function calculateSupply(
+  medicine: Medicine,
+  completions: readonly Completion[],
+  now: number,
+): Supply | undefined {
   const { supply, supplyCountedAt } = medicine;
   if (supply === null) return undefined;
-  const usedCount = listGivenDoses(medicine, completions).filter(({ at }) => at >= (supplyCountedAt ?? '')).length;
+  const usedCount = listGivenDoses(medicine, completions).filter(
+    ({ at }) => at >= (supplyCountedAt ?? ''),
+  ).length;
   const remainingDoseCount = Math.max(0, supply - usedCount);
   return { remainingDoseCount, isLow: remainingDoseCount < countNeededDoses(medicine, now) };
 }

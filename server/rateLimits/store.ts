@@ -1,10 +1,11 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { getOnlyRow, type Connection } from '../db/connection';
 import { rateLimits } from '../db/schema/auth';
 
 export interface RateLimitStore {
   /** Atomically counts a hit and returns the window's total. An expired window restarts with `expiresAt`. */
   incrementHits(keyHash: string, now: Date, expiresAt: Date): Promise<number>;
+  decrementHits(keyHash: string): Promise<void>;
 }
 
 export function createRateLimitStore(connection: Connection): RateLimitStore {
@@ -23,6 +24,12 @@ export function createRateLimitStore(connection: Connection): RateLimitStore {
         })
         .returning();
       return getOnlyRow(rows).hitCount;
+    },
+    async decrementHits(keyHash) {
+      await connection
+        .update(rateLimits)
+        .set({ hitCount: sql`greatest(${rateLimits.hitCount} - 1, 0)` })
+        .where(eq(rateLimits.keyHash, keyHash));
     },
   };
 }

@@ -21,6 +21,11 @@ test.each([
   ['dog', 'deworming', '2026-10-01', '', '2027-02-08'],
   ['dog', 'deworming', null, '', '2027-04-08'],
   ['other', 'deworming', null, '', undefined],
-])('a %s with a %s record, born %s, noted %j, is next due on %s', (species, kind, birthDate, text, expected) => {
-  expect(suggestNextDueDate({ species, kind, birthDate, text, date: '2027-01-08' }, intervals)).toBe(expected);
-});
+])(
+  'a %s with a %s record, born %s, noted %j, is next due on %s',
+  (species, kind, birthDate, text, expected) => {
+    expect(suggestNextDueDate({ species, kind, birthDate, text, date: '2027-01-08' }, intervals)).toBe(
+      expected,
+    );
+  },
+);

@@ -5,11 +5,18 @@ import { compareNewestFirst } from '@pawmanac/core/entities/history';
 import { ENTITY_DEFINITIONS } from '@pawmanac/core/entities/schemas';
 
 const PET_ID = randomUUID();
-const MEDICINE_FIELDS = { name: 'Insulin', dose: '2 units', timeZone: 'UTC', startDate: '2027-01-01', times: ['08:00'] };
+const MEDICINE_FIELDS = {
+  name: 'Insulin',
+  dose: '2 units',
+  timeZone: 'UTC',
+  startDate: '2027-01-01',
+  times: ['08:00'],
+};
 
 /** Epoch milliseconds of `YYYY-MM-DD HH:mm` in UTC. */
 export const parseUtc = (text: string) => Date.parse(`${text.replace(' ', 'T')}:00Z`);
-export const formatUtc = (instant: number | string) => new Date(instant).toISOString().slice(0, 16).replace('T', ' ');
+export const formatUtc = (instant: number | string) =>
+  new Date(instant).toISOString().slice(0, 16).replace('T', ' ');
 export const toIsoInstant = (text: string) => new Date(parseUtc(text)).toISOString();
 
 export function buildEntity(type, { id = randomUUID(), space = PET_ID, ...fields }) {
