@@ -1,6 +1,6 @@
 import type { Role } from '../accounts/user';
 import { isJsonEqual } from '../collections';
-import { listMediaKeys } from '../entities/entity';
+import { getUpdatedAt, listMediaKeys } from '../entities/entity';
 import { ENTITY_POLICIES, isEntityType, type EntityType } from '../entities/registry';
 import { validateFields } from '../entities/validate';
 import { AppError } from '../errors';
@@ -97,6 +97,14 @@ function putProjectedRow(rows: WorkingSet, projected: ProjectedRow, now: number)
   rows.putRow({ ...projected, version: 0, stamps: { [CREATION_STAMP]: now } });
 }
 
+export function applyProjections(rows: WorkingSet, source: SyncRow, mutation: Mutation, now: number): void {
+  for (const projection of listProjections(source.type)) {
+    const relatedRows = projection.listRelatedIds(mutation).flatMap((id) => rows.findRowsInAllSpaces(id));
+    for (const projected of projection.projectRows(source, relatedRows, mutation))
+      putProjectedRow(rows, projected, now);
+  }
+}
+
 /** Checks one mutation and applies it to `rows`. Throws an `AppError` to refuse it. */
 export function applyMutation(rows: WorkingSet, input: Mutation, context: WriteContext): void {
   const { type } = input;
@@ -106,7 +114,9 @@ export function applyMutation(rows: WorkingSet, input: Mutation, context: WriteC
 
   const before = rows.findRow(input.space, input.row);
   const set = validateFields(type, input.set, { isCreate: !before, today: context.today });
-  const mutation = { ...input, set, at: Math.min(input.at, context.now) };
+  // Another server process, whose clock is ahead of `context.now`, can have stamped the row.
+  const latestStamp = Math.max(context.now, before ? getUpdatedAt(before) : 0);
+  const mutation = { ...input, set, at: Math.min(input.at, latestStamp) };
   if (before) assertMayChange(type, before, mutation, context.user.id, role);
 
   const after = mergeMutation(before, mutation, context.user.id);
@@ -114,10 +124,5 @@ export function applyMutation(rows: WorkingSet, input: Mutation, context: WriteC
   if (type === 'pet' && becomesLive) assertMayAddPet(rows, context);
   assertMayReferToMedia(before, after, context);
   rows.putRow(after);
-
-  for (const projection of listProjections(type)) {
-    const relatedRows = projection.listRelatedIds(mutation).flatMap((id) => rows.findRowsInAllSpaces(id));
-    for (const projected of projection.projectRows(after, relatedRows, mutation))
-      putProjectedRow(rows, projected, context.now);
-  }
+  applyProjections(rows, after, mutation, context.now);
 }
