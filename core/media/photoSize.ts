@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits';
 
-interface PixelSize {
+export interface PixelSize {
   width: number;
   height: number;
 }

@@ -2,9 +2,31 @@ import { z } from 'zod';
 import { defineInput } from '../entities/definition';
 import { idField, instantField, labelField, mediaKeyField, nameField, textField } from '../entities/fields';
 import { LIMITS } from '../limits';
+import { filterKeysByKind } from '../media/keys';
 import { EXCRETION_COLORS, EXCRETION_CONSISTENCIES, EXCRETION_KINDS } from './excretion';
 
 const readingField = z.number().min(-1e9).max(1e9).nullable().default(null);
+
+const ATTACHMENT_LIMITS = [
+  ['photo', LIMITS.photosPerEntry],
+  ['video', LIMITS.videosPerRecord],
+  ['poster', LIMITS.videosPerRecord],
+  ['document', LIMITS.documentsPerRecord],
+] as const;
+
+const mediaKeysField = z.array(mediaKeyField).superRefine((keys, context) => {
+  for (const [kind, limit] of ATTACHMENT_LIMITS) {
+    if (filterKeysByKind(keys, kind).length > limit)
+      context.addIssue(`${kind} count exceeds the limit of ${limit}`);
+  }
+});
+
+const documentNamesField = z
+  .record(mediaKeyField, labelField)
+  .refine(
+    (names) => Object.keys(names).length <= LIMITS.documentsPerRecord,
+    `name count exceeds the limit of ${LIMITS.documentsPerRecord}`,
+  );
 
 export const recordDefinitions = {
   record: defineInput({
@@ -24,7 +46,9 @@ export const recordDefinitions = {
           color: z.enum(EXCRETION_COLORS).nullable().default(null),
         })
         .nullish(),
-      mediaKeys: z.array(mediaKeyField).max(LIMITS.photosPerEntry).default([]),
+      mediaKeys: mediaKeysField.default([]),
+      /** File names by media key. A document can lack one. */
+      documentNames: documentNamesField.nullish(),
     }),
   }),
   recordType: defineInput({

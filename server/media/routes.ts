@@ -30,6 +30,8 @@ async function storeUpload(
   const key = requestedKey ?? createMediaKey(user.id, randomUUID(), prepared.kind);
   if (getMediaKind(key) !== prepared.kind)
     throw new AppError('invalid', `key: extension does not match the file's kind, ${prepared.kind}`);
+  if (prepared.kind === 'video' && !user.isPremium)
+    throw new AppError('premium_required', 'file: uploading a video requires the premium tier');
   await saveMedia(context, user.id, key, prepared);
   return key;
 }

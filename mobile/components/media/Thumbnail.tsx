@@ -1,46 +1,63 @@
 import type { Attachment } from '@pawmanac/core/media/keys';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING } from '@/constants/tokens';
+import { RADIUS } from '@/constants/tokens';
 import { useMediaUri } from '@/hooks/useMediaUri';
-import { useStoreSelector } from '@/hooks/useSession';
 import { createStyles } from '@/hooks/useTheme';
 import { ControlIcon } from '../ui/Icon';
+import { UploadMark } from './UploadMark';
 
-export function Thumbnail({
+const VIDEO_ASPECT_RATIO = 1.5;
+
+function ThumbnailImage({
   attachment: { key, localUri },
-  size,
+  placeholder,
 }: {
   attachment: Attachment;
-  size: number;
+  placeholder?: ReactNode;
 }): ReactNode {
-  const styles = useStyles();
-  const { t } = useTranslation();
   const storedUri = useMediaUri(localUri ? undefined : key, 'thumb');
-  const isPending = useStoreSelector((state) =>
-    state.queue.uploads.some((upload) => upload.key === key && !upload.isUploaded),
-  );
   const uri = localUri ?? storedUri;
+  if (!uri) return placeholder;
   return (
-    <View style={[styles.frame, { width: size, height: size }]}>
-      {uri ? (
-        <Image
-          source={{ uri }}
-          recyclingKey={key}
-          cachePolicy="memory"
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
-        <ControlIcon name="image-outline" color="muted" />
-      )}
-      {isPending && (
-        <View role="img" aria-label={t('photos.pending')} style={styles.pendingMark}>
-          <ControlIcon name="cloud-upload" color="onHero" size={14} />
-        </View>
-      )}
+    <Image
+      source={{ uri }}
+      recyclingKey={key}
+      cachePolicy="memory"
+      accessibilityLabel=""
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+export function Thumbnail({ attachment, size }: { attachment: Attachment; size: number }): ReactNode {
+  return (
+    <View style={[useStyles().frame, { width: size, height: size }]}>
+      <ThumbnailImage
+        attachment={attachment}
+        placeholder={<ControlIcon name="image-outline" color="muted" />}
+      />
+      <UploadMark mediaKey={attachment.key} />
+    </View>
+  );
+}
+
+interface VideoThumbnailProps {
+  video: Attachment;
+  poster?: Attachment;
+  height: number;
+}
+
+export function VideoThumbnail({ video, poster, height }: VideoThumbnailProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, { width: height * VIDEO_ASPECT_RATIO, height }]}>
+      {poster && <ThumbnailImage attachment={poster} />}
+      <View style={styles.playMark}>
+        <ControlIcon name="play" color="onHero" size={18} />
+      </View>
+      <UploadMark mediaKey={video.key} />
     </View>
   );
 }
@@ -53,11 +70,12 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.track,
   },
-  pendingMark: {
-    position: 'absolute',
-    right: SPACING.xs,
-    bottom: SPACING.xs,
-    padding: SPACING.xs,
+  playMark: {
+    width: 34,
+    height: 34,
+    paddingLeft: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: RADIUS.pill,
     backgroundColor: colors.scrim,
   },

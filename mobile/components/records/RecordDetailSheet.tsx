@@ -60,7 +60,7 @@ function RecordDetail({ record }: { record: Entity<'record'> }): ReactNode {
         </Typography>
       ) : null}
       {record.text ? <Typography selectable>{record.text}</Typography> : null}
-      <MediaGrid mediaKeys={record.mediaKeys} size={92} />
+      <MediaGrid mediaKeys={record.mediaKeys} documentNames={record.documentNames} size={92} />
       <Slot name="recordDetail" props={{ record }} />
     </Sheet>
   );

@@ -50,8 +50,13 @@ export function createRecordFormValues(
     diastolic: formatNumberField(record?.diastolic),
     unit: defaults.unit,
     excretion: record?.excretion ?? { kind: null, consistency: null, color: null },
-    attachments: record?.mediaKeys.map((key) => ({ key })) ?? [],
+    attachments: record?.mediaKeys.map((key) => ({ key, name: record.documentNames?.[key] })) ?? [],
   };
+}
+
+function toDocumentNames(attachments: readonly Attachment[]): Record<string, string> | null {
+  const entries = attachments.flatMap(({ key, name }) => (name ? [[key, name] as const] : []));
+  return entries.length > 0 ? Object.fromEntries(entries) : null;
 }
 
 /** Drops what was typed into fields that `type` does not have. */
@@ -68,5 +73,6 @@ export function toRecordInput(
     diastolic,
     unit: value === null ? null : values.unit || type.units[0],
     excretion: type.builtInKey === 'excretion' ? values.excretion : null,
+    documentNames: toDocumentNames(values.attachments),
   };
 }
