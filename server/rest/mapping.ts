@@ -1,5 +1,6 @@
 import type { User } from '@pawmanac/core/accounts/user';
 import type { EntityType } from '@pawmanac/core/entities/registry';
+import { AppError } from '@pawmanac/core/errors';
 import type { RowData, SyncRow, Write } from '@pawmanac/core/sync/protocol';
 import type { EntityRef } from '@pawmanac/core/sync/writes';
 import type { Stores } from '../db/stores';
@@ -11,6 +12,11 @@ export interface RestScope {
   spaceIds: string[];
   /** Epoch milliseconds. */
   now: number;
+}
+
+export function assertPetVisible({ spaceIds, user }: RestScope, petId: string): void {
+  if (petId === user.id || !spaceIds.includes(petId))
+    throw new AppError('not_found', `petId: pet ${petId} not found`);
 }
 
 /** Translates between a REST resource and its rows, where the two differ. */
@@ -27,6 +33,10 @@ export interface RestMapping {
     target: EntityRef & { current?: SyncRow },
     scope: RestScope,
   ): Promise<SplitBody> | SplitBody;
+  /** Replaces the write that `DELETE` makes. */
+  buildDeleteWrite?(row: SyncRow, scope: RestScope): Promise<Write>;
+  /** True for a live row that lists omit; it can still be read by id. */
+  isUnlisted?(row: SyncRow): boolean;
 }
 
 interface SplitBody {

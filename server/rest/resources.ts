@@ -7,7 +7,7 @@ import { AppError } from '@pawmanac/core/errors';
 import { getRowKey, type RowData, type SyncRow } from '@pawmanac/core/sync/protocol';
 import type { ServerContext } from '../context';
 import { listActiveRoles } from '../spaces/roles';
-import type { RestScope } from './mapping';
+import { assertPetVisible, type RestScope } from './mapping';
 import { REST_MAPPINGS } from './mappings';
 
 const PAGE_SIZE = 500;
@@ -20,11 +20,6 @@ export async function loadScope(
   const rootRows = await stores.rows.findRootRows([...roles.keys()]);
   const petIds = rootRows.filter(({ type, data }) => type === 'pet' && !data.deleted).map(({ id }) => id);
   return { stores, user, spaceIds: [user.id, ...petIds], now: getTime() };
-}
-
-export function assertPetVisible({ spaceIds, user }: RestScope, petId: string): void {
-  if (petId === user.id || !spaceIds.includes(petId))
-    throw new AppError('not_found', `petId: pet ${petId} not found`);
 }
 
 function listRowTypes(type: EntityType): string[] {
@@ -97,6 +92,7 @@ export async function listResources(
   const lastRow = candidates.length > PAGE_SIZE ? candidates[PAGE_SIZE - 1] : undefined;
   const rows = candidates
     .slice(0, PAGE_SIZE)
+    .filter((row) => !REST_MAPPINGS[type]?.isUnlisted?.(row))
     .filter((row) => !isOwnProjection(type, row, scope.user.id) && (!petId || belongsToPet(row, petId)));
   const fixedResources = after ? [] : (REST_MAPPINGS[type]?.fixedResources ?? []);
   return {

@@ -8,9 +8,9 @@ import { Router } from 'express';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { applyWrites } from '../sync/push';
-import type { RestScope } from './mapping';
+import { assertPetVisible, type RestScope } from './mapping';
 import { REST_MAPPINGS } from './mappings';
-import { assertPetVisible, findRow, listResources, loadScope, toResources } from './resources';
+import { findRow, listResources, loadScope, toResources } from './resources';
 
 /** Ignored in a body, so that a client can send back a resource that it read. */
 const READ_ONLY_FIELDS = new Set(['id', 'petId', 'ownerId', 'authorId', 'updatedAt', 'builtIn', 'deleted']);
@@ -97,7 +97,10 @@ function addCollectionRoutes(router: Router, context: ServerContext, type: Entit
   router.delete(`/${path}/:id`, async (request, response) => {
     const scope = await loadScope(context, response.locals.user);
     const row = await findRow(scope, type, request.params.id);
-    await applyWrites(context, scope.user, [buildDelete({ ...row, type: row.type as EntityType })]);
+    const write =
+      (await REST_MAPPINGS[type]?.buildDeleteWrite?.(row, scope)) ??
+      buildDelete({ ...row, type: row.type as EntityType });
+    await applyWrites(context, scope.user, [write]);
     response.status(204).end();
   });
 }
