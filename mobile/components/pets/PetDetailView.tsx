@@ -3,45 +3,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ROW_GAP, SPACING } from '@/constants/tokens';
-import { useArePetsLoading } from '@/hooks/pets/usePetActions';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
 import { useEntities } from '@/hooks/useEntities';
 import { useFeatures } from '@/hooks/useFeatures';
 import { useOverlays } from '@/hooks/useOverlays';
 import { sortByOrder, type ScreenProps } from '@/lib/features';
 import { describePet, formatPetAge } from '@/lib/pets/display';
-import { EmptyNotice } from '../ui/EmptyNotice';
-import { LoadingRows } from '../ui/LoadingRows';
-import { PageScroll, StackPage } from '../ui/Page';
+import { StackPage } from '../ui/Page';
 import { RoundButton } from '../ui/RoundButton';
 import { Segments } from '../ui/Segments';
 import { Slot } from '../ui/Slot';
 import { Tag } from '../ui/Tag';
+import { MissingPetView } from './MissingPetView';
 
 const Tabs = createBottomTabNavigator();
-
-function MissingPetView(): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const isLoading = useArePetsLoading();
-  return (
-    <StackPage title={t('labels.pet')}>
-      <PageScroll>
-        {isLoading ? (
-          <LoadingRows />
-        ) : (
-          <EmptyNotice
-            icon="paw-off"
-            title={t('pets.missingTitle')}
-            message={t('pets.missingMessage')}
-            action={{ label: t('pets.goHome'), onPress: () => navigation.goBack() }}
-          />
-        )}
-      </PageScroll>
-    </StackPage>
-  );
-}
 
 export function PetDetailView({ route }: ScreenProps<'PetDetail'>): ReactNode {
   const { t } = useTranslation();
