@@ -18,6 +18,8 @@ export interface SlotProps {
   /** Mounted for as long as the user is signed in; renders nothing. */
   background: object;
   headerActions: object;
+  /** The top of Home, shown with or without pets. */
+  homeNotices: object;
   /** The end of Home, shown with or without pets. */
   homeFooter: object;
   quickActions: object;

@@ -10,6 +10,7 @@ import { kitchen } from './kitchen';
 import { ownership } from './ownership';
 import { pets } from './pets';
 import { records } from './records';
+import { recovery } from './recovery';
 import { spreadsheets } from './spreadsheets';
 
 export const en = {
@@ -17,6 +18,7 @@ export const en = {
   ...account,
   ...pets,
   ...records,
+  ...recovery,
   ...care,
   ...health,
   ...drugs,
