@@ -12,6 +12,9 @@ import { createCommunityRouter } from './community/routes';
 import type { ServerContext } from './context';
 import { createDrugRouter } from './drugs/routes';
 import { createErrorHandler } from './http/errorHandler';
+import { createHealthRouter } from './http/health';
+import { createRequestLimiter } from './http/requestLimit';
+import { createRequestLogger } from './http/requestLog';
 import { createSecurityHeaders } from './http/securityHeaders';
 import { createWebAppRouter } from './http/webApp';
 import { createMediaRouter } from './media/routes';
@@ -22,13 +25,18 @@ import { createSyncRouter } from './sync/routes';
 export function createApp(context: ServerContext): Express {
   const { webDirectory, trustProxy = false } = context.options;
   const app = express().set('trust proxy', trustProxy).set('etag', false);
-  app.use(createSecurityHeaders(), compression());
+  app.use(createRequestLogger(context.logger), createSecurityHeaders(), compression());
 
+  app.use(createHealthRouter(context));
   if (webDirectory) app.use(createWebAppRouter(webDirectory));
   app.use(createAdminRouter(context));
   app.use(createSignInRouter(context));
 
-  app.use(createAuthenticator(context), express.json({ limit: LIMITS.pushBytes }));
+  app.use(
+    createAuthenticator(context),
+    createRequestLimiter(context),
+    express.json({ limit: LIMITS.pushBytes }),
+  );
   app.use(createSyncRouter(context));
   app.use(createProfileRouter(context));
   app.use(createMediaRouter(context));

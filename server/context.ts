@@ -20,5 +20,7 @@ export interface ServerContext {
     trustProxy?: string | number;
     publicUrl?: string;
     operatorEmails?: readonly string[];
+    /** Per user; defaults to `LIMITS.requestsPerUserPerMinute`. */
+    requestsPerMinute?: number;
   };
 }

@@ -1,41 +1,28 @@
-import { pino } from 'pino';
+import { once } from 'node:events';
+import { SECOND_MS } from '@pawmanac/core/limits';
 import { createApp } from './app';
 import { seedCatalogs } from './catalogs/seed';
-import { openPostgres } from './db/postgres';
 import { startHttpListener } from './http/listen';
-import { createSmtpMailer } from './mail/mailer';
-import { createPostgresBlobStore } from './media/postgresBlobStore';
-import { resolveServerPath } from './paths';
-import { parseSettings } from './settings';
-import { createLocalChangeBus } from './sync/changeBus';
+import { runProcess } from './runProcess';
+import { scheduleCleanup } from './scheduleCleanup';
 
-const logger = pino();
+const REQUEST_GRACE_PERIOD_MS = 20 * SECOND_MS;
+const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
 
-async function startServer(): Promise<void> {
-  const settings = parseSettings(process.env);
-  const database = await openPostgres(settings.DATABASE_URL, logger).catch((cause: unknown) => {
-    throw new Error('DATABASE_URL: cannot open or migrate the PostgreSQL database', { cause });
-  });
-  await seedCatalogs(database);
-  const app = createApp({
-    database,
-    blobs: createPostgresBlobStore(database.connection),
-    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-    changes: createLocalChangeBus(),
-    logger,
-    getTime: Date.now,
-    options: {
-      webDirectory: resolveServerPath('../mobile/dist/web'),
-      trustProxy: settings.TRUST_PROXY,
-      publicUrl: settings.PUBLIC_URL,
-      operatorEmails: settings.OPERATOR_EMAILS,
-    },
-  });
-  const { url } = await startHttpListener(app, settings.HOST, settings.PORT);
-  logger.info({ url }, 'listening');
-}
+await runProcess(async (context, settings) => {
+  const { logger } = context;
+  const stopRequested = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await seedCatalogs(context.database);
+  const listener = await startHttpListener(createApp(context), settings.HOST, settings.PORT);
+  logger.info({ url: listener.url }, 'listening');
+  void scheduleCleanup(context);
 
-startServer().catch((error: unknown) => {
-  logger.fatal(error);
-  process.exit(1);
+  await stopRequested;
+  logger.info('shutting down');
+  setTimeout(() => {
+    logger.fatal('shutdown timed out');
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS);
+  context.changes.endWaits();
+  await listener.close(REQUEST_GRACE_PERIOD_MS);
 });

@@ -45,10 +45,28 @@ export interface PullReply {
   more: boolean;
   /** Spaces in the request's cursor that the user no longer belongs to. */
   removed: string[];
+  /** Spaces whose state in the cursor a restored server lacks. They get no rows until they are healed. */
+  diverged: string[];
+  /** Spaces in the cursor whose membership a restored server lacks. The user needs a new invite. */
+  suspended: string[];
   user: User;
   members: Member[];
   /** Epoch milliseconds. */
   serverTime: number;
+}
+
+/** Part of a device's copy of a diverged space. */
+export interface HealRequest {
+  /** The cursor for which the server listed `space` as diverged. */
+  since: string;
+  space: string;
+  rows: Omit<SyncRow, 'space' | 'version'>[];
+  /** Former members; ignored unless the sender owns the pet. */
+  removals: { userId: string; leftAt: string }[];
+}
+
+export interface HealReply {
+  refused: { id: string; error: ErrorBody }[];
 }
 
 export function getRowKey(space: string, id: string): string {

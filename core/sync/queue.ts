@@ -56,9 +56,9 @@ export function partitionQueue(queue: readonly QueueEntry[]): {
   return { pending, refusals };
 }
 
-/** Packs `groups` of mutations, in order, into pushes within the count and size limits. */
-export function packPushes(groups: Iterable<Mutation[]>): Mutation[][] {
-  const pushes: Mutation[][] = [];
+/** Packs `groups`, in order, into pushes within the count and size limits. */
+export function packPushes<Item>(groups: Iterable<Item[]>): Item[][] {
+  const pushes: Item[][] = [];
   let byteCount = 0;
   for (const group of groups) {
     const groupByteCount = JSON.stringify(group).length * MAX_UTF8_BYTES_PER_CODE_UNIT;

@@ -1,11 +1,12 @@
 import type { Role } from '../accounts/user';
+import { AppError, type ErrorBody } from '../errors';
 import { getRowKey, type SyncRow } from './protocol';
 
 interface RowSource {
   findRow(space: string, id: string): SyncRow | undefined;
 }
 
-/** Uncommitted changes laid over stored rows. Discarding a `fork()` rolls a group back. */
+/** Uncommitted changes laid over stored rows. */
 export class WorkingSet {
   readonly changedRows = new Map<string, SyncRow>();
   private readonly source: RowSource;
@@ -43,8 +44,17 @@ export class WorkingSet {
     return new WorkingSet(this, this.roles);
   }
 
-  mergeFork(fork: WorkingSet): void {
+  /** Keeps all that `change` writes, or none of it if it throws an `AppError`, which is returned. */
+  tryChange(change: (fork: WorkingSet) => void): ErrorBody | undefined {
+    const fork = this.fork();
+    try {
+      change(fork);
+    } catch (error) {
+      if (error instanceof AppError) return error.toBody();
+      throw error;
+    }
     for (const row of fork.changedRows.values()) this.putRow(row);
     this.roles = fork.roles;
+    return undefined;
   }
 }

@@ -72,6 +72,15 @@ interface MultiPetEntry<Type extends EntityType> {
   createId: () => string;
 }
 
+/** Keeps the fields that `changes` leaves out, which include those that only a newer app knows. */
+function copyFields(entity: Entity, changes: RowData): RowData {
+  const { type, id, space, authorId, createdAt, updatedAt, deleted, ...fields } = entity;
+  return {
+    ...fields,
+    ...Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined)),
+  };
+}
+
 /** Saves one entry for each pet. Leaving out the pet of `existing` moves it, so save an edit atomically. */
 export function buildWritesForPets<Type extends EntityType>({
   type,
@@ -83,7 +92,7 @@ export function buildWritesForPets<Type extends EntityType>({
   const writes = petIds.map((space) =>
     existing?.space === space
       ? buildEdit<Type>(existing, data)
-      : buildCreate({ type, space, id: createId() }, data),
+      : buildWrite({ type, space, id: createId() }, existing ? copyFields(existing, data) : data),
   );
   return existing && !petIds.includes(existing.space) ? [...writes, buildDelete(existing)] : writes;
 }

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { StorageErrorView } from '@/components/sync/StorageErrorView';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { ReducedMotionContext, useReducedMotionSetting } from '@/hooks/useReducedMotion';
 import { SessionContext } from '@/hooks/useSession';
@@ -27,14 +28,14 @@ const SignInView = createLazyComponent(
 void preventAutoHideAsync();
 
 function SessionGate({ apiUrl, createBilling }: RootProps): ReactNode {
-  const { state, signIn } = useSessionLifecycle(apiUrl);
+  const { state, signIn, resumeSession } = useSessionLifecycle(apiUrl);
   useEffect(() => {
     if (state.status !== 'loading') hideSplashScreen();
     // Unmounting means that the error boundary took over.
     return state.status === 'loading' ? hideSplashScreen : undefined;
   }, [state.status]);
 
-  if (state.status === 'failed') throw state.error;
+  if (state.status === 'failed') return <StorageErrorView error={state.error} onRetry={resumeSession} />;
   if (state.status === 'loading') return null;
   if (state.status === 'signedOut')
     return <SignInView apiUrl={apiUrl} expiredEmail={state.expiredEmail} onSignedIn={signIn} />;

@@ -12,6 +12,8 @@ type SessionState =
 export function useSessionLifecycle(apiUrl: string): {
   state: SessionState;
   signIn: (credentials: Credentials) => Promise<void>;
+  /** Opens the session of the stored credentials. */
+  resumeSession: () => void;
 } {
   const [state, setState] = useState<SessionState>({ status: 'loading' });
 
@@ -32,16 +34,21 @@ export function useSessionLifecycle(apiUrl: string): {
     [apiUrl],
   );
 
-  useEffect(() => {
+  const resumeSession = useCallback(() => {
     loadCredentials()
       .then((credentials) => (credentials ? startSession(credentials) : setState({ status: 'signedOut' })))
       .catch((error: unknown) => setState({ status: 'failed', error }));
   }, [startSession]);
+  useEffect(resumeSession, [resumeSession]);
+
+  // After a crash the app mounts again, and two sessions must not sync one database.
+  const activeSession = state.status === 'signedIn' ? state.session : undefined;
+  useEffect(() => () => void activeSession?.close(), [activeSession]);
 
   async function signIn(credentials: Credentials): Promise<void> {
     await saveCredentials(credentials);
-    await startSession(credentials);
+    await startSession(credentials).catch((error: unknown) => setState({ status: 'failed', error }));
   }
 
-  return { state, signIn };
+  return { state, signIn, resumeSession };
 }

@@ -1,13 +1,16 @@
 import type { Credentials } from '@pawmanac/core/accounts/user';
+import { createSerialExecutor } from '@pawmanac/core/async';
 import { randomUUID } from 'expo-crypto';
 import { revokeToken } from '@/services/api/auth';
 import { createApiClient } from '@/services/api/client';
 import { clearCredentials } from '@/services/credentials';
+import { addExpiredAccount, removeExpiredAccount } from '@/services/expiredAccounts';
 import { openInstanceChannel } from '@/services/instances/openInstanceChannel';
 import { openMediaFiles } from '@/services/media/openMediaFiles';
 import type { StorageChange } from '@/services/storage/contract';
 import { openStorage } from '@/services/storage/openStorage';
 import { subscribeToSyncTriggers } from '@/services/syncTriggers';
+import { acquireSessionLock } from './sessionLock';
 import { createStore, type DiaryStore } from './store';
 import { startLeader, type Leader } from './sync/leader';
 import { LocalDiary } from './sync/localDiary';
@@ -23,6 +26,8 @@ export interface Session extends SyncParts {
   syncNow(timeoutMs: number): Promise<boolean>;
   /** Deletes the account's data from the device, unsent writes included. */
   signOut(): Promise<void>;
+  /** Stops this instance's work. The user stays signed in. */
+  close(): Promise<void>;
 }
 
 interface SessionOptions {
@@ -64,10 +69,14 @@ export async function openSession({
 }: SessionOptions): Promise<Session> {
   const { token, user } = credentials;
   let leader: Leader | undefined;
-  let isEnded = false;
+  let isClosed = false;
+  let hasPeers = false;
+  let endReason: SessionEndReason | undefined;
+  const runSerially = createSerialExecutor();
 
   const store = createStore(user);
   const storage = await openStorage(user.id);
+  const releaseLock = await acquireSessionLock();
   const mediaFiles = openMediaFiles({ userId: user.id, apiUrl, token });
   const api = createApiClient({ apiUrl, token, onUnauthorized: () => void endSession('expired') });
   const channel = openInstanceChannel<InstanceMessage>(user.id, handleMessage);
@@ -84,9 +93,13 @@ export async function openSession({
     createId: randomUUID,
     getTime: () => Date.now(),
   };
-  const unsubscribeFromTriggers = subscribeToSyncTriggers(requestSync);
+  const unsubscribeFromTriggers = subscribeToSyncTriggers(() => {
+    requestSync();
+    loadPeerWrites();
+  });
 
   function handleMessage(message: InstanceMessage): void {
+    hasPeers = true;
     if (message.kind === 'changed')
       void diary.receiveChange(message.change).then(() => leader?.handleChange(message.change));
     if (message.kind === 'syncRequested') leader?.requestSync();
@@ -99,47 +112,79 @@ export async function openSession({
     else channel.postMessage({ kind: 'syncRequested' });
   }
 
+  function loadPeerWrites(): void {
+    // After a failure the writes stay on disk for the next trigger.
+    if (hasPeers && leader) diary.reloadQueue().then(requestSync, () => undefined);
+  }
+
   function becomeLeader(): void {
-    if (isEnded) return;
+    if (isClosed) return;
     store.dispatch(leadershipAcquired());
     leader = startLeader(parts, (attempt) => {
       store.dispatch(syncAttempted(attempt));
       channel.postMessage({ kind: 'syncAttempted', attempt });
     });
+    loadPeerWrites();
   }
 
-  /** An expired session keeps its database, so that the queue is sent after the next sign-in. */
-  async function endSession(reason: SessionEndReason): Promise<void> {
-    if (isEnded) return;
-    isEnded = true;
+  async function closeSession(): Promise<void> {
+    if (isClosed) return;
+    isClosed = true;
     leader?.stop();
     unsubscribeFromTriggers();
-    channel.postMessage({ kind: 'ended', reason });
     channel.close();
-    try {
-      await clearCredentials();
-      await (reason === 'signedOut'
-        ? Promise.all([storage.destroy(), mediaFiles.destroy()])
-        : storage.close());
-    } finally {
-      onEnd(reason);
-    }
+    await storage.close().finally(releaseLock);
   }
 
-  await diary.loadStartupData();
+  /** The queue is sent after the next sign-in. A restore ends every token, so the server can also lack files. */
+  async function keepAccountData(): Promise<void> {
+    await addExpiredAccount(store.getState().account.user);
+    // A failing database must not keep the user from signing in again.
+    await diary.updateCheckpoint({ needsMediaCheck: true }).catch(() => undefined);
+    await closeSession();
+  }
+
+  async function deleteAccountData(): Promise<void> {
+    await closeSession();
+    await Promise.all([storage.destroy(), mediaFiles.destroy(), removeExpiredAccount(user.id)]);
+  }
+
+  /** Signing out can follow an expiry: deleting the account also ends its token. */
+  async function endSession(reason: SessionEndReason): Promise<void> {
+    if (endReason === reason || endReason === 'signedOut') return;
+    endReason = reason;
+    leader?.stop();
+    channel.postMessage({ kind: 'ended', reason });
+    await runSerially(async () => {
+      try {
+        await clearCredentials();
+        await (reason === 'signedOut' ? deleteAccountData() : keepAccountData());
+      } finally {
+        onEnd(reason);
+      }
+    });
+  }
+
+  try {
+    await diary.loadStartupData();
+  } catch (error) {
+    await closeSession();
+    throw error;
+  }
   diary.loadHistory().then(
     () => {
       requestSync();
       channel.requestLeadership(becomeLeader);
     },
     (error: unknown) => {
-      if (!isEnded) onFailure(error);
+      if (!isClosed) onFailure(error);
     },
   );
 
   return {
     ...parts,
     credentials,
+    close: closeSession,
     syncNow(timeoutMs) {
       const attempt = waitForNextAttempt(store, timeoutMs);
       requestSync();

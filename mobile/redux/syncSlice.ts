@@ -1,3 +1,4 @@
+import { isJsonEqual } from '@pawmanac/core/collections';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { diaryChanged } from './actions';
 
@@ -5,6 +6,8 @@ export interface SyncAttempt {
   /** Device time. */
   startedAt: number;
   succeeded: boolean;
+  /** The attempt failed on the device's database, not on the network. */
+  isStorageFailure?: boolean;
 }
 
 interface SyncState {
@@ -13,6 +16,8 @@ interface SyncState {
   lastSyncedAt: number | null;
   /** True in the one instance of the app that syncs and alerts. */
   isLeader: boolean;
+  /** Pets that the user must be invited to again, because the server was restored. */
+  suspendedPetIds: string[];
   activeUpload: { key: string; fraction: number } | null;
 }
 
@@ -20,6 +25,7 @@ const initialState: SyncState = {
   lastAttempt: null,
   lastSyncedAt: null,
   isLeader: false,
+  suspendedPetIds: [],
   activeUpload: null,
 };
 
@@ -38,8 +44,11 @@ export const syncSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(diaryChanged, (state, { payload }) => {
-      if (payload.checkpoint) state.lastSyncedAt = payload.checkpoint.lastSyncedAt;
+    builder.addCase(diaryChanged, (state, { payload: { checkpoint } }) => {
+      if (!checkpoint) return;
+      const { lastSyncedAt, suspended = [] } = checkpoint;
+      state.lastSyncedAt = lastSyncedAt;
+      if (!isJsonEqual(state.suspendedPetIds, suspended)) state.suspendedPetIds = suspended;
     }),
 });
 

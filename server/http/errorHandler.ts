@@ -1,6 +1,8 @@
 import { AppError, ERROR_STATUS } from '@pawmanac/core/errors';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
+import { isTransientError } from '../db/transientErrors';
+import { describeFailure } from '../describeFailure';
 
 /** Express and its body parsers report a client's fault as an error with a 4xx `status`. */
 function toClientError(error: unknown): AppError | undefined {
@@ -11,11 +13,10 @@ function toClientError(error: unknown): AppError | undefined {
   return new AppError('invalid', `${error instanceof URIError ? 'path' : 'body'}: ${error.message}`);
 }
 
-/** Leaves out the message, because a failed query's message quotes its parameters. */
-function describeFailure(error: unknown): object {
-  if (!(error instanceof Error)) return {};
-  const { code } = (error.cause ?? error) as { code?: unknown };
-  return { name: error.name, code, stack: error.stack?.replace(error.message, '') };
+function toServerError(error: unknown): AppError {
+  return isTransientError(error)
+    ? new AppError('unavailable', 'the database or media store is temporarily unavailable')
+    : new AppError('internal', 'internal server error');
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
@@ -27,7 +28,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       response.destroy();
       return;
     }
-    const body = (clientError ?? new AppError('internal', 'internal server error')).toBody();
+    const body = (clientError ?? toServerError(error)).toBody();
     response.status(ERROR_STATUS[body.code]).json({ error: body });
   };
 }

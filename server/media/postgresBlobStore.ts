@@ -1,13 +1,14 @@
 import { Readable } from 'node:stream';
 import { and, eq } from 'drizzle-orm';
-import { getOnlyRow, type Connection } from '../db/connection';
+import { getOnlyRow } from '../db/connection';
+import type { PostgresDatabase } from '../db/postgres';
 import { blobChunks } from '../db/schema/media';
 import type { BlobStore, ByteRange } from './blobStore';
 
 /** Part of the stored format: a chunk's offset is its index times this size. */
 const CHUNK_BYTES = 512 * 1024;
 
-export function createPostgresBlobStore(connection: Connection): BlobStore {
+export function createPostgresBlobStore({ connection, runTransaction }: PostgresDatabase): BlobStore {
   async function* readChunks(blobId: string, { start, end }: ByteRange): AsyncGenerator<Buffer> {
     for (let chunkIndex = Math.floor(start / CHUNK_BYTES); chunkIndex * CHUNK_BYTES <= end; chunkIndex++) {
       const rows = await connection
@@ -21,7 +22,7 @@ export function createPostgresBlobStore(connection: Connection): BlobStore {
 
   return {
     putBlob: (blobId, content) =>
-      connection.transaction(async (transaction) => {
+      runTransaction(async (transaction) => {
         for (let offset = 0; offset < content.size; offset += CHUNK_BYTES) {
           const bytes = Buffer.from(await content.slice(offset, offset + CHUNK_BYTES).arrayBuffer());
           await transaction.insert(blobChunks).values({ blobId, chunkIndex: offset / CHUNK_BYTES, bytes });

@@ -1,4 +1,6 @@
 import { randomInt } from 'node:crypto';
+import type { Member } from '@pawmanac/core/accounts/user';
+import type { Logger } from 'pino';
 import type { ServerContext } from '../context';
 import type { Stores } from '../db/stores';
 import type { Space } from './store';
@@ -15,16 +17,31 @@ export async function commitSpaces(
   );
 }
 
+/** `afterRestore` repeats these log lines. */
+function logMembershipChanges(logger: Logger, before: readonly Member[], after: readonly Member[]): void {
+  for (const { petId, userId, role, leftAt } of after) {
+    const previous = before.find((member) => member.petId === petId && member.userId === userId);
+    if (!previous || previous.leftAt) continue;
+    if (leftAt) logger.info({ petId, userId }, 'member removed');
+    else if (role === 'owner' && previous.role !== 'owner') logger.info({ petId, userId }, 'pet handed over');
+  }
+}
+
 /** Runs a change of membership or profile under the spaces' locks, then wakes their waiting pulls. */
 export async function changeSpaces<Result>(
-  { database, changes }: ServerContext,
+  { database, changes, logger }: ServerContext,
   spaceIds: readonly string[],
   run: (stores: Stores) => Promise<Result>,
 ): Promise<Result> {
-  const result = await database.transaction(async (stores) => {
+  const { membersBefore, result, membersAfter } = await database.transaction(async (stores) => {
     await commitSpaces(stores, await stores.spaces.lockSpaces(spaceIds));
-    return run(stores);
+    return {
+      membersBefore: await stores.spaces.listMembers(spaceIds),
+      result: await run(stores),
+      membersAfter: await stores.spaces.listMembers(spaceIds),
+    };
   });
+  logMembershipChanges(logger, membersBefore, membersAfter);
   changes.publish(spaceIds);
   return result;
 }

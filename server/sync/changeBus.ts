@@ -7,11 +7,15 @@ export interface ChangeBus {
   subscribe(spaceIds: readonly string[], onChange: () => void): () => void;
 }
 
-export function createLocalChangeBus(): ChangeBus {
+/** Reaches the subscribers of this process only. */
+export function createLocalChangeBus(): ChangeBus & { publishAll(): void } {
   const emitter = new EventEmitter().setMaxListeners(0);
   return {
     publish(spaceIds) {
       for (const spaceId of spaceIds) emitter.emit(spaceId);
+    },
+    publishAll() {
+      for (const spaceId of emitter.eventNames()) emitter.emit(spaceId);
     },
     subscribe(spaceIds, onChange) {
       for (const spaceId of spaceIds) emitter.on(spaceId, onChange);

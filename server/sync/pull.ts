@@ -2,6 +2,7 @@ import { AppError } from '@pawmanac/core/errors';
 import type { PullReply } from '@pawmanac/core/sync/protocol';
 import type { ServerContext } from '../context';
 import type { Stores } from '../db/stores';
+import { compareCursor } from './compareCursor';
 import { decodeCursor, encodeCursor, type Cursor } from './cursor';
 
 interface PullRequest {
@@ -17,19 +18,25 @@ async function readPage(stores: Stores, { tokenHash, since, limit }: PullRequest
   // Read under the snapshot: the token can end, and the user can change, while a pull waits.
   const user = (await stores.auth.findToken(tokenHash))?.user;
   if (!user) throw new AppError('unauthorized', 'Authorization: bearer token was revoked');
-  const previous = decodeCursor(since);
-  const memberships = await stores.spaces.listMemberships(user.id);
-  const spaceIds = memberships.filter(({ leftAt }) => !leftAt).map(({ space }) => space);
+  const {
+    cursor: previous,
+    signingKey,
+    memberSpaces,
+    ...spaceLists
+  } = await compareCursor(stores, user.id, since);
+  const spaceIds = memberSpaces.map(({ id }) => id);
+  const skippedIds = [...spaceLists.diverged, ...spaceLists.suspended];
 
   // A pet edited recently has a high version, so it is sent ahead of its history.
   const newSpaceIds = spaceIds.filter((spaceId) => !previous.has(spaceId));
   const rootRows = newSpaceIds.length > 0 ? await stores.rows.findRootRows(newSpaceIds) : [];
 
-  const next: Cursor = new Map();
+  // A skipped space keeps its entry, which is the device's proof of what it held.
+  const next: Cursor = new Map([...previous].filter(([spaceId]) => skippedIds.includes(spaceId)));
   const rowFragments: string[] = [];
   let remainingRowCount = limit;
   let more = false;
-  for (const space of await stores.spaces.listSpaces(spaceIds)) {
+  for (const space of memberSpaces.filter(({ id }) => !skippedIds.includes(id))) {
     let version = previous.get(space.id)?.version ?? 0;
     if (version < space.version && remainingRowCount > 0) {
       const page = await stores.rows.readPage(space.id, version, remainingRowCount);
@@ -40,16 +47,14 @@ async function readPage(stores: Stores, { tokenHash, since, limit }: PullRequest
     const rootRow = rootRows.find((row) => row.space === space.id && row.version > version);
     if (rootRow) rowFragments.push(JSON.stringify(rootRow));
     more ||= version < space.version;
-    next.set(space.id, { version, tag: space.tag });
+    next.set(space.id, { version, tag: space.tag, isOwner: space.isOwner });
   }
 
   return {
     rowFragments,
-    cursor: encodeCursor(next),
+    cursor: encodeCursor(next, signingKey),
     more,
-    removed: memberships
-      .filter(({ space, leftAt }) => leftAt && previous.has(space))
-      .map(({ space }) => space),
+    ...spaceLists,
     user,
     members: await stores.spaces.listMembers(spaceIds.filter((spaceId) => spaceId !== user.id)),
   };
@@ -73,7 +78,7 @@ export async function pullPage(
   signal.addEventListener('abort', endWait);
   try {
     const page = await readNextPage();
-    if (page.cursor !== request.since) return page;
+    if (page.cursor !== request.since || page.diverged.length > 0) return page;
     await waitEnded;
     return signal.aborted ? page : await readNextPage();
   } finally {

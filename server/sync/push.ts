@@ -2,29 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { User } from '@pawmanac/core/accounts/user';
 import { groupBy } from '@pawmanac/core/collections';
 import { AppError, type ErrorBody } from '@pawmanac/core/errors';
-import { applyMutation, type WriteContext } from '@pawmanac/core/sync/applyMutation';
+import { applyMutation } from '@pawmanac/core/sync/applyMutation';
 import type { Mutation, MutationResult, Write } from '@pawmanac/core/sync/protocol';
-import type { WorkingSet } from '@pawmanac/core/sync/workingSet';
 import type { ServerContext } from '../context';
 import { loadWriteState } from './loadWriteState';
 import { saveChanges } from './saveChanges';
-
-/** Applies all of `group` to `changes`, or none of it and returns the reason. */
-function applyGroup(
-  changes: WorkingSet,
-  group: readonly Mutation[],
-  context: WriteContext,
-): ErrorBody | undefined {
-  const fork = changes.fork();
-  try {
-    for (const mutation of group) applyMutation(fork, mutation, context);
-  } catch (error) {
-    if (error instanceof AppError) return error.toBody();
-    throw error;
-  }
-  changes.mergeFork(fork);
-  return undefined;
-}
 
 /** The one write path for synced rows. Returns a result for each mutation, in order. */
 export async function pushMutations(
@@ -45,7 +27,9 @@ export async function pushMutations(
     const changes = state.stored.fork();
     for (const group of groupBy(mutations, (mutation) => mutation.group ?? mutation).values()) {
       const unseen = group.filter(({ id }) => !replayedIds.has(id) && !acceptedIds.has(id));
-      const error = applyGroup(changes, unseen, state.context);
+      const error = changes.tryChange((fork) => {
+        for (const mutation of unseen) applyMutation(fork, mutation, state.context);
+      });
       for (const mutation of unseen) {
         if (error) errors.set(mutation, error);
         else acceptedIds.add(mutation.id);
@@ -70,7 +54,8 @@ export async function applyWrites(
   writes: readonly Write[],
 ): Promise<void> {
   const group = randomUUID();
-  const at = server.getTime();
+  // Clamped to the latest stamp allowed, so the writes win even if another process's clock is ahead.
+  const at = Number.MAX_SAFE_INTEGER;
   const [result] = await pushMutations(
     server,
     user,

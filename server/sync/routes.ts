@@ -2,12 +2,21 @@ import { groupBy } from '@pawmanac/core/collections';
 import { parseInput } from '@pawmanac/core/entities/validate';
 import { AppError } from '@pawmanac/core/errors';
 import { SECOND_MS } from '@pawmanac/core/limits';
+import { isUploadedBy } from '@pawmanac/core/media/keys';
 import type { Mutation, MutationResult } from '@pawmanac/core/sync/protocol';
 import { Router } from 'express';
 import type { ServerContext } from '../context';
+import { healSpace, resetCursor } from './heal';
 import { pullPage } from './pull';
 import { pushMutations } from './push';
-import { mutationSchema, pullQuerySchema, pushBodySchema } from './schemas';
+import {
+  healBodySchema,
+  mediaCheckBodySchema,
+  mutationSchema,
+  pullQuerySchema,
+  pushBodySchema,
+  resetBodySchema,
+} from './schemas';
 
 /** A malformed mutation is refused together with its group. */
 function parseMutations(inputs: readonly { id: string; group?: string }[]): {
@@ -48,5 +57,17 @@ export function createSyncRouter(context: ServerContext): Router {
       const results = [...(await pushMutations(context, response.locals.user, mutations)), ...refusals];
       const resultById = new Map(results.map((result) => [result.id, result]));
       response.json({ results: inputs.map(({ id }) => resultById.get(id)) });
+    })
+    .post('/sync/heal', async (request, response) => {
+      response.json(await healSpace(context, response.locals.user, parseInput(healBodySchema, request.body)));
+    })
+    .post('/sync/reset', async (request, response) => {
+      const body = parseInput(resetBodySchema, request.body);
+      response.json({ cursor: await resetCursor(context, response.locals.user.id, body) });
+    })
+    .post('/sync/missing-media', async (request, response) => {
+      const { keys } = parseInput(mediaCheckBodySchema, request.body);
+      const ownKeys = keys.filter((key) => isUploadedBy(key, response.locals.user.id));
+      response.json({ keys: await context.database.stores.rows.listMissingMediaKeys(ownKeys) });
     });
 }

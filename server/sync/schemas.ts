@@ -1,4 +1,4 @@
-import { idField } from '@pawmanac/core/entities/fields';
+import { idField, instantField, mediaKeyField } from '@pawmanac/core/entities/fields';
 import { LIMITS } from '@pawmanac/core/limits';
 import { z } from 'zod';
 
@@ -26,3 +26,25 @@ export const mutationSchema = z.object({
   set: z.record(z.string(), z.unknown()),
   group: opaqueIdField.optional(),
 });
+
+export const resetBodySchema = z.object({ since: z.string(), space: idField });
+
+/** A row whose `data` is invalid is refused alone. */
+export const healBodySchema = resetBodySchema.extend({
+  rows: z
+    .array(
+      z.object({
+        id: idField,
+        type: opaqueIdField,
+        data: z.record(z.string(), z.unknown()),
+        stamps: z.record(z.string(), z.int().min(0)),
+      }),
+    )
+    .max(LIMITS.pushMutations),
+  removals: z
+    .array(z.object({ userId: idField, leftAt: instantField }))
+    .max(LIMITS.pushMutations)
+    .default([]),
+});
+
+export const mediaCheckBodySchema = z.object({ keys: z.array(mediaKeyField).max(LIMITS.pushMutations) });

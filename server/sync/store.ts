@@ -1,6 +1,7 @@
 import type { SyncRow } from '@pawmanac/core/sync/protocol';
 import { and, asc, eq, sql } from 'drizzle-orm';
 import { getOnlyRow, matchesAny, type Connection } from '../db/connection';
+import { media } from '../db/schema/media';
 import { acceptedMutations, syncRows } from '../db/schema/sync';
 
 type SerializedPage = {
@@ -26,6 +27,8 @@ export interface RowStore {
   listLiveRows(query: RowQuery): Promise<SyncRow[]>;
   readPage(spaceId: string, afterVersion: number, limit: number): Promise<SerializedPage>;
   putRows(rows: readonly SyncRow[], now: Date): Promise<void>;
+  /** The subset of `keys` for which no file is stored. */
+  listMissingMediaKeys(keys: readonly string[]): Promise<string[]>;
   listAcceptedIds(userId: string, mutationIds: readonly string[]): Promise<string[]>;
   insertAcceptedIds(userId: string, mutationIds: readonly string[]): Promise<void>;
 }
@@ -73,6 +76,14 @@ export function createRowStore(connection: Connection): RowStore {
           version = excluded.version, data = excluded.data, stamps = excluded.stamps,
           deleted_at = case when excluded.deleted_at is not null
             then coalesce(${syncRows.deletedAt}, excluded.deleted_at) end`);
+    },
+    async listMissingMediaKeys(keys) {
+      const files = await connection
+        .select({ key: media.key })
+        .from(media)
+        .where(matchesAny(media.key, keys));
+      const storedKeys = new Set(files.map(({ key }) => key));
+      return keys.filter((key) => !storedKeys.has(key));
     },
     async listAcceptedIds(userId, mutationIds) {
       const rows = await connection

@@ -34,9 +34,9 @@ describe.each(BACKENDS)('GET /sync on %s', (backend) => {
     expect(await carer.pullPage(cursor)).toMatchObject({ removed: [pet.id], rows: [] });
   });
 
-  test('another user’s cursor yields none of their rows', async () => {
+  test('another user’s cursor is refused', async () => {
     const { cursor } = await owner.pullPage('', '&limit=1');
-    expect(await carer.pullPage(cursor)).toMatchObject({ rows: [], members: [] });
+    expect(await carer.pullPage(cursor)).toMatchObject({ error: { code: 'invalid' } });
   });
 
   test('a member’s e-mail address is never sent', async () => {

@@ -75,6 +75,7 @@ export function createRowStore(tables: Tables): RowStore {
         else tables.getTable('deletions').delete(getKey(row));
       }
     },
+    listMissingMediaKeys: async (keys) => keys.filter((key) => !tables.getTable('media').has(key)),
     listAcceptedIds: async (userId, ids) =>
       ids.filter((id) => tables.getTable('acceptedMutations').has(`${userId}/${id}`)),
     insertAcceptedIds: async (userId, ids) =>

@@ -1,15 +1,21 @@
 import 'fake-indexeddb/auto';
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 import type { Credentials } from '@pawmanac/core/accounts/user';
+import { createMediaKey } from '@pawmanac/core/media/keys';
 import { selectEntities } from '@/redux/selectors/entities';
 import { createStore } from '@/redux/store';
 import { LocalDiary } from '@/redux/sync/localDiary';
 import type { SyncParts } from '@/redux/sync/parts';
 import { runSyncRound } from '@/redux/sync/syncRound';
+import { runUploadRound } from '@/redux/sync/uploads';
 import { enqueueWrites } from '@/redux/sync/writeQueue';
 import { createApiClient } from '@/services/api/client';
 import { openMediaFiles } from '@/services/media/openMediaFiles.web';
 import { openStorage } from '@/services/storage/openStorage.web';
+
+export const PHOTO_PATH = path.join(import.meta.dirname, '../fixtures/cat.jpg');
 
 interface DeviceOptions {
   deviceId?: string;
@@ -54,4 +60,18 @@ export async function openDevice(
       return openDevice(server, { user, token }, { ...options, deviceId });
     },
   };
+}
+
+/** Runs one round of sync and uploads on each device, in order. */
+export async function syncDevices(...devices: { parts: SyncParts }[]) {
+  for (const { parts } of devices) {
+    await runSyncRound(parts);
+    await runUploadRound(parts);
+  }
+}
+
+/** A photo as the picker hands it to a form. */
+export async function createPhotoAttachment(userId: string) {
+  const localUri = URL.createObjectURL(new Blob([await readFile(PHOTO_PATH)]));
+  return { key: createMediaKey(userId, randomUUID(), 'photo'), localUri };
 }

@@ -38,7 +38,7 @@ async function openBackend(backend: Backend) {
   return {
     database,
     databaseUrl: url,
-    blobs: createPostgresBlobStore(database.connection),
+    blobs: createPostgresBlobStore(database),
     close: () => database.close().then(drop),
   };
 }

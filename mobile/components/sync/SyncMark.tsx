@@ -9,6 +9,7 @@ const STATUS_ICONS = {
   waiting: 'cloud-upload-outline',
   offline: 'cloud-offline-outline',
   notSaved: 'alert-circle-outline',
+  storageFailure: 'alert-circle-outline',
 } as const;
 
 export function SyncMark(): ReactNode {
@@ -28,6 +29,6 @@ export function SyncMark(): ReactNode {
 /** Says in words what the mark's icon shows, when something needs the user's attention. */
 export function SyncProblemTag(): ReactNode {
   const { status, label } = useSyncStatus();
-  if (status !== 'offline' && status !== 'notSaved') return null;
+  if (status === 'saved' || status === 'waiting') return null;
   return <Tag label={label} tone={status === 'offline' ? 'warning' : 'danger'} />;
 }

@@ -21,12 +21,13 @@ const STATUS_BADGES = {
   waiting: { icon: 'cloud-upload', tone: 'measure' },
   offline: { icon: 'cloud-off-outline', tone: 'warning' },
   notSaved: { icon: 'cloud-alert', tone: 'danger' },
+  storageFailure: { icon: 'database-alert', tone: 'danger' },
 } as const;
 
 export function SyncView(): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
-  const { status, label, waitingCount } = useSyncStatus();
+  const { status, label, explanation, waitingCount } = useSyncStatus();
   const lastSyncedAt = useStoreSelector((state) => state.sync.lastSyncedAt);
   const notSavedItems = useNotSavedItems();
   const [isSyncing, startSync] = useTransition();
@@ -46,7 +47,7 @@ export function SyncView(): ReactNode {
               )}
             </Column>
           </Row>
-          <Typography>{t(`sync.explanation.${status}`)}</Typography>
+          <Typography>{explanation}</Typography>
           {waitingCount > 0 && (
             <Typography variant="strong">{t('sync.waitingCount', { count: waitingCount })}</Typography>
           )}

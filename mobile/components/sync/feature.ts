@@ -11,4 +11,12 @@ export const syncFeature: Feature = {
   screens: {
     Sync: { path: 'sync', component: createLazyComponent(async () => (await import('./SyncView')).SyncView) },
   },
+  slots: {
+    homeNotices: [
+      {
+        order: 10,
+        component: createLazyComponent(async () => (await import('./RestoreNotices')).RestoreNotices),
+      },
+    ],
+  },
 };

@@ -33,7 +33,10 @@ export function startLeader(parts: SyncParts, onAttempt: (attempt: SyncAttempt) 
       )
         uploadLoop.wake();
     },
-    requestSync: () => syncLoop.wake(),
+    requestSync() {
+      syncLoop.wake();
+      uploadLoop.wake();
+    },
     stop() {
       syncLoop.stop();
       uploadLoop.stop();

@@ -1,11 +1,17 @@
 import { createSerialExecutor } from '@pawmanac/core/async';
 import type { SyncRow } from '@pawmanac/core/sync/protocol';
-import type { DeviceStorage, StorageChange, SyncCheckpoint, Upload } from '@/services/storage/contract';
+import {
+  AFTER_ALL_MONTHS,
+  type DeviceStorage,
+  type StorageChange,
+  type SyncCheckpoint,
+  type Upload,
+} from '@/services/storage/contract';
+import { StorageWriteError } from '@/services/storage/errors';
 import { diaryChanged, historyLoaded } from '../actions';
 import type { DiaryStore } from '../store';
 import { Replica } from './replica';
 
-const AFTER_ALL_MONTHS = '9999';
 const FIRST_HISTORY_CHUNK_ROWS = 250;
 const MAX_HISTORY_CHUNK_ROWS = 4000;
 
@@ -18,6 +24,7 @@ export class LocalDiary {
   private readonly storage: DeviceStorage;
   private readonly onCommit: (change: StorageChange) => void;
   private readonly runSerially = createSerialExecutor();
+  private historyLoad: Promise<void> | undefined;
 
   constructor(store: DiaryStore, storage: DeviceStorage, onCommit: (change: StorageChange) => void) {
     this.replica = new Replica(store.getState().account.user.id);
@@ -34,8 +41,48 @@ export class LocalDiary {
     });
   }
 
-  /** Loads history newest first. Chunks double, so that recent entries show early and renders stay few. */
-  async loadHistory(): Promise<void> {
+  /** Loads the writes of an instance that closed after committing them and before announcing them. */
+  reloadQueue(): Promise<void> {
+    return this.runSerially(async () => {
+      const { queue, uploads } = await this.storage.readStartupData();
+      this.publishChange({ putEntries: queue, putUploads: uploads });
+    });
+  }
+
+  /** Resolves once every stored row is in `replica`. Only the first call reads them. */
+  loadHistory(): Promise<void> {
+    this.historyLoad ??= this.loadHistoryChunks();
+    return this.historyLoad;
+  }
+
+  getCursor(): string {
+    return this.checkpoint?.cursor ?? '';
+  }
+
+  /** `buildChange` runs after all earlier commits, so it reads current state. */
+  commitChange(buildChange: () => StorageChange): Promise<void> {
+    return this.runSerially(async () => {
+      const change = buildChange();
+      await this.storage.commit(change).catch((cause: unknown) => {
+        throw new StorageWriteError(cause);
+      });
+      this.publishChange(change);
+      this.onCommit(change);
+    });
+  }
+
+  /** Does nothing before the first pull. */
+  updateCheckpoint(changes: Partial<SyncCheckpoint>): Promise<void> {
+    return this.commitChange(() => ({ checkpoint: this.checkpoint && { ...this.checkpoint, ...changes } }));
+  }
+
+  /** Shows a change that another instance of the app has committed. */
+  receiveChange(change: StorageChange): Promise<void> {
+    return this.runSerially(async () => this.publishChange(change));
+  }
+
+  /** Newest first. Chunks double, so that recent entries show early and renders stay few. */
+  private async loadHistoryChunks(): Promise<void> {
     let month: string | undefined = AFTER_ALL_MONTHS;
     let chunkSize = FIRST_HISTORY_CHUNK_ROWS;
     while (month !== undefined) {
@@ -43,21 +90,6 @@ export class LocalDiary {
       chunkSize = Math.min(chunkSize * 2, MAX_HISTORY_CHUNK_ROWS);
     }
     this.store.dispatch(historyLoaded());
-  }
-
-  /** `buildChange` runs after all earlier commits, so it reads current state. */
-  commitChange(buildChange: () => StorageChange): Promise<void> {
-    return this.runSerially(async () => {
-      const change = buildChange();
-      await this.storage.commit(change);
-      this.publishChange(change);
-      this.onCommit(change);
-    });
-  }
-
-  /** Shows a change that another instance of the app has committed. */
-  receiveChange(change: StorageChange): Promise<void> {
-    return this.runSerially(async () => this.publishChange(change));
   }
 
   /** Returns the oldest month loaded, or undefined at the end of the history. */

@@ -1,7 +1,9 @@
 import { waitForDelay } from '@pawmanac/core/async';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@pawmanac/core/limits';
+import { StorageWriteError } from '@/services/storage/errors';
 import type { SyncAttempt } from '../syncSlice';
 import type { SyncParts } from './parts';
+import { listSendableEntries } from './pushPending';
 import { runSyncRound, waitForChanges } from './syncRound';
 import { listWaitingUploads, runUploadRound } from './uploads';
 
@@ -43,7 +45,7 @@ export function startSyncLoop(parts: SyncParts, onAttempt: (attempt: SyncAttempt
   let needsRound = true;
   return startLoop(async (wakeSignal) => {
     const startedAt = parts.getTime();
-    const isRound = needsRound || parts.diary.replica.pending.length > 0;
+    const isRound = needsRound || listSendableEntries(parts).length > 0;
     needsRound = false;
     wakeSignal.addEventListener('abort', () => (needsRound = true));
     try {
@@ -51,10 +53,10 @@ export function startSyncLoop(parts: SyncParts, onAttempt: (attempt: SyncAttempt
       if (isRound) onAttempt({ startedAt, succeeded: true });
       failureCount = 0;
       return 0;
-    } catch {
+    } catch (error) {
       needsRound = true;
       failureCount += 1;
-      onAttempt({ startedAt, succeeded: false });
+      onAttempt({ startedAt, succeeded: false, isStorageFailure: error instanceof StorageWriteError });
       return calculateBackoffMs(failureCount, 30 * SECOND_MS);
     }
   });

@@ -48,13 +48,17 @@ export class Replica {
     return this.visibleRows.get(getRowKey(space, id));
   }
 
+  listVisibleRows(): SyncRow[] {
+    return [...this.visibleRows.values()];
+  }
+
   listServerRows(spaceIds: readonly string[]): SyncRow[] {
     return spaceIds.length === 0
       ? []
       : [...this.serverRows.values()].filter(({ space }) => spaceIds.includes(space));
   }
 
-  hasServerRow({ space, id }: SyncRow): boolean {
+  hasServerRow({ space, id }: Pick<SyncRow, 'space' | 'id'>): boolean {
     return this.serverRows.has(getRowKey(space, id));
   }
 

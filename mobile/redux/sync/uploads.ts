@@ -3,7 +3,7 @@ import type { ErrorBody, ErrorCode } from '@pawmanac/core/errors';
 import { mergeMutation } from '@pawmanac/core/sync/merge';
 import { RequestError } from '@/services/api/client';
 import { uploadMedia } from '@/services/api/sync';
-import type { Upload } from '@/services/storage/contract';
+import { createUpload, type Upload } from '@/services/storage/contract';
 import { uploadProgressed } from '../syncSlice';
 import type { SyncParts } from './parts';
 
@@ -47,7 +47,7 @@ export async function removeUpload({ diary, mediaFiles }: SyncParts, { key }: Up
 }
 
 export function retryUpload({ diary }: SyncParts, { key }: Upload): Promise<void> {
-  return diary.commitChange(() => ({ putUploads: [{ key, attemptCount: 0, isUploaded: false }] }));
+  return diary.commitChange(() => ({ putUploads: [createUpload(key)] }));
 }
 
 async function releaseConfirmedFiles(parts: SyncParts): Promise<void> {

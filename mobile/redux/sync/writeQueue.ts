@@ -2,6 +2,7 @@ import type { Attachment } from '@pawmanac/core/media/keys';
 import { createStamp } from '@pawmanac/core/sync/merge';
 import type { Write } from '@pawmanac/core/sync/protocol';
 import type { QueueEntry, Refusal } from '@pawmanac/core/sync/queue';
+import { createUpload } from '@/services/storage/contract';
 import type { SyncParts } from './parts';
 
 export interface WriteOptions {
@@ -43,14 +44,14 @@ export async function enqueueWrites(
   for (const { key, localUri } of attachments) if (localUri) await parts.mediaFiles.keepFile(key, localUri);
   await parts.diary.commitChange(() => ({
     putEntries: createEntries(parts, nonEmptyWrites, isAtomic ? parts.createId() : undefined),
-    putUploads: attachments
-      .filter(({ localUri }) => localUri)
-      .map(({ key }) => ({ key, attemptCount: 0, isUploaded: false })),
+    putUploads: attachments.filter(({ localUri }) => localUri).map(({ key }) => createUpload(key)),
   }));
 }
 
-export function retryRefusal({ diary }: SyncParts, { entries }: Refusal): Promise<void> {
-  return diary.commitChange(() => ({ putEntries: entries.map((entry) => ({ ...entry, error: undefined })) }));
+export async function retryRefusal({ diary }: SyncParts, { entries }: Refusal): Promise<void> {
+  // The server deletes an upload that no row has referred to for 30 days.
+  await diary.updateCheckpoint({ needsMediaCheck: true });
+  await diary.commitChange(() => ({ putEntries: entries.map((entry) => ({ ...entry, error: undefined })) }));
 }
 
 export function discardRefusal({ diary }: SyncParts, { entries }: Refusal): Promise<void> {

@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@pawmanac/core/limits';
-import type { Mutation, MutationResult, PullReply } from '@pawmanac/core/sync/protocol';
+import type { HealRequest, Mutation, MutationResult, PullReply } from '@pawmanac/core/sync/protocol';
 import type { ApiClient } from './client';
 
 /** Below the idle timeout of common proxies. */
@@ -26,6 +26,18 @@ export async function sendMutations(api: ApiClient, mutations: Mutation[]): Prom
   return (await api.post<{ results: MutationResult[] }>('/sync', { mutations })).data.results;
 }
 
+export async function sendHealRequest(api: ApiClient, request: HealRequest): Promise<void> {
+  await api.post('/sync/heal', request);
+}
+
+export async function fetchResetCursor(api: ApiClient, since: string, space: string): Promise<string> {
+  return (await api.post<{ cursor: string }>('/sync/reset', { since, space })).data.cursor;
+}
+
+export async function fetchMissingMediaKeys(api: ApiClient, keys: string[]): Promise<string[]> {
+  return (await api.post<{ keys: string[] }>('/sync/missing-media', { keys })).data.keys;
+}
+
 export async function uploadMedia(
   api: ApiClient,
   key: string,
@@ -35,8 +47,10 @@ export async function uploadMedia(
   const form = new FormData();
   form.append('key', key);
   form.append('file', file);
-  await api.postForm('/media', form, {
+  const { data } = await api.postForm<{ key?: string }>('/media', form, {
     timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),
   });
+  // A proxy's own page can have status 200, and the device releases a file that it takes for uploaded.
+  if (data.key !== key) throw new Error(`POST /media did not confirm key ${key}`);
 }

@@ -4,6 +4,8 @@ import type { MediaSize } from '@pawmanac/core/media/keys';
 export interface MediaFiles {
   /** Copies a picked file to durable storage. */
   keepFile(key: string, sourceUri: string): Promise<void>;
+  /** Undoes `releaseFile`. Returns false if the device no longer holds the original. */
+  keepCachedFile(key: string): Promise<boolean>;
   /** The kept file, in the form that this platform's `FormData` takes. */
   readUploadPart(key: string): Promise<Blob>;
   /** Moves a kept file to the cache. */

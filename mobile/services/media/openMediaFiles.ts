@@ -20,6 +20,12 @@ export const openMediaFiles: OpenMediaFiles = ({ userId, apiUrl, token }) => {
   return {
     keepFile: (key, sourceUri) =>
       new File(sourceUri).copy(new File(ensureDirectory(keptDirectory), key), { overwrite: true }),
+    async keepCachedFile(key) {
+      const cached = new File(cacheDirectory, key);
+      const kept = new File(ensureDirectory(keptDirectory), key);
+      if (cached.exists && !kept.exists) await cached.move(kept);
+      return kept.exists;
+    },
     async readUploadPart(key) {
       // React Native's FormData streams a file from this descriptor; the DOM typings only know Blob.
       const descriptor = {
@@ -43,10 +49,14 @@ export const openMediaFiles: OpenMediaFiles = ({ userId, apiUrl, token }) => {
       if (existing) return existing.uri;
       // Android leaves a partial file when a download fails, so the final name is given afterwards.
       const partial = new File(ensureDirectory(cacheDirectory), `${randomUUID()}.part`);
-      const downloaded = await File.downloadFileAsync(apiUrl + getMediaPath(key, size), partial, {
-        headers: { Authorization: `Bearer ${token}` },
-      });
-      await downloaded.move(cached, { overwrite: true });
+      try {
+        const downloaded = await File.downloadFileAsync(apiUrl + getMediaPath(key, size), partial, {
+          headers: { Authorization: `Bearer ${token}` },
+        });
+        await downloaded.move(cached, { overwrite: true });
+      } finally {
+        deleteExisting([partial]);
+      }
       return cached.uri;
     },
     deleteCachedFiles: async (keys) =>

@@ -34,6 +34,11 @@ export const openMediaFiles: OpenMediaFiles = ({ userId, apiUrl, token }) => {
     return data;
   }
 
+  async function keepBlob(key: string, blob: Blob): Promise<void> {
+    const transaction = (await opening).transaction('kept', 'readwrite', { durability: 'strict' });
+    await Promise.all([transaction.store.put(blob, key), transaction.done]);
+  }
+
   function revokeUrls(names: readonly string[]): void {
     for (const name of names) {
       URL.revokeObjectURL(objectUrls.get(name) ?? '');
@@ -44,7 +49,13 @@ export const openMediaFiles: OpenMediaFiles = ({ userId, apiUrl, token }) => {
   return {
     async keepFile(key, sourceUri) {
       const blob = await (await fetch(sourceUri)).blob();
-      await (await opening).put('kept', blob, key);
+      await keepBlob(key, blob);
+    },
+    async keepCachedFile(key) {
+      const database = await opening;
+      const blob = (await database.get('kept', key)) ?? (await database.get('cache', key));
+      if (blob) await keepBlob(key, blob);
+      return blob !== undefined;
     },
     async readUploadPart(key) {
       const blob = await (await opening).get('kept', key);

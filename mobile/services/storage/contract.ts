@@ -13,6 +13,10 @@ export interface SyncCheckpoint {
   clockOffsetMs: number;
   /** Device time at which a pull last reached the end; null until the first sync completes. */
   lastSyncedAt: number | null;
+  /** Spaces whose membership a restored server lacks. */
+  suspended?: string[];
+  /** True while the server could lack files that this device has uploaded. */
+  needsMediaCheck?: boolean;
 }
 
 export interface Upload {
@@ -60,6 +64,11 @@ export type OpenStorage = (userId: string) => Promise<DeviceStorage>;
 
 export const CHECKPOINT_KEY = 'checkpoint';
 export const NO_MONTH = '';
+export const AFTER_ALL_MONTHS = '9999';
+
+export function createUpload(key: string): Upload {
+  return { key, attemptCount: 0, isUploaded: false };
+}
 
 /** `YYYY-MM` of a history row's date or UTC instant, or `NO_MONTH`. */
 export function getRowMonth({ type, data }: SyncRow): string {

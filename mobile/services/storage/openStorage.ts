@@ -2,6 +2,7 @@ import { createSerialExecutor } from '@pawmanac/core/async';
 import type { SyncRow } from '@pawmanac/core/sync/protocol';
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { CHECKPOINT_KEY, getRowMonth, NO_MONTH, type OpenStorage, type StorageChange } from './contract';
+import { NewerStorageError } from './errors';
 
 /** The format version is the number of migrations applied. Append; never edit. */
 const MIGRATIONS = [
@@ -14,11 +15,18 @@ const MIGRATIONS = [
    CREATE TABLE local_values (key TEXT PRIMARY KEY, json TEXT NOT NULL);`,
 ];
 
+/**
+ * expo-sqlite gives every opener of a file the same connection, and a statement issued during
+ * withTransactionAsync joins that transaction. So the calls of all openers run one at a time.
+ */
+const runSerially = createSerialExecutor();
+
 async function migrateDatabase(database: SQLiteDatabase): Promise<void> {
-  await database.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
   const version =
     (await database.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
-  if (version >= MIGRATIONS.length) return;
+  if (version > MIGRATIONS.length) throw new NewerStorageError(MIGRATIONS.length);
+  await database.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  if (version === MIGRATIONS.length) return;
   await database.withTransactionAsync(() =>
     database.execAsync(`${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length}`),
   );
@@ -50,9 +58,16 @@ async function writeChange(database: SQLiteDatabase, change: StorageChange): Pro
 export const openStorage: OpenStorage = async (userId) => {
   const databaseName = `diary-${userId}.db`;
   const database = await openDatabaseAsync(databaseName);
-  await migrateDatabase(database);
-  // A statement issued during withTransactionAsync would join that transaction, so calls run one at a time.
-  const runSerially = createSerialExecutor();
+  let closing: Promise<void> | undefined;
+  // The connection counts its openers, so each may close it only once.
+  const closeDatabase = (): Promise<void> => (closing ??= runSerially(() => database.closeAsync()));
+
+  try {
+    await runSerially(() => migrateDatabase(database));
+  } catch (error) {
+    await closeDatabase();
+    throw error;
+  }
 
   async function selectJson<Value>(query: string, ...parameters: string[]): Promise<Value[]> {
     const rows = await runSerially(() => database.getAllAsync<{ json: string }>(query, parameters));
@@ -72,19 +87,25 @@ export const openStorage: OpenStorage = async (userId) => {
       checkpoint: await readValue(CHECKPOINT_KEY),
     }),
     async readMonthBefore(month) {
-      const rows = await selectJson<SyncRow>(
-        'SELECT json FROM sync_rows WHERE month = (SELECT max(month) FROM sync_rows WHERE month > ? AND month < ?)',
-        NO_MONTH,
-        month,
+      // The stored month is used, because this version cannot derive one for a newer version's row type.
+      const newest = await runSerially(() =>
+        database.getFirstAsync<{ month: string | null }>(
+          'SELECT max(month) AS month FROM sync_rows WHERE month < ?',
+          month,
+        ),
       );
-      return rows[0] && { month: getRowMonth(rows[0]), rows };
+      if (!newest?.month) return undefined;
+      return {
+        month: newest.month,
+        rows: await selectJson<SyncRow>('SELECT json FROM sync_rows WHERE month = ?', newest.month),
+      };
     },
     commit: (change) => runSerially(() => database.withTransactionAsync(() => writeChange(database, change))),
     readValue,
     writeValue: (key, value) => runSerially(() => writeValue(database, key, value)),
-    close: () => runSerially(() => database.closeAsync()),
+    close: closeDatabase,
     async destroy() {
-      await runSerially(() => database.closeAsync());
+      await closeDatabase();
       await deleteDatabaseAsync(databaseName);
     },
   };

@@ -10,6 +10,7 @@ import {
   type SyncCheckpoint,
   type Upload,
 } from './contract';
+import { NewerStorageError } from './errors';
 
 interface DiarySchema extends DBSchema {
   rows: { key: string; value: { month: string; row: SyncRow }; indexes: { month: string } };
@@ -50,6 +51,10 @@ export const openStorage: OpenStorage = async (userId) => {
   const database: IDBPDatabase<DiarySchema> = await openDB<DiarySchema>(databaseName, MIGRATIONS.length, {
     upgrade: (upgraded, oldVersion) => MIGRATIONS.slice(oldVersion).forEach((migrate) => migrate(upgraded)),
     blocking: () => database.close(),
+  }).catch((error: unknown) => {
+    throw error instanceof DOMException && error.name === 'VersionError'
+      ? new NewerStorageError(MIGRATIONS.length)
+      : error;
   });
 
   return {
@@ -80,8 +85,13 @@ export const openStorage: OpenStorage = async (userId) => {
       const transaction = database.transaction(STORE_NAMES, 'readwrite', {
         durability: change.putEntries ? 'strict' : 'relaxed',
       });
-      // The native transaction avoids allocating a promise for each row.
-      writeChange(unwrap(transaction) as IDBTransaction, change);
+      try {
+        // The native transaction avoids allocating a promise for each row.
+        writeChange(unwrap(transaction) as IDBTransaction, change);
+      } catch {
+        // IndexedDB would commit the requests made so far. Aborting also rejects `done`.
+        transaction.abort();
+      }
       await transaction.done;
     },
     readValue: async <Value>(key: string) => (await database.get('values', key)) as Value | undefined,

@@ -9,8 +9,11 @@ export const recovery = {
       title: 'Can’t open your diary',
       message: 'This device’s storage is full or isn’t responding. Free up some space and try again.',
     },
-    failingStore:
-      'This device’s storage is full or isn’t responding, so syncing has paused. Free up some space.',
+    failingStore: {
+      status: 'Storage full',
+      explanation:
+        'This device’s storage is full or isn’t responding, so syncing has paused. Free up some space.',
+    },
     suspendedPet: {
       title: 'Ask for a new invite to {{name}}',
       message:

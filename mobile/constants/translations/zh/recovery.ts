@@ -10,7 +10,10 @@ export const recovery: typeof english = {
       title: '无法打开日记',
       message: '本机存储空间已满或没有响应。请清理一些空间后重试。',
     },
-    failingStore: '本机存储空间已满或没有响应，同步已暂停。请清理一些空间。',
+    failingStore: {
+      status: '存储已满',
+      explanation: '本机存储空间已满或没有响应，同步已暂停。请清理一些空间。',
+    },
     suspendedPet: {
       title: '请主人重新邀请你照顾{{name}}',
       message: '服务器已恢复到你加入之前的备份。你的记录仍保存在本机，重新加入后会自动上传。',

@@ -1,0 +1,65 @@
+import { AppError } from '@pawmanac/core/errors';
+import type { PullReply } from '@pawmanac/core/sync/protocol';
+import type { Stores } from '../db/stores';
+import type { Space } from '../spaces/store';
+import { decodeCursor, isCursorSigned, type Cursor } from './cursor';
+
+interface CursorComparison extends Pick<PullReply, 'removed' | 'diverged' | 'suspended'> {
+  cursor: Cursor;
+  signingKey: string;
+  /** The spaces that the user belongs to now, in id order. */
+  memberSpaces: (Space & { isOwner: boolean })[];
+}
+
+/** The ids of the `spaces` that never had the tag which `cursor` holds for them. */
+async function listIdsWithUnknownTag(
+  stores: Stores,
+  spaces: readonly Space[],
+  cursor: Cursor,
+): Promise<string[]> {
+  const earlierCommits = spaces.flatMap(({ id, tag }) => {
+    const entry = cursor.get(id);
+    return entry && entry.tag !== tag ? [{ id, tag: entry.tag }] : [];
+  });
+  if (earlierCommits.length === 0) return [];
+  const knownIds = await stores.spaces.listIdsWithCommit(earlierCommits);
+  return earlierCommits.map(({ id }) => id).filter((id) => !knownIds.includes(id));
+}
+
+/**
+ * Compares the cursor `since` with the user's spaces. A signed cursor names only states that this
+ * database once had, so an unknown commit or membership proves that it was restored from a backup.
+ */
+export async function compareCursor(
+  stores: Stores,
+  userId: string,
+  since: string,
+): Promise<CursorComparison> {
+  const cursor = decodeCursor(since);
+  const memberships = await stores.spaces.listMemberships(userId);
+  const membershipBySpace = new Map(memberships.map((membership) => [membership.space, membership]));
+  const activeIds = memberships.filter(({ leftAt }) => !leftAt).map(({ space }) => space);
+  const memberSpaces = (await stores.spaces.listSpaces(activeIds)).map((space) => ({
+    ...space,
+    isOwner: membershipBySpace.get(space.id)?.role === 'owner',
+  }));
+
+  const signingKey = memberSpaces.find(({ id }) => id === userId)?.signingKey;
+  if (!signingKey) throw new AppError('unauthorized', 'Authorization: the account was deleted');
+  if (since !== '' && !isCursorSigned(since, signingKey))
+    throw new AppError('invalid', 'since: the cursor was not issued to this user');
+
+  const nonMemberIds = [...cursor.keys()].filter((id) => !membershipBySpace.has(id));
+  const existingSpaces = nonMemberIds.length > 0 ? await stores.spaces.listSpaces(nonMemberIds) : [];
+  const missingOwnedIds = nonMemberIds.filter(
+    (id) => cursor.get(id)?.isOwner && !existingSpaces.some((space) => space.id === id),
+  );
+  return {
+    cursor,
+    signingKey,
+    memberSpaces,
+    removed: [...cursor.keys()].filter((id) => membershipBySpace.get(id)?.leftAt),
+    diverged: [...(await listIdsWithUnknownTag(stores, memberSpaces, cursor)), ...missingOwnedIds],
+    suspended: nonMemberIds.filter((id) => !missingOwnedIds.includes(id)),
+  };
+}
