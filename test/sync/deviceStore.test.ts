@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { ENTITY_POLICIES } from '@pawmanac/core/entities/registry';
 import { LIMITS, MINUTE_MS } from '@pawmanac/core/limits';
 import { buildEdit, buildWritesForPets } from '@pawmanac/core/sync/writes';
 import { commitSpaces } from '@pawmanac/server/spaces/commit';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { StorageWriteError } from '@/services/storage/errors';
-import { createAccount } from '../support/account';
+import { createAccount, setCarer } from '../support/account';
 import { openDevice, syncDevices } from '../support/device';
+import { createSharedPet } from '../support/sharedPet';
 import { registerSuiteServer } from '../support/suiteServer';
 import { buildRecordWrite } from '../support/writes';
 
@@ -45,6 +47,19 @@ describe('rows from a newer version', () => {
     const restarted = await device.restart();
 
     expect(restarted.parts.diary.replica.findRow(pet.id, row.id)).toMatchObject(row);
+  });
+
+  test('a row that a version without its type has stored is replaced by its next edit', async () => {
+    const record = await account.createRecord(pet.id);
+    const timeField = vi.spyOn(ENTITY_POLICIES.record, 'timeField', 'get').mockReturnValue(undefined);
+    await syncDevices(device);
+    timeField.mockRestore();
+    const upgraded = await device.restart();
+
+    await account.request('PATCH', `/records/${record.id}`, { text: 'Edited' });
+    await syncDevices(upgraded);
+
+    expect((await upgraded.restart()).listEntities('record')).toMatchObject([{ text: 'Edited' }]);
   });
 
   test('an edit keeps an unknown field', async () => {
@@ -102,6 +117,25 @@ describe('a full device store', () => {
 
     expect(device.listEntities('record')).toHaveLength(1);
   });
+});
+
+test('a record moved to an earlier month keeps its new date after a restart', async () => {
+  const record = await account.createRecord(pet.id, { at: '2026-03-01T12:00:00.000Z' });
+  await syncDevices(device);
+
+  await account.request('PATCH', `/records/${record.id}`, { at: '2026-01-01T12:00:00.000Z' });
+  await syncDevices(device);
+
+  expect((await device.restart()).listEntities('record')).toMatchObject([{ at: '2026-01-01T12:00:00.000Z' }]);
+});
+
+test('a removed carer’s store holds no row of the pet after a restart', async () => {
+  const shared = await createSharedPet(server);
+
+  await setCarer(server, shared.pet.id, shared.carer, { isRemoved: true });
+  await syncDevices(shared.carerDevice);
+
+  expect((await shared.carerDevice.restart()).parts.diary.replica.listVisibleRows()).toEqual([]);
 });
 
 test('a group past the push limit is refused without blocking later writes', async () => {

@@ -46,7 +46,7 @@ export async function healSpaces(
     await resendSpace(parts, space);
     await resetSpace(parts, space);
   }
-  const discardedIds = suspended.filter((space) => !diary.replica.hasServerRow({ space, id: space }));
+  const discardedIds = suspended.filter((space) => !diary.replica.findServerRow({ space, id: space }));
   for (const space of discardedIds) await resetSpace(parts, space);
   return diverged.length > 0 || discardedIds.length > 0;
 }

@@ -59,11 +59,12 @@ export class LocalDiary {
     return this.checkpoint?.cursor ?? '';
   }
 
-  /** `buildChange` runs after all earlier commits, so it reads current state. */
+  /** `buildChange` runs after all earlier commits. Await `loadHistory` before committing `rows`. */
   commitChange(buildChange: () => StorageChange): Promise<void> {
     return this.runSerially(async () => {
       const change = buildChange();
-      await this.storage.commit(change).catch((cause: unknown) => {
+      const replacedRows = change.rows?.flatMap((row) => this.replica.findServerRow(row) ?? []);
+      await this.storage.commit({ ...change, replacedRows }).catch((cause: unknown) => {
         throw new StorageWriteError(cause);
       });
       this.publishChange(change);
@@ -102,7 +103,7 @@ export class LocalDiary {
         rows = rows.concat(stored?.rows ?? []);
         month = stored?.month;
       }
-      this.publishChange({ rows: rows.filter((row) => !this.replica.hasServerRow(row)) });
+      this.publishChange({ rows: rows.filter((row) => !this.replica.findServerRow(row)) });
       return month;
     });
   }

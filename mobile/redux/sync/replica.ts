@@ -58,8 +58,8 @@ export class Replica {
       : [...this.serverRows.values()].filter(({ space }) => spaceIds.includes(space));
   }
 
-  hasServerRow({ space, id }: Pick<SyncRow, 'space' | 'id'>): boolean {
-    return this.serverRows.has(getRowKey(space, id));
+  findServerRow({ space, id }: Pick<SyncRow, 'space' | 'id'>): SyncRow | undefined {
+    return this.serverRows.get(getRowKey(space, id));
   }
 
   /** Applies a committed change and returns what it did to the visible rows. */

@@ -12,11 +12,10 @@ async function deleteErasedMedia(
 ): Promise<void> {
   const tombstones = rows.filter(({ data }) => data.purged);
   if (removed.length === 0 && tombstones.length === 0) return;
-  await diary.loadHistory();
   const { replica } = diary;
   const erasedRows = [
     ...replica.listServerRows(removed),
-    ...tombstones.map(({ space, id }) => replica.findRow(space, id)),
+    ...tombstones.map((row) => replica.findServerRow(row)),
   ];
   await mediaFiles.deleteCachedFiles(erasedRows.flatMap(listMediaKeys));
 }
@@ -25,6 +24,7 @@ async function savePage(parts: SyncParts, page: PullReply, accepted: Mutation[])
   const { diary, getTime } = parts;
   const { rows, removed, diverged, suspended, cursor, user, members, more, serverTime } = page;
   const receivedAt = getTime();
+  if (rows.length > 0 || removed.length > 0) await diary.loadHistory();
   await deleteErasedMedia(parts, page);
   // About these spaces the device knows more than the restored server, so it keeps its members and queue.
   const unhealedIds = new Set([...diverged, ...suspended]);

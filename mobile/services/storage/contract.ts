@@ -31,6 +31,8 @@ export interface Upload {
 export interface StorageChange {
   removedSpaces?: string[];
   rows?: SyncRow[];
+  /** The stored rows that `rows` replace, which can lie in another month. */
+  replacedRows?: SyncRow[];
   putEntries?: QueueEntry[];
   deleteEntryIds?: string[];
   putUploads?: Upload[];

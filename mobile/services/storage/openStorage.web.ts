@@ -1,9 +1,7 @@
-import { getRowKey, type SyncRow } from '@pawmanac/core/sync/protocol';
 import type { QueueEntry } from '@pawmanac/core/sync/queue';
-import { deleteDB, openDB, unwrap, type DBSchema, type IDBPDatabase } from 'idb';
+import { deleteDB, openDB, unwrap, type IDBPDatabase } from 'idb';
 import {
   CHECKPOINT_KEY,
-  getRowMonth,
   NO_MONTH,
   type OpenStorage,
   type StorageChange,
@@ -11,9 +9,9 @@ import {
   type Upload,
 } from './contract';
 import { NewerStorageError } from './errors';
+import { createHistoryRange, RowBuckets, type RowsSchema } from './rowBuckets.web';
 
-interface DiarySchema extends DBSchema {
-  rows: { key: string; value: { month: string; row: SyncRow }; indexes: { month: string } };
+interface DiarySchema extends RowsSchema {
   queue: { key: string; value: QueueEntry };
   uploads: { key: string; value: Upload };
   values: { key: string; value: unknown };
@@ -24,21 +22,17 @@ const STORE_NAMES = ['rows', 'queue', 'uploads', 'values'] as const;
 /** The format version is the number of migrations applied. Append; never edit. */
 const MIGRATIONS: ((database: IDBPDatabase<DiarySchema>) => void)[] = [
   (database) => {
-    database.createObjectStore('rows').createIndex('month', 'month');
+    database.createObjectStore('rows');
     database.createObjectStore('queue');
     database.createObjectStore('uploads');
     database.createObjectStore('values');
   },
 ];
 
-function writeChange(transaction: IDBTransaction, change: StorageChange): void {
-  const rows = transaction.objectStore('rows');
+/** Takes the native transaction, which allocates no promise for each entry of a large import. */
+function writeQueueAndCheckpoint(transaction: IDBTransaction, change: StorageChange): void {
   const queue = transaction.objectStore('queue');
   const uploads = transaction.objectStore('uploads');
-  for (const space of change.removedSpaces ?? [])
-    rows.delete(IDBKeyRange.bound(getRowKey(space, ''), getRowKey(space, '\uffff')));
-  for (const row of change.rows ?? [])
-    rows.put({ month: getRowMonth(row), row }, getRowKey(row.space, row.id));
   for (const entry of change.putEntries ?? []) queue.put(entry, entry.mutation.id);
   for (const id of change.deleteEntryIds ?? []) queue.delete(id);
   for (const upload of change.putUploads ?? []) uploads.put(upload, upload.key);
@@ -56,43 +50,42 @@ export const openStorage: OpenStorage = async (userId) => {
       ? new NewerStorageError(MIGRATIONS.length)
       : error;
   });
+  const buckets = new RowBuckets();
 
   return {
     async readStartupData() {
       const transaction = database.transaction(STORE_NAMES);
-      const [storedRows, queue, uploads, checkpoint] = await Promise.all([
-        transaction.objectStore('rows').index('month').getAll(NO_MONTH),
+      const [rows, queue, uploads, checkpoint] = await Promise.all([
+        buckets.readMonth(transaction.objectStore('rows'), NO_MONTH),
         transaction.objectStore('queue').getAll(),
         transaction.objectStore('uploads').getAll(),
         transaction.objectStore('values').get(CHECKPOINT_KEY),
       ]);
-      return {
-        rows: storedRows.map(({ row }) => row),
-        queue,
-        uploads,
-        checkpoint: checkpoint as SyncCheckpoint | undefined,
-      };
+      return { rows, queue, uploads, checkpoint: checkpoint as SyncCheckpoint | undefined };
     },
     async readMonthBefore(month) {
-      const index = database.transaction('rows').store.index('month');
-      const newest = await index.openKeyCursor(IDBKeyRange.bound(NO_MONTH, month, true, true), 'prev');
-      return newest
-        ? { month: newest.key, rows: (await index.getAll(newest.key)).map(({ row }) => row) }
-        : undefined;
+      const { store } = database.transaction('rows');
+      const newest = await store.openKeyCursor(createHistoryRange(month), 'prev');
+      if (!newest) return undefined;
+      const [newestMonth] = newest.key;
+      return { month: newestMonth, rows: await buckets.readMonth(store, newestMonth) };
     },
     async commit(change) {
       // A lost page is pulled again, but a lost queue entry is gone, so only the latter waits for the disk.
       const transaction = database.transaction(STORE_NAMES, 'readwrite', {
         durability: change.putEntries ? 'strict' : 'relaxed',
       });
-      try {
-        // The native transaction avoids allocating a promise for each row.
-        writeChange(unwrap(transaction) as IDBTransaction, change);
-      } catch {
-        // IndexedDB would commit the requests made so far. Aborting also rejects `done`.
-        transaction.abort();
+      async function writeChange(): Promise<void> {
+        try {
+          await buckets.writeChange(transaction.objectStore('rows'), change);
+          writeQueueAndCheckpoint(unwrap(transaction) as IDBTransaction, change);
+        } catch (error) {
+          // After a failed request IndexedDB aborts by itself; after a throw it would commit half the change.
+          if (!transaction.error) transaction.abort();
+          throw error;
+        }
       }
-      await transaction.done;
+      await Promise.all([writeChange(), transaction.done]);
     },
     readValue: async <Value>(key: string) => (await database.get('values', key)) as Value | undefined,
     async writeValue(key, value) {
