@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineInput, type RuleViolation } from '../entities/definition';
-import { dateField, idField } from '../entities/fields';
+import { dateField, idField, nameField } from '../entities/fields';
 import { amountField } from '../money/fields';
 import { dropFloatError, sumValues } from './arithmetic';
 import { compositionShape } from './composition';
@@ -72,7 +72,7 @@ export const recipeFormDefinition = defineInput({
 
 export const gramsFormDefinition = defineInput({ schema: z.object({ grams: gramsField }) });
 export const lineFormDefinition = defineInput({
-  schema: z.object({ grams: gramsField, pricePerKg: priceField }),
+  schema: z.object({ name: nameField, grams: gramsField, pricePerKg: priceField }),
 });
 export const servingsFormDefinition = defineInput({ schema: z.object({ servings: servingsField }) });
 
@@ -118,3 +118,18 @@ export const purchaseFormDefinition = defineInput({
 });
 
 export type Purchase = z.output<typeof purchaseFormDefinition.schema>;
+
+/** Takes kcal per `basisGrams` and outputs kcal per 100 g. */
+function createEnergyField(basisGrams: number): z.ZodType<number, number> {
+  const basisMultiple = basisGrams / 100;
+  return z
+    .number()
+    .positive()
+    .max(KITCHEN_LIMITS.kcalPer100g * basisMultiple)
+    .transform((kcal) => kcal / basisMultiple);
+}
+
+export const energyFormDefinitions = {
+  per100g: defineInput({ schema: z.object({ kcalPer100g: createEnergyField(100) }) }),
+  perKg: defineInput({ schema: z.object({ kcalPer100g: createEnergyField(1000) }) }),
+};

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { toEntity, type Entity } from '@pawmanac/core/entities/entity';
 import type { EntityType } from '@pawmanac/core/entities/registry';
 import { parseInput } from '@pawmanac/core/entities/validate';
+import { buildIngredientRemoval } from '@pawmanac/core/kitchen/ingredients';
 import { stockField } from '@pawmanac/core/kitchen/schemas';
 import { calculateStock, getNextEventTime, type StockEvent } from '@pawmanac/core/kitchen/stock';
 import { buildCreate } from '@pawmanac/core/sync/writes';
@@ -36,5 +37,10 @@ export const kitchenMappings: RestMappings = {
       );
       return { fields, writes: [count] };
     },
+    async buildDeleteWrite(row, scope) {
+      return buildIngredientRemoval(toEntity<'ingredient'>(row), await listOwnEntities(scope, 'recipe'))
+        .write;
+    },
+    isUnlisted: ({ data }) => data.archived === true,
   },
 };
