@@ -9,3 +9,6 @@ export const mediaDeletions = pgTable('media_deletions', {
     .references(() => media.key, { onDelete: 'cascade' }),
   dueAt: createInstantColumn().notNull(),
 });
+
+/** Lets a deleted account's devices learn that they must wipe their copy. A row identifies no user. */
+export const deletedAccountTokens = pgTable('deleted_account_tokens', { tokenHash: text().primaryKey() });

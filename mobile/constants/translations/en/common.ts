@@ -55,6 +55,7 @@ export const common = {
     invalid: 'The server couldn’t accept some of the details.',
     wrong_code: 'That code is wrong or has expired.',
     unauthorized: 'Please sign in again.',
+    account_deleted: 'This account has been deleted.',
     premium_required: 'This needs Premium.',
     forbidden: 'You don’t have permission to do that.',
     not_found: 'It no longer exists, or is no longer shared with you.',

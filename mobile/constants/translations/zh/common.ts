@@ -57,6 +57,7 @@ export const common: typeof english = {
     invalid: '部分内容未能通过服务器的检查。',
     wrong_code: '验证码错误或已过期。',
     unauthorized: '请重新登录。',
+    account_deleted: '该账号已注销。',
     premium_required: '此功能需要高级版。',
     forbidden: '你没有权限进行此操作。',
     not_found: '内容已不存在，或不再与你共享。',
