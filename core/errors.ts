@@ -3,6 +3,7 @@ export const ERROR_STATUS = {
   invalid: 400,
   wrong_code: 400,
   unauthorized: 401,
+  account_deleted: 401,
   premium_required: 402,
   forbidden: 403,
   not_found: 404,
