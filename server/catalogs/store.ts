@@ -1,6 +1,6 @@
 import type { CatalogItem, CatalogName } from '@pawmanac/core/catalogs/schemas';
 import { asc } from 'drizzle-orm';
-import type { Connection } from '../db/connection';
+import { matchesAny, type Connection } from '../db/connection';
 import { seededCatalogs } from '../db/schema/catalogs';
 import { CATALOG_SOURCES } from './sources';
 
@@ -10,7 +10,11 @@ export interface CatalogStore {
   /** Ordered by id. */
   listItems<Name extends CatalogName>(name: Name): Promise<CatalogItem<Name>[]>;
   insertItems<Name extends CatalogName>(name: Name, items: CatalogItem<Name>[]): Promise<void>;
+  deleteItems(name: CatalogName, ids: readonly string[]): Promise<void>;
 }
+
+/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
+const INSERT_BATCH_SIZE = 1000;
 
 export function createCatalogStore(connection: Connection): CatalogStore {
   return {
@@ -27,7 +31,14 @@ export function createCatalogStore(connection: Connection): CatalogStore {
       return (await connection.select().from(table).orderBy(asc(table.id))) as CatalogItem<Name>[];
     },
     async insertItems(name, items) {
-      if (items.length > 0) await connection.insert(CATALOG_SOURCES[name].table).values(items);
+      for (let start = 0; start < items.length; start += INSERT_BATCH_SIZE)
+        await connection
+          .insert(CATALOG_SOURCES[name].table)
+          .values(items.slice(start, start + INSERT_BATCH_SIZE));
+    },
+    async deleteItems(name, ids) {
+      const { table } = CATALOG_SOURCES[name];
+      await connection.delete(table).where(matchesAny(table.id, ids));
     },
   };
 }

@@ -13,7 +13,11 @@ test('mixed text is split into words and character pairs', () => {
 
 test('any part of a Chinese sentence finds it', () => {
   const chineseText = fc.string({ unit: fc.constantFrom(...'体内驱虫猫狗𠮷，'), minLength: 1 });
-  fc.assert(fc.property(chineseText, chineseText, chineseText, (before, query, after) => matchesQuery(before + query + after, query)));
+  fc.assert(
+    fc.property(chineseText, chineseText, chineseText, (before, query, after) =>
+      matchesQuery(before + query + after, query),
+    ),
+  );
 });
 
 test('no term holds a character that is special in a tsquery', () => {

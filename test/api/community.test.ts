@@ -10,10 +10,14 @@ describe.each(BACKENDS)('community on %s', (backend) => {
   const server = registerSuiteServer(backend);
   let author, reader;
   const getPost = async (viewer, { id }) => (await viewer.request('GET', `/posts/${id}`)).body;
-  const listIds = async (viewer, query: string) => (await viewer.listItems(`/posts?${query}`)).map(({ id }) => id);
+  const listIds = async (viewer, query: string) =>
+    (await viewer.listItems(`/posts?${query}`)).map(({ id }) => id);
 
   beforeEach(async () => {
-    [author, reader] = await Promise.all([createAccount(server, { displayName: 'Author' }), createAccount(server)]);
+    [author, reader] = await Promise.all([
+      createAccount(server, { displayName: 'Author' }),
+      createAccount(server),
+    ]);
   });
 
   describe('feed', () => {
@@ -117,8 +121,10 @@ describe.each(BACKENDS)('community on %s', (backend) => {
   });
 
   describe('questions', () => {
-    const acceptAnswer = (user, question, answer) => user.request('PUT', `/posts/${question.id}/accepted-answer`, { answerId: answer.id });
-    const countNewAnswers = async () => (await author.request('GET', '/community/status')).body.newAnswerCount;
+    const acceptAnswer = (user, question, answer) =>
+      user.request('PUT', `/posts/${question.id}/accepted-answer`, { answerId: answer.id });
+    const countNewAnswers = async () =>
+      (await author.request('GET', '/community/status')).body.newAnswerCount;
 
     test('the latest accepted answer comes first, then the others from the oldest', async () => {
       const question = await createQuestion(author);
@@ -126,7 +132,9 @@ describe.each(BACKENDS)('community on %s', (backend) => {
       for (let index = 0; index < 3; index++) answers.push(await createAnswer(reader, question));
       await acceptAnswer(author, question, answers[1]);
       await acceptAnswer(author, question, answers[2]);
-      expect(await listIds(reader, `parentId=${question.id}`)).toEqual([2, 0, 1].map((index) => answers[index].id));
+      expect(await listIds(reader, `parentId=${question.id}`)).toEqual(
+        [2, 0, 1].map((index) => answers[index].id),
+      );
     });
 
     test('only the asker can accept an answer', async () => {
@@ -176,7 +184,12 @@ describe.each(BACKENDS)('community on %s', (backend) => {
   });
 
   test("a coupon is listed through its last day on the device's calendar", async () => {
-    const coupons = ['2990-06-01', '2990-06-02'].map((validTo) => ({ id: randomUUID(), title: 'Offer', code: validTo, validTo }));
+    const coupons = ['2990-06-01', '2990-06-02'].map((validTo) => ({
+      id: randomUUID(),
+      title: 'Offer',
+      code: validTo,
+      validTo,
+    }));
     await server.context.database.stores.catalogs.insertItems('coupons', coupons);
     expect(await reader.listItems('/coupons?today=2990-06-02')).toEqual([coupons[1]]);
   });

@@ -1,7 +1,14 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { DEMO_EMAILS } from '../../dev/server/demo/household';
 import { createAccount } from '../support/account';
-import { addReports, createAnswer, createPost, createQuestion, isInFeed, uploadImage } from '../support/community';
+import {
+  addReports,
+  createAnswer,
+  createPost,
+  createQuestion,
+  isInFeed,
+  uploadImage,
+} from '../support/community';
 import { BACKENDS } from '../support/server';
 import { registerSuiteServer } from '../support/suiteServer';
 
@@ -22,7 +29,8 @@ describe.each(BACKENDS)('community safety on %s', (backend) => {
 
     test('one person reporting three times hides nothing', async () => {
       const reporter = await createAccount(server);
-      for (let index = 0; index < 3; index++) await reporter.createResource(`/posts/${post.id}/report`, { reason: 'Spam' });
+      for (let index = 0; index < 3; index++)
+        await reporter.createResource(`/posts/${post.id}/report`, { reason: 'Spam' });
       expect(await isInFeed(reader, post)).toBe(true);
     });
 
