@@ -1,0 +1,4 @@
+declare module '*.wasm' {
+  const assetId: number;
+  export default assetId;
+}
