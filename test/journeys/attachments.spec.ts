@@ -1,7 +1,18 @@
 import { readFile, stat } from 'node:fs/promises';
 import { createAccount, setCarer } from '../support/account';
 import { BLANK_PDF, CAT_VIDEO_PATH, LONG_VIDEO_PATH } from '../support/attachments';
-import { chooseFiles, disconnectApi, fillField, getButton, getSheet, getVisibleText, listAxeViolations, reconnectApi, saveSheet, waitUntilSynced } from './support/actions';
+import {
+  chooseFiles,
+  disconnectApi,
+  fillField,
+  getButton,
+  getSheet,
+  getVisibleText,
+  listAxeViolations,
+  reconnectApi,
+  saveSheet,
+  waitUntilSynced,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const LAB_RESULTS = { name: '血检 results.pdf', mimeType: 'application/pdf', buffer: BLANK_PDF };
@@ -47,7 +58,10 @@ test('a video is compressed to 720p, uploaded and played on a second device', as
   expect(await video.evaluate((element) => element.webkitAudioDecodedByteCount)).toBeGreaterThan(0);
 
   const [record] = await owner.listItems('/records');
-  const { bytes } = await owner.request('GET', `/media/${record.mediaKeys.find((key) => key.endsWith('.mp4'))}`);
+  const { bytes } = await owner.request(
+    'GET',
+    `/media/${record.mediaKeys.find((key) => key.endsWith('.mp4'))}`,
+  );
   expect(bytes.length).toBeLessThan((await stat(CAT_VIDEO_PATH)).size);
 });
 

@@ -1,6 +1,16 @@
 import { rm } from 'node:fs/promises';
 import { findChromium } from '../support/chromium';
-import { chooseOption, disconnectApi, getButton, getSheet, getVisibleText, listAxeViolations, openTab, reconnectApi, saveSheet } from './support/actions';
+import {
+  chooseOption,
+  disconnectApi,
+  getButton,
+  getSheet,
+  getVisibleText,
+  listAxeViolations,
+  openTab,
+  reconnectApi,
+  saveSheet,
+} from './support/actions';
 import { CAMERA_FILE_PATH, lookUpCode, showBarcodeToCamera } from './support/drugs';
 import { expect, test } from './support/fixtures';
 
@@ -10,7 +20,11 @@ const REVOLUTION_GS1 = '(01)00354771966011(17)490630(10)AB1234(21)SN0001';
 test.use({
   launchOptions: {
     executablePath: findChromium(),
-    args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${CAMERA_FILE_PATH}`, '--deny-permission-prompts'],
+    args: [
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${CAMERA_FILE_PATH}`,
+      '--deny-permission-prompts',
+    ],
   },
 });
 test.afterAll(() => rm(CAMERA_FILE_PATH, { force: true }));
@@ -52,7 +66,14 @@ for (const [text, options] of [
   test(`a scanned ${options.format} shows the drug’s six fields`, async ({ account, openApp }) => {
     await showBarcodeToCamera(text, options);
     const page = await openApp(account, 'scan', CAMERA_ALLOWED);
-    for (const expected of ['Revolution', 'Zoetis Inc.', 'selamectin', 'Cat, Dog', /^At least 6 mg\/kg/, 'NADA 141-152'])
+    for (const expected of [
+      'Revolution',
+      'Zoetis Inc.',
+      'selamectin',
+      'Cat, Dog',
+      /^At least 6 mg\/kg/,
+      'NADA 141-152',
+    ])
       await expect(getVisibleText(page, expected)).toBeVisible();
   });
 }
@@ -88,7 +109,9 @@ test('a scanned pack becomes an item with its expiry', async ({ account, openApp
   const page = await openApp(account, 'scan', CAMERA_ALLOWED);
   await getButton(page, 'Add to items').click();
   await saveSheet(page);
-  await expect.poll(() => account.listItems('/items')).toMatchObject([{ name: 'Revolution', expiresAt: '2049-06-30' }]);
+  await expect
+    .poll(() => account.listItems('/items'))
+    .toMatchObject([{ name: 'Revolution', expiresAt: '2049-06-30' }]);
 });
 
 test('a medicine starts with the drug’s name and no dose', async ({ account, openApp }) => {

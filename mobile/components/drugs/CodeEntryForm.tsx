@@ -11,7 +11,9 @@ import { Button } from '../ui/Button';
 import { Input } from '../ui/Input';
 import { Column, Row } from '../ui/Layout';
 
-const definition = defineInput({ schema: z.object({ code: z.string().trim().min(1).max(LIMITS.drugCodeLength) }) });
+const definition = defineInput({
+  schema: z.object({ code: z.string().trim().min(1).max(LIMITS.drugCodeLength) }),
+});
 
 export function CodeEntryForm({ onSubmit }: { onSubmit: (code: string) => void }): ReactNode {
   const { t } = useTranslation();
@@ -23,7 +25,10 @@ export function CodeEntryForm({ onSubmit }: { onSubmit: (code: string) => void }
       onSubmit(code);
     },
   });
-  const { field: { value, onChange }, fieldState: { error } } = useController({ control, name: 'code' });
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name: 'code' });
   const label = t('drugs.entry.label');
   return (
     <Field label={label} error={error?.message}>

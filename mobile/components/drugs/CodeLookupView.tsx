@@ -21,15 +21,33 @@ interface LookupResultProps {
   onSearchByName: () => void;
 }
 
-function LookupResult({ lookup: { status, drug, code, text, errorMessage }, onRetry, onSearchByName }: LookupResultProps): ReactNode {
+function LookupResult({
+  lookup: { status, drug, code, text, errorMessage },
+  onRetry,
+  onSearchByName,
+}: LookupResultProps): ReactNode {
   const { t } = useTranslation();
   const retryAction = { label: t('actions.retry'), onPress: onRetry };
   if (status === 'loading') return <LoadingRows />;
   if (drug) return <DrugDetails drug={drug} code={code} />;
   if (errorMessage)
-    return <EmptyNotice icon="alert-circle-outline" title={t('drugs.failed')} message={errorMessage} action={retryAction} />;
+    return (
+      <EmptyNotice
+        icon="alert-circle-outline"
+        title={t('drugs.failed')}
+        message={errorMessage}
+        action={retryAction}
+      />
+    );
   if (status === 'offline')
-    return <EmptyNotice icon="cloud-off-outline" title={t('drugs.offline.title')} message={t('drugs.offline.noMatch')} action={retryAction} />;
+    return (
+      <EmptyNotice
+        icon="cloud-off-outline"
+        title={t('drugs.offline.title')}
+        message={t('drugs.offline.noMatch')}
+        action={retryAction}
+      />
+    );
   return (
     <>
       <EmptyNotice
@@ -57,7 +75,11 @@ export function CodeLookupView({ onSearchByName }: { onSearchByName: () => void 
         {usesSavedCatalog && <Banner tone="warning" message={t('drugs.offline.banner')} />}
         {lookup ? (
           <>
-            <LookupResult lookup={lookup} onRetry={() => void lookUpCode(lookup.text)} onSearchByName={onSearchByName} />
+            <LookupResult
+              lookup={lookup}
+              onRetry={() => void lookUpCode(lookup.text)}
+              onSearchByName={onSearchByName}
+            />
             <Button variant="secondary" icon="scan" label={t('drugs.scanAgain')} onPress={clearLookup} />
           </>
         ) : (

@@ -33,7 +33,9 @@ function DrugHeroCard({ drug, code }: DrugDetailsProps): ReactNode {
   return (
     <HeroCard>
       <Column gap={SPACING.sm}>
-        <Typography role="heading" variant="title" color="onHero" selectable>{drug.name}</Typography>
+        <Typography role="heading" variant="title" color="onHero" selectable>
+          {drug.name}
+        </Typography>
         <Row gap={SPACING.xs} isWrapping>
           {drug.form ? <Tag label={drug.form} /> : null}
           {drug.isPrescription && <Tag icon="medkit" label={t('drugs.prescription')} />}
@@ -41,7 +43,9 @@ function DrugHeroCard({ drug, code }: DrugDetailsProps): ReactNode {
       </Column>
       {code?.expiresAt || code?.lot ? (
         <Row align="stretch">
-          {code.expiresAt ? <HeroTile label={t('drugs.fields.expiry')} value={formatCalendarDate(code.expiresAt)} /> : null}
+          {code.expiresAt ? (
+            <HeroTile label={t('drugs.fields.expiry')} value={formatCalendarDate(code.expiresAt)} />
+          ) : null}
           {code.lot ? <HeroTile label={t('drugs.fields.lot')} value={code.lot} /> : null}
         </Row>
       ) : null}
@@ -84,7 +88,12 @@ export function DrugDetails({ drug, code }: DrugDetailsProps): ReactNode {
       ) : null}
       {livingPets.length > 1 && (
         <Field label={t('drugs.forPet')}>
-          <ChipFilter label={t('drugs.forPet')} options={livingPets.map(toPetOption)} value={pet?.id} onChange={setPetId} />
+          <ChipFilter
+            label={t('drugs.forPet')}
+            options={livingPets.map(toPetOption)}
+            value={pet?.id}
+            onChange={setPetId}
+          />
         </Field>
       )}
       {pet && !isLabelledFor(drug.species, pet.species) && (

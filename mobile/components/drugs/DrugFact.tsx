@@ -8,7 +8,9 @@ export function DrugFact({ label, value }: { label: string; value: string | unde
   if (!value) return null;
   return (
     <Column gap={SPACING.xxs}>
-      <Typography variant="overline" color="muted">{label}</Typography>
+      <Typography variant="overline" color="muted">
+        {label}
+      </Typography>
       <Typography selectable>{value}</Typography>
     </Column>
   );

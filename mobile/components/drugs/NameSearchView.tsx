@@ -21,7 +21,13 @@ import { DrugDetails } from './DrugDetails';
 
 type Drug = CatalogItem<'drugs'>;
 
-function DrugList({ drugs, onSelect }: { drugs: readonly Drug[]; onSelect: (drug: Drug) => void }): ReactNode {
+function DrugList({
+  drugs,
+  onSelect,
+}: {
+  drugs: readonly Drug[];
+  onSelect: (drug: Drug) => void;
+}): ReactNode {
   const { t } = useTranslation();
   const { pagedItems, loadNextPage } = usePagedItems(drugs);
   return (
@@ -33,7 +39,9 @@ function DrugList({ drugs, onSelect }: { drugs: readonly Drug[]; onSelect: (drug
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={PAGE_LIST_PADDING}
-      ListEmptyComponent={<EmptyNotice icon="magnify" title={t('drugs.notFound.title')} message={t('drugs.notFound.byName')} />}
+      ListEmptyComponent={
+        <EmptyNotice icon="magnify" title={t('drugs.notFound.title')} message={t('drugs.notFound.byName')} />
+      }
       renderItem={({ item: drug }) => (
         <View style={styles.row}>
           <ListRow
@@ -52,7 +60,13 @@ function DrugList({ drugs, onSelect }: { drugs: readonly Drug[]; onSelect: (drug
 function CatalogPlaceholder(): ReactNode {
   const { t } = useTranslation();
   if (!useStoreSelector(selectIsOffline)) return <LoadingRows />;
-  return <EmptyNotice icon="cloud-off-outline" title={t('drugs.offline.title')} message={t('drugs.offline.noCatalog')} />;
+  return (
+    <EmptyNotice
+      icon="cloud-off-outline"
+      title={t('drugs.offline.title')}
+      message={t('drugs.offline.noCatalog')}
+    />
+  );
 }
 
 export function NameSearchView(): ReactNode {
@@ -74,7 +88,13 @@ export function NameSearchView(): ReactNode {
   return (
     <>
       <Row style={styles.search}>
-        {selectedDrug && <RoundButton icon="arrow-back" label={t('drugs.backToResults')} onPress={() => setSelectedDrug(undefined)} />}
+        {selectedDrug && (
+          <RoundButton
+            icon="arrow-back"
+            label={t('drugs.backToResults')}
+            onPress={() => setSelectedDrug(undefined)}
+          />
+        )}
         <Column isFlexible>
           <SearchInput label={t('drugs.searchLabel')} value={query} onChange={changeQuery} />
         </Column>

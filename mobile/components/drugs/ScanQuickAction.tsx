@@ -6,5 +6,12 @@ import { ActionTile } from '../ui/ActionTile';
 export function ScanQuickAction(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  return <ActionTile label={t('drugs.quickAction')} icon="barcode-scan" tone="medicine" onPress={() => navigation.navigate('DrugScan')} />;
+  return (
+    <ActionTile
+      label={t('drugs.quickAction')}
+      icon="barcode-scan"
+      tone="medicine"
+      onPress={() => navigation.navigate('DrugScan')}
+    />
+  );
 }

@@ -13,7 +13,10 @@ export function UnverifiedCodeCard({ text, code }: { text: string; code: DrugCod
   const { traceLabel, expiresAt, lot } = code;
   return (
     <Card>
-      <Section title={t('drugs.unverified.title')} actions={<Tag tone="warning" label={t('drugs.unverified.tag')} />} />
+      <Section
+        title={t('drugs.unverified.title')}
+        actions={<Tag tone="warning" label={t('drugs.unverified.tag')} />}
+      />
       {traceLabel ? (
         <>
           <DrugFact label={t('drugs.fields.name')} value={traceLabel.name} />
@@ -21,7 +24,9 @@ export function UnverifiedCodeCard({ text, code }: { text: string; code: DrugCod
           <DrugFact label={t('drugs.fields.approvalNo')} value={traceLabel.approvalNo} />
           <DrugFact label={t('drugs.fields.phone')} value={traceLabel.phone} />
           <DrugFact label={t('drugs.fields.traceCode')} value={traceLabel.traceCode} />
-          <Typography variant="caption" color="muted">{t('drugs.unverified.note')}</Typography>
+          <Typography variant="caption" color="muted">
+            {t('drugs.unverified.note')}
+          </Typography>
         </>
       ) : (
         <>

@@ -11,7 +11,9 @@ import { Column } from '../ui/Layout';
 import { RoundButton } from '../ui/RoundButton';
 import { Typography } from '../ui/Typography';
 
-const SCANNER_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr', 'datamatrix', 'upc_a', 'ean13', 'ean8', 'code128'] };
+const SCANNER_SETTINGS: BarcodeSettings = {
+  barcodeTypes: ['qr', 'datamatrix', 'upc_a', 'ean13', 'ean8', 'code128'],
+};
 
 /** Calls `onScanned` once, with the first code that the camera reads. */
 export function Viewfinder({ onScanned }: { onScanned: (text: string) => void }): ReactNode {
@@ -23,7 +25,10 @@ export function Viewfinder({ onScanned }: { onScanned: (text: string) => void })
 
   useEffect(() => {
     if (status !== 'loading') return;
-    prepareBarcodeDecoder().then(() => setStatus('ready'), () => setStatus('failed'));
+    prepareBarcodeDecoder().then(
+      () => setStatus('ready'),
+      () => setStatus('failed'),
+    );
   }, [status]);
 
   function handleBarcode({ data, raw }: BarcodeScanningResult): void {
@@ -67,7 +72,9 @@ export function Viewfinder({ onScanned }: { onScanned: (text: string) => void })
           />
         </View>
       </View>
-      <Typography color="muted" isCentered>{t('drugs.camera.hint')}</Typography>
+      <Typography color="muted" isCentered>
+        {t('drugs.camera.hint')}
+      </Typography>
     </Column>
   );
 }

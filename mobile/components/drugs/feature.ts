@@ -10,7 +10,10 @@ declare module '@/lib/features' {
 
 export const drugsFeature: Feature = {
   screens: {
-    DrugScan: { path: 'scan', component: createLazyComponent(async () => (await import('./DrugScanView')).DrugScanView) },
+    DrugScan: {
+      path: 'scan',
+      component: createLazyComponent(async () => (await import('./DrugScanView')).DrugScanView),
+    },
   },
   slots: { quickActions: [{ order: 70, component: ScanQuickAction }] },
 };

@@ -12,7 +12,8 @@ const getSearchText = cacheNormalizedText(({ name, ingredient, maker, approvalNo
 export function useDrugSearch(query: string): readonly CatalogItem<'drugs'>[] | undefined {
   const drugs = useCatalog('drugs');
   const sortedDrugs = useMemo(
-    () => drugs && [...drugs].sort((left, right) => compareStrings(getSearchText(left), getSearchText(right))),
+    () =>
+      drugs && [...drugs].sort((left, right) => compareStrings(getSearchText(left), getSearchText(right))),
     [drugs],
   );
   return useMemo(() => sortedDrugs && searchItems(sortedDrugs, query, getSearchText), [sortedDrugs, query]);

@@ -12,7 +12,11 @@ export async function fetchDrug(api: ApiClient, codeText: string): Promise<Catal
   const code = cleanText(codeText).trim();
   if (!code || code.length > LIMITS.drugCodeLength || DOT_SEGMENTS.includes(code)) return undefined;
   try {
-    return (await api.get<CatalogItem<'drugs'>>(`/drugs/${encodeURIComponent(code)}`, { timeout: LOOKUP_TIMEOUT_MS })).data;
+    return (
+      await api.get<CatalogItem<'drugs'>>(`/drugs/${encodeURIComponent(code)}`, {
+        timeout: LOOKUP_TIMEOUT_MS,
+      })
+    ).data;
   } catch (error) {
     if (error instanceof RequestError && error.code === 'not_found') return undefined;
     throw error;

@@ -15,15 +15,22 @@ const NEUTRAL_CHROMA = 128;
 export const CAMERA_FILE_PATH = path.join(tmpdir(), `pawmanac-camera-${process.pid}.y4m`);
 
 prepareZXingModule({
-  overrides: { wasmBinary: await readFile(createRequire(import.meta.url).resolve('zxing-wasm/writer/zxing_writer.wasm')) },
+  overrides: {
+    wasmBinary: await readFile(createRequire(import.meta.url).resolve('zxing-wasm/writer/zxing_writer.wasm')),
+  },
 });
 
 /** Writes a one-frame Y4M video of a barcode for Chromium's fake camera. */
 export async function showBarcodeToCamera(text: string, options: WriterOptions = { format: 'QRCode' }) {
   const { image, error } = await writeBarcode(text, { ...options, scale: 10 });
   if (!image) throw new Error(`cannot encode "${text}": ${error}`);
-  const barcode = await sharp(await image.arrayBuffer()).resize(BARCODE_EDGE_PIXELS).toBuffer();
-  const frame = await sharp({ create: { ...FRAME, channels: 3, background: 'white' } }).composite([{ input: barcode }]).png().toBuffer();
+  const barcode = await sharp(await image.arrayBuffer())
+    .resize(BARCODE_EDGE_PIXELS)
+    .toBuffer();
+  const frame = await sharp({ create: { ...FRAME, channels: 3, background: 'white' } })
+    .composite([{ input: barcode }])
+    .png()
+    .toBuffer();
   const luma = await sharp(frame).extractChannel('green').raw().toBuffer();
   const header = `YUV4MPEG2 W${FRAME.width} H${FRAME.height} F10:1 Ip A1:1 C420jpeg\nFRAME\n`;
   await writeFile(CAMERA_FILE_PATH, [header, luma, Buffer.alloc(luma.length / 2, NEUTRAL_CHROMA)]);

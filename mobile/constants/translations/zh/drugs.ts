@@ -32,7 +32,11 @@ export const drugs: typeof english = {
       noCatalog: '请先联网一次，以下载药品库。',
     },
     failed: '查询失败',
-    unverified: { title: '编码中的信息', tag: '未经核实', note: '编码可以被仿制，这些信息不能证明药品为正品。' },
+    unverified: {
+      title: '编码中的信息',
+      tag: '未经核实',
+      note: '编码可以被仿制，这些信息不能证明药品为正品。',
+    },
     fields: {
       name: '名称',
       maker: '生产企业',
