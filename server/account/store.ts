@@ -2,7 +2,7 @@ import { and, asc, eq, exists, lte, ne, not, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { matchesAny, type Connection } from '../db/connection';
 import { oneTimeCodes, rateLimits, tokens, users } from '../db/schema/auth';
-import { mediaDeletions } from '../db/schema/cleanup';
+import { deletedAccountTokens, mediaDeletions } from '../db/schema/cleanup';
 import { postMedia } from '../db/schema/community';
 import { media, mediaReferences } from '../db/schema/media';
 import { syncRows } from '../db/schema/sync';
@@ -18,12 +18,13 @@ interface MediaFilter {
 export interface AccountStore {
   /** Tokens, memberships, invites and community content follow by cascade. */
   deleteUser(userId: string): Promise<void>;
+  isDeletedAccountToken(tokenHash: string): Promise<boolean>;
   deleteOtherTokens(userId: string, keptTokenHash: string): Promise<void>;
   /** Deletes expired codes and rate-limit counters, and tokens last used before `idleCutoff`. */
   deleteExpiredCredentials(now: Date, idleCutoff: Date): Promise<void>;
   listSpacesWithDeletions(deletedBefore: Date): Promise<string[]>;
   listDeletedRowIds(spaceId: string, deletedBefore: Date, limit: number): Promise<string[]>;
-  /** Deletes the spaces' rows and media references, and returns the keys that were referred to. */
+  /** Deletes the space's rows and media references, and returns the keys that were referred to. */
   deleteSpaceContent(spaceId: string): Promise<string[]>;
   /** Schedules the selected files that nothing refers to. An earlier `dueAt` is kept. */
   scheduleUnreferencedMedia(dueAt: Date, filter: MediaFilter): Promise<void>;
@@ -42,7 +43,18 @@ export function createAccountStore(connection: Connection): AccountStore {
 
   return {
     async deleteUser(userId) {
+      await connection
+        .insert(deletedAccountTokens)
+        .select(
+          connection.select({ tokenHash: tokens.tokenHash }).from(tokens).where(eq(tokens.userId, userId)),
+        )
+        .onConflictDoNothing();
       await connection.delete(users).where(eq(users.id, userId));
+    },
+    async isDeletedAccountToken(tokenHash) {
+      return (
+        (await connection.$count(deletedAccountTokens, eq(deletedAccountTokens.tokenHash, tokenHash))) > 0
+      );
     },
     async deleteOtherTokens(userId, keptTokenHash) {
       await connection

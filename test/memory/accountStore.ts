@@ -20,9 +20,12 @@ export function createAccountStore(tables: Tables): AccountStore {
   return {
     async deleteUser(userId) {
       tables.getTable('users').delete(userId);
-      for (const tableName of ['tokens', 'members', 'acceptedMutations'])
+      for (const { tokenHash } of deleteRows('tokens', (token) => token.userId === userId))
+        tables.insertRow('deletedAccountTokens', tokenHash, { tokenHash });
+      for (const tableName of ['members', 'acceptedMutations'])
         deleteRows(tableName, (row) => row.userId === userId);
     },
+    isDeletedAccountToken: async (tokenHash) => tables.getTable('deletedAccountTokens').has(tokenHash),
     async deleteOtherTokens(userId, keptTokenHash) {
       deleteRows('tokens', (token) => token.userId === userId && token.tokenHash !== keptTokenHash);
     },

@@ -27,9 +27,15 @@ interface ClientOptions {
   apiUrl: string;
   token?: string;
   onUnauthorized?: () => void;
+  onAccountDeleted?: () => void;
 }
 
-export function createApiClient({ apiUrl, token, onUnauthorized }: ClientOptions): ApiClient {
+export function createApiClient({
+  apiUrl,
+  token,
+  onUnauthorized,
+  onAccountDeleted,
+}: ClientOptions): ApiClient {
   const client = create({
     baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
@@ -38,6 +44,7 @@ export function createApiClient({ apiUrl, token, onUnauthorized }: ClientOptions
   client.interceptors.response.use(undefined, (cause: unknown) => {
     const error = toRequestError(cause);
     if (error.code === 'unauthorized') onUnauthorized?.();
+    if (error.code === 'account_deleted') onAccountDeleted?.();
     throw error;
   });
   return client;
