@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { createMediaKey } from '../media/keys';
+import { createMediaKey, getPosterKey } from '../media/keys';
 import { BUILT_IN_TYPE_IDS } from '../records/builtInTypes';
 import { buildImportWrites } from './importWrites';
 import { deriveImportedId, deriveImportedMediaKey } from './remap';
@@ -62,4 +62,11 @@ test('the entries of a deleted pet are left out', () => {
 test('server-written rows are left out', () => {
   const portion = createRow('expensePortion', petId, rowId, { amount: '1.00' });
   expect(importRows([pet, portion]).map(({ type }) => type)).toEqual(['pet']);
+});
+
+test("a poster's key follows its video's key", () => {
+  const videoKey = createMediaKey(sourceUserId, 'clip', 'video');
+  expect(deriveImportedMediaKey(userId, getPosterKey(videoKey))).toBe(
+    getPosterKey(deriveImportedMediaKey(userId, videoKey)),
+  );
 });

@@ -1,6 +1,6 @@
 import { ENTITY_POLICIES, type EntityType } from '../entities/registry';
 import { deriveId } from '../ids';
-import { createMediaKey, getMediaKind, isUploadedBy } from '../media/keys';
+import { createMediaKey, getAttachmentKind, getMediaKind, getPosterKey, isUploadedBy } from '../media/keys';
 import type { RowData, SyncRow, Write } from '../sync/protocol';
 
 /** How the rows of one account become rows of another. */
@@ -21,6 +21,9 @@ export function deriveImportedId(userId: string, sourceId: string, generation = 
 
 export function deriveImportedMediaKey(userId: string, sourceKey: string): string {
   if (isUploadedBy(sourceKey, userId)) return sourceKey;
+  // A poster is found by its video's key, so it follows that key.
+  if (getAttachmentKind(sourceKey) === 'poster')
+    return getPosterKey(deriveImportedMediaKey(userId, sourceKey.slice(0, sourceKey.lastIndexOf('.'))));
   return createMediaKey(userId, deriveImportedId(userId, sourceKey), getMediaKind(sourceKey));
 }
 

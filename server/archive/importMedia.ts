@@ -4,7 +4,7 @@ import type { User } from '@pawmanac/core/accounts/user';
 import { deriveImportedMediaKey } from '@pawmanac/core/archive/remap';
 import { AppError, ERROR_STATUS } from '@pawmanac/core/errors';
 import { LIMITS } from '@pawmanac/core/limits';
-import { getMediaKind } from '@pawmanac/core/media/keys';
+import { getAttachmentKind, getMediaKind } from '@pawmanac/core/media/keys';
 import type { ServerContext } from '../context';
 import type { Stores } from '../db/stores';
 import { prepareUpload } from '../media/prepareUpload';
@@ -38,9 +38,11 @@ export async function planMediaImport(
     const file = archive.mediaByKey.get(sourceKey);
     if (!file) continue;
     const targetKey = deriveImportedMediaKey(user.id, sourceKey);
+    const kind = getAttachmentKind(sourceKey);
     if (await media.findMedia(targetKey)) plan.stored.push({ sourceKey, targetKey, file });
-    else if (getMediaKind(sourceKey) === 'video' && !user.isPremium) plan.deferredVideoCount++;
-    else plan.missing.push({ sourceKey, targetKey, file });
+    else if (user.isPremium || kind === 'photo' || kind === 'document')
+      plan.missing.push({ sourceKey, targetKey, file });
+    else if (kind === 'video') plan.deferredVideoCount++;
   }
   const missingByteCount = plan.missing.reduce((total, { file }) => total + file.byteCount, 0);
   if ((await media.sumUploadedBytes(user.id)) + missingByteCount > LIMITS.accountMediaBytes)

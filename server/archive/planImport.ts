@@ -2,7 +2,7 @@ import { isCountedType } from '@pawmanac/core/archive/counts';
 import { deriveImportedId, isImportedType } from '@pawmanac/core/archive/remap';
 import type { ArchivePet } from '@pawmanac/core/archive/protocol';
 import { listMediaKeys } from '@pawmanac/core/entities/entity';
-import { isEntityType } from '@pawmanac/core/entities/registry';
+import { ENTITY_POLICIES, isEntityType } from '@pawmanac/core/entities/registry';
 import { AppError } from '@pawmanac/core/errors';
 import { LIMITS } from '@pawmanac/core/limits';
 import type { SyncRow } from '@pawmanac/core/sync/protocol';
@@ -42,9 +42,17 @@ async function resolvePetId(
 }
 
 /** Leaves out projected rows, which share the id of their source. */
-async function findWrittenRows({ stores, spaceIds }: Importer, ids: readonly string[]): Promise<SyncRow[]> {
+async function findWrittenRows(
+  { stores, spaceIds, userId }: Importer,
+  ids: readonly string[],
+): Promise<SyncRow[]> {
   const rows = await stores.rows.findRows(spaceIds, ids);
-  return rows.filter(({ type }) => isEntityType(type) && isImportedType(type));
+  return rows.filter(
+    ({ type, space }) =>
+      isEntityType(type) &&
+      isImportedType(type) &&
+      (space === userId || ENTITY_POLICIES[type].spaceKind !== 'user'),
+  );
 }
 
 /** Skips each id whose row was purged, because a tombstone refuses every write. */

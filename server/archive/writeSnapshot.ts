@@ -92,6 +92,14 @@ export async function writeSnapshot(stores: Stores, user: User, outputDirectory:
     }
   }
   const members = await stores.spaces.listMembers(petIds);
-  await addFile(ACCOUNT_PATH, JSON.stringify({ user, members }, null, 2));
+  const posts = await stores.community.listPosts(user.id, {
+    authorId: user.id,
+    limit: Number.MAX_SAFE_INTEGER,
+  });
+  for (const key of posts.flatMap(({ post }) => post.mediaKeys)) snapshot.mediaKeys.add(key);
+  await addFile(
+    ACCOUNT_PATH,
+    JSON.stringify({ user, members, posts: posts.map(({ post }) => post) }, null, 2),
+  );
   return snapshot;
 }

@@ -25,7 +25,7 @@ export async function sendRequest(
     redirect: 'manual',
   });
   const bytes = Buffer.from(await response.arrayBuffer());
-  const hasJson = response.headers.get('content-type')?.includes('json');
+  const hasJson = response.headers.get('content-type')?.startsWith('application/json');
   return {
     status: response.status,
     headers: response.headers,
