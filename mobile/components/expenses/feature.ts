@@ -1,3 +1,59 @@
+import type { Entity } from '@pawmanac/core/entities/entity';
+import type { LedgerFilter } from '@pawmanac/core/expenses/filter';
 import type { Feature } from '@/lib/features';
+import { createLazyComponent } from '@/lib/lazyComponent';
+import { ExpenseQuickAction } from './ExpenseQuickAction';
 
-export const expensesFeature: Feature = {};
+declare module '@/lib/features' {
+  interface ScreenParams {
+    ExpenseStatistics: { petId: string } | undefined;
+  }
+  interface SheetProps {
+    /** Edits `expense`, or adds one that is prefilled from `template` or for `petId`. */
+    expense: { expense?: Entity<'expense'>; template?: Entity<'expense'>; petId?: string };
+    expenseDetail: { expenseId: string; spaceId: string };
+    expenseEntries: { title: string; petId: string | undefined; filter: LedgerFilter };
+    budget: { petId: string | undefined };
+    currency: { selected: string; onSelect: (currency: string) => void };
+  }
+}
+
+export const expensesFeature: Feature = {
+  tabs: [
+    {
+      name: 'Expenses',
+      path: 'expenses',
+      order: 20,
+      labelKey: 'expenses.title',
+      icon: 'wallet-outline',
+      activeIcon: 'wallet',
+      component: createLazyComponent(async () => (await import('./ExpensesView')).ExpensesView),
+    },
+  ],
+  petTabs: [
+    {
+      name: 'PetExpenses',
+      path: 'expenses',
+      order: 30,
+      labelKey: 'expenses.title',
+      component: createLazyComponent(async () => (await import('./ExpensesView')).PetExpensesTab),
+    },
+  ],
+  screens: {
+    ExpenseStatistics: {
+      path: 'expenses/statistics',
+      component: createLazyComponent(async () => (await import('./statistics/StatisticsView')).StatisticsView),
+    },
+  },
+  sheets: {
+    expense: createLazyComponent(async () => (await import('./ExpenseSheet')).ExpenseSheet),
+    expenseDetail: createLazyComponent(async () => (await import('./ExpenseDetailSheet')).ExpenseDetailSheet),
+    expenseEntries: createLazyComponent(async () => (await import('./ExpenseEntriesSheet')).ExpenseEntriesSheet),
+    budget: createLazyComponent(async () => (await import('./BudgetSheet')).BudgetSheet),
+    currency: createLazyComponent(async () => (await import('./CurrencySheet')).CurrencySheet),
+  },
+  slots: {
+    quickActions: [{ order: 40, component: ExpenseQuickAction }],
+    profilePreferences: [{ order: 20, component: createLazyComponent(async () => (await import('./CurrencyRow')).CurrencyRow) }],
+  },
+};

@@ -26,6 +26,8 @@ function describeIssue(issue: z.core.$ZodIssue): string {
   if (issue.code === 'invalid_type' && issue.expected === 'number') return i18n.t('validation.number');
   if (issue.code === 'invalid_type' && issue.expected === 'int') return i18n.t('validation.wholeNumber');
   if (issue.code === 'invalid_format' && issue.format === 'email') return i18n.t('validation.email');
+  if (issue.code === 'custom' && issue.params?.translationKey)
+    return i18n.t(String(issue.params.translationKey), { defaultValue: issue.message });
   return i18n.t('validation.invalid');
 }
 

@@ -1,0 +1,35 @@
+import type { Entity } from '@pawmanac/core/entities/entity';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLedger } from '@/hooks/expenses/useLedger';
+import { usePetFilter } from '@/hooks/pets/usePetFilter';
+import { useIsHistoryComplete } from '@/hooks/sync/useSyncStatus';
+import { usePets } from '@/hooks/useEntities';
+import { NoPetsNotice } from '../pets/NoPetsNotice';
+import { PetFilter } from '../pets/PetFilter';
+import { TabPage } from '../shell/TabPage';
+import { PageScroll } from '../ui/Page';
+import { ExpenseBrowser } from './ExpenseBrowser';
+
+export function ExpensesView(): ReactNode {
+  const { t } = useTranslation();
+  const petCount = usePets().length;
+  const entryCount = useLedger().length;
+  const isHistoryComplete = useIsHistoryComplete();
+  const [petId, setPetId] = usePetFilter();
+  return (
+    <TabPage title={t('expenses.title')}>
+      {isHistoryComplete && petCount === 0 && entryCount === 0 ? (
+        <PageScroll>
+          <NoPetsNotice />
+        </PageScroll>
+      ) : (
+        <ExpenseBrowser petId={petId} petFilter={<PetFilter petId={petId} onChange={setPetId} />} />
+      )}
+    </TabPage>
+  );
+}
+
+export function PetExpensesTab({ pet }: { pet: Entity<'pet'> }): ReactNode {
+  return <ExpenseBrowser petId={pet.id} />;
+}
