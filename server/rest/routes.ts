@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { idField } from '@pawmanac/core/entities/fields';
 import { ENTITY_POLICIES, ENTITY_TYPES, type EntityType } from '@pawmanac/core/entities/registry';
+import { ENTITY_DEFINITIONS } from '@pawmanac/core/entities/schemas';
 import { parseInput } from '@pawmanac/core/entities/validate';
 import type { RowData, SyncRow } from '@pawmanac/core/sync/protocol';
 import { buildDelete, diffFields, type EntityRef } from '@pawmanac/core/sync/writes';
@@ -41,6 +42,14 @@ function resolveNewRef(scope: RestScope, type: EntityType, body: RowData): Entit
   return { type, space: petId, id };
 }
 
+/** An update is diffed into single elements, so a rule on a whole list has to be checked first. */
+function validateSetFields(type: EntityType, fields: RowData): void {
+  const { shape }: z.ZodObject = ENTITY_DEFINITIONS[type].schema;
+  for (const field of ENTITY_POLICIES[type].setFields ?? []) {
+    if (field in fields) parseInput(shape[field], fields[field], field);
+  }
+}
+
 async function saveResource(
   context: ServerContext,
   scope: RestScope,
@@ -55,6 +64,7 @@ async function saveResource(
     fields: writableBody,
     writes: [],
   };
+  validateSetFields(type, fields);
   const set = current ? diffFields(type, current.data, fields) : fields;
   const ownWrites =
     current && Object.keys(set).length === 0 ? [] : [{ type: current?.type ?? type, space, row: id, set }];
