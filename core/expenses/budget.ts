@@ -13,7 +13,10 @@ export interface BudgetProgress {
 }
 
 /** Only the `monthEntries` in the budget's currency count against it. */
-export function calculateBudgetProgress({ amount, currency }: EntityData<'budget'>, monthEntries: readonly LedgerEntry[]): BudgetProgress {
+export function calculateBudgetProgress(
+  { amount, currency }: EntityData<'budget'>,
+  monthEntries: readonly LedgerEntry[],
+): BudgetProgress {
   const budgetHundredths = toHundredths(amount);
   const spentHundredths = sumHundredths(filterLedger(monthEntries, { currency }));
   return {

@@ -39,8 +39,12 @@ export function searchLedger(
   const terms = normalizeText(query).split(/\s+/).filter(Boolean);
   if (terms.length === 0) return entries;
   const categories = listUnique(entries.map(({ category }) => category));
-  const nameByCategory = new Map(categories.map((category) => [category, normalizeText(getCategoryName(category))]));
+  const nameByCategory = new Map(
+    categories.map((category) => [category, normalizeText(getCategoryName(category))]),
+  );
   return entries.filter(({ source, category }) =>
-    terms.every((term) => nameByCategory.get(category)?.includes(term) || getNormalizedNote(source).includes(term)),
+    terms.every(
+      (term) => nameByCategory.get(category)?.includes(term) || getNormalizedNote(source).includes(term),
+    ),
   );
 }

@@ -28,10 +28,17 @@ export function sumHundredths(items: readonly { hundredths: number }[]): number 
 
 function splitExpense({ amount, petIds }: Entity<'expense'>): PetPortion[] {
   const hundredths = toHundredths(amount);
-  return petIds.map((petId, index) => ({ petId, hundredths: calculatePortion(hundredths, petIds.length, index) }));
+  return petIds.map((petId, index) => ({
+    petId,
+    hundredths: calculatePortion(hundredths, petIds.length, index),
+  }));
 }
 
-function createEntry(source: LedgerEntry['source'], portions: PetPortion[], defaultCurrency: string): LedgerEntry {
+function createEntry(
+  source: LedgerEntry['source'],
+  portions: PetPortion[],
+  defaultCurrency: string,
+): LedgerEntry {
   return {
     source,
     date: source.date,
@@ -75,7 +82,10 @@ export function restrictToPet(entries: readonly LedgerEntry[], petId: string): L
 }
 
 /** Current names, and for a pet that is deleted or no longer shared, the name on its newest expense. */
-export function mapPetNames(newestFirst: readonly Entity<'expense'>[], pets: readonly NamedPet[]): Map<string, string> {
+export function mapPetNames(
+  newestFirst: readonly Entity<'expense'>[],
+  pets: readonly NamedPet[],
+): Map<string, string> {
   const nameByPetId = new Map(pets.map(({ id, name }) => [id, name]));
   for (const { petIds, petNames } of newestFirst) {
     for (const petId of petIds) {

@@ -27,7 +27,9 @@ function sumByChartPeriod(entries: readonly LedgerEntry[], period: Period): Subt
     entries.filter(({ date }) => date >= start && date < end),
     ({ date }) => toPeriod(date, chartUnit),
   );
-  return chartPeriods.map((key) => subtotals.find((subtotal) => subtotal.key === key) ?? { key, hundredths: 0 });
+  return chartPeriods.map(
+    (key) => subtotals.find((subtotal) => subtotal.key === key) ?? { key, hundredths: 0 },
+  );
 }
 
 /** Ends at `today`, or at the last future subtotal that is not zero. */
@@ -44,7 +46,11 @@ function listRunningTotals(subtotals: readonly Subtotal[], today: string): numbe
 }
 
 /** `entries` must share one currency. */
-export function calculateStatistics(entries: readonly LedgerEntry[], period: Period, today: string): PeriodStatistics {
+export function calculateStatistics(
+  entries: readonly LedgerEntry[],
+  period: Period,
+  today: string,
+): PeriodStatistics {
   const previousPeriod = shiftPeriod(period, -1);
   const periodEntries = filterLedger(entries, { period });
   const byPeriod = sumByChartPeriod(entries, period);

@@ -10,11 +10,16 @@ function addToSum(sums: Map<string, number>, key: string, hundredths: number): v
 }
 
 function toSubtotals(sums: ReadonlyMap<string, number>): Subtotal[] {
-  return [...sums].map(([key, hundredths]) => ({ key, hundredths })).sort((left, right) => right.hundredths - left.hundredths);
+  return [...sums]
+    .map(([key, hundredths]) => ({ key, hundredths }))
+    .sort((left, right) => right.hundredths - left.hundredths);
 }
 
 /** Largest first. Unless the key is the currency, `entries` must share one currency. */
-export function sumByKey(entries: readonly LedgerEntry[], getKey: (entry: LedgerEntry) => string): Subtotal[] {
+export function sumByKey(
+  entries: readonly LedgerEntry[],
+  getKey: (entry: LedgerEntry) => string,
+): Subtotal[] {
   const sums = new Map<string, number>();
   for (const entry of entries) addToSum(sums, getKey(entry), entry.hundredths);
   return toSubtotals(sums);

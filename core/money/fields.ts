@@ -10,7 +10,10 @@ export const amountField = z.preprocess(
     .number()
     .min(0.01, { abort: true })
     .max(MAX_AMOUNT, { abort: true })
-    .refine(hasAtMostTwoDecimals, { error: 'must have at most two decimal places', params: { translationKey: 'expenses.fields.tooManyDecimals' } })
+    .refine(hasAtMostTwoDecimals, {
+      error: 'must have at most two decimal places',
+      params: { translationKey: 'expenses.fields.tooManyDecimals' },
+    })
     .transform((value) => value.toFixed(2)),
 );
 

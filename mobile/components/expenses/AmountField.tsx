@@ -16,7 +16,14 @@ interface AmountFieldProps<Values extends FieldValues> extends BoundFieldProps<V
 }
 
 /** An amount, as text, beside a button that changes its currency. */
-export function AmountField<Values extends FieldValues>({ control, name, currencyName, label, hint, autoFocus }: AmountFieldProps<Values>): ReactNode {
+export function AmountField<Values extends FieldValues>({
+  control,
+  name,
+  currencyName,
+  label,
+  hint,
+  autoFocus,
+}: AmountFieldProps<Values>): ReactNode {
   const { t } = useTranslation();
   const { openSheet } = useOverlays();
   const {
@@ -34,7 +41,16 @@ export function AmountField<Values extends FieldValues>({ control, name, currenc
     <Field label={label} hint={hint} error={error?.message}>
       <Row>
         <Column isFlexible>
-          <Input ref={ref} label={label} inputMode="decimal" autoFocus={autoFocus} value={value} onChangeText={onChange} onBlur={onBlur} hasError={Boolean(error)} />
+          <Input
+            ref={ref}
+            label={label}
+            inputMode="decimal"
+            autoFocus={autoFocus}
+            value={value}
+            onChangeText={onChange}
+            onBlur={onBlur}
+            hasError={Boolean(error)}
+          />
         </Column>
         <Button
           variant="neutral"

@@ -14,7 +14,10 @@ export function AudienceNotice({ petIds }: { petIds: readonly string[] }): React
       .filter((member) => member.petId === petId && member.userId !== user.id && !member.leftAt)
       .map(({ displayName }) => displayName || t('authors.unnamed'));
     if (names.length === 0) return [];
-    return t('expenses.audience.shared', { names: names.join(t('expenses.nameSeparator')), pet: getPetName(petId) });
+    return t('expenses.audience.shared', {
+      names: names.join(t('expenses.nameSeparator')),
+      pet: getPetName(petId),
+    });
   });
   if (sentences.length === 0) return <Banner message={t('expenses.audience.private')} />;
   return <Banner tone="measure" message={[...sentences, t('expenses.audience.sharedFields')].join(' ')} />;

@@ -30,7 +30,12 @@ export function BudgetSheet({ petId }: SheetProps['budget']): ReactNode {
     defaultValues: { amount: formatAmountField(budget?.amount), currency: budget?.currency ?? userCurrency },
     definition: expenseDefinitions.budget,
     toInput: ({ amount, currency }) => ({ petId, currency, amount: parseNumberField(amount) }),
-    onSubmit: (data) => saveWrites([budget ? buildEdit(budget, data) : buildCreate({ type: 'budget', space: userId, id: createId() }, data)]),
+    onSubmit: (data) =>
+      saveWrites([
+        budget
+          ? buildEdit(budget, data)
+          : buildCreate({ type: 'budget', space: userId, id: createId() }, data),
+      ]),
   });
 
   function removeBudget(): void {
@@ -45,10 +50,19 @@ export function BudgetSheet({ petId }: SheetProps['budget']): ReactNode {
         name="amount"
         currencyName="currency"
         label={t('expenses.budget.amount')}
-        hint={petId ? t('expenses.budget.petHint', { name: getPetName(petId) }) : t('expenses.budget.overallHint')}
+        hint={
+          petId ? t('expenses.budget.petHint', { name: getPetName(petId) }) : t('expenses.budget.overallHint')
+        }
         autoFocus
       />
-      {budget && <Button variant="dangerSoft" icon="trash-outline" label={t('expenses.budget.remove')} onPress={removeBudget} />}
+      {budget && (
+        <Button
+          variant="dangerSoft"
+          icon="trash-outline"
+          label={t('expenses.budget.remove')}
+          onPress={removeBudget}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -22,7 +22,9 @@ export function CategoryField({ control }: { control: Control<ExpenseFormValues>
   const [typedName, setTypedName] = useState<string>();
   // The input stays while its text happens to equal an existing category.
   const isNaming = value === typedName || !categories.includes(value);
-  const shownCategories = categories.filter((category, index) => isExpanded || index < COLLAPSED_CATEGORY_COUNT || category === value);
+  const shownCategories = categories.filter(
+    (category, index) => isExpanded || index < COLLAPSED_CATEGORY_COUNT || category === value,
+  );
 
   function changeName(name: string): void {
     setTypedName(name);
@@ -46,7 +48,11 @@ export function CategoryField({ control }: { control: Control<ExpenseFormValues>
         {isExpanded ? (
           <Chip icon="plus" label={t('expenses.fields.newCategory')} onPress={() => changeName('')} />
         ) : (
-          <Chip icon="dots-horizontal" label={t('expenses.fields.moreCategories')} onPress={() => setIsExpanded(true)} />
+          <Chip
+            icon="dots-horizontal"
+            label={t('expenses.fields.moreCategories')}
+            onPress={() => setIsExpanded(true)}
+          />
         )}
       </ChipGroup>
       {isNaming && (

@@ -24,9 +24,17 @@ interface CategoryTileProps {
 function CategoryTile({ label, icon, tone, isSelected, onPress }: CategoryTileProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable role="radio" aria-checked={isSelected} label={label} onPress={onPress} style={[styles.tile, isSelected && styles.selected]}>
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      label={label}
+      onPress={onPress}
+      style={[styles.tile, isSelected && styles.selected]}
+    >
       <SubjectIcon name={icon} size={22} color="onBrand" tone={isSelected ? undefined : tone} />
-      <Typography variant="label" color={isSelected ? 'onBrand' : 'text'} numberOfLines={1}>{label}</Typography>
+      <Typography variant="label" color={isSelected ? 'onBrand' : 'text'} numberOfLines={1}>
+        {label}
+      </Typography>
     </Touchable>
   );
 }
@@ -42,9 +50,11 @@ export function CategoryFilter({ entries, selected, onSelect }: CategoryFilterPr
   const { t } = useTranslation();
   const styles = useStyles();
   const usedCategories = useMemo(() => new Set(entries.map(({ category }) => category)), [entries]);
-  const categories = listUnique([...BUILT_IN_CATEGORIES, ...usedCategories, ...(selected ? [selected] : [])]).filter(
-    (category) => usedCategories.has(category) || category === selected,
-  );
+  const categories = listUnique([
+    ...BUILT_IN_CATEGORIES,
+    ...usedCategories,
+    ...(selected ? [selected] : []),
+  ]).filter((category) => usedCategories.has(category) || category === selected);
   if (categories.length === 0) return null;
   return (
     <ScrollView
@@ -56,7 +66,13 @@ export function CategoryFilter({ entries, selected, onSelect }: CategoryFilterPr
       style={styles.scroller}
       contentContainerStyle={styles.scrollerContent}
     >
-      <CategoryTile label={t('labels.all')} icon="view-grid" tone="brand" isSelected={selected === undefined} onPress={() => onSelect(undefined)} />
+      <CategoryTile
+        label={t('labels.all')}
+        icon="view-grid"
+        tone="brand"
+        isSelected={selected === undefined}
+        onPress={() => onSelect(undefined)}
+      />
       {categories.map((category) => (
         <CategoryTile
           key={category}

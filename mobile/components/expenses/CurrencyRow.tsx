@@ -15,7 +15,9 @@ export function CurrencyRow(): ReactNode {
       icon="cash-multiple"
       title={t('expenses.currency.title')}
       caption={t('expenses.currency.caption', { currency: selected })}
-      onPress={() => openSheet('currency', { selected, onSelect: (currency) => updateSettings({ currency }) })}
+      onPress={() =>
+        openSheet('currency', { selected, onSelect: (currency) => updateSettings({ currency }) })
+      }
     />
   );
 }

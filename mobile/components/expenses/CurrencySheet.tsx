@@ -15,7 +15,9 @@ import { Typography } from '../ui/Typography';
 function listMatchingCurrencies(selected: string, query: string): string[] {
   const code = query.trim().toUpperCase();
   if (currencyField.safeParse(code).success) return [code];
-  return listUnique([selected, DEVICE_CURRENCY, ...COMMON_CURRENCIES]).filter((currency) => currency.startsWith(code.slice(0, 3)));
+  return listUnique([selected, DEVICE_CURRENCY, ...COMMON_CURRENCIES]).filter((currency) =>
+    currency.startsWith(code.slice(0, 3)),
+  );
 }
 
 export function CurrencySheet({ selected, onSelect }: SheetProps['currency']): ReactNode {
@@ -33,10 +35,18 @@ export function CurrencySheet({ selected, onSelect }: SheetProps['currency']): R
       <SearchInput label={t('expenses.currency.search')} value={query} onChange={setQuery} />
       <ChipGroup role="radiogroup" label={t('expenses.currency.title')}>
         {listMatchingCurrencies(selected, query).map((currency) => (
-          <Chip key={currency} role="radio" label={currency} isSelected={currency === selected} onPress={() => selectCurrency(currency)} />
+          <Chip
+            key={currency}
+            role="radio"
+            label={currency}
+            isSelected={currency === selected}
+            onPress={() => selectCurrency(currency)}
+          />
         ))}
       </ChipGroup>
-      <Typography variant="caption" color="muted">{t('expenses.currency.hint')}</Typography>
+      <Typography variant="caption" color="muted">
+        {t('expenses.currency.hint')}
+      </Typography>
     </Sheet>
   );
 }

@@ -14,12 +14,21 @@ export function EntriesSummary({ entries }: { entries: readonly LedgerEntry[] })
   if (entries.length === 0) return null;
   return (
     <Row testID="expense-summary" aria-live="polite" style={styles.summary} isWrapping>
-      <Typography variant="label" color="accent">{t('expenses.count', { count: entries.length })}</Typography>
-      <Typography variant="heading" color="accent">{formatTotals(entries)}</Typography>
+      <Typography variant="label" color="accent">
+        {t('expenses.count', { count: entries.length })}
+      </Typography>
+      <Typography variant="heading" color="accent">
+        {formatTotals(entries)}
+      </Typography>
     </Row>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  summary: { justifyContent: 'space-between', padding: ROW_GAP, borderRadius: RADIUS.row, backgroundColor: colors.tint },
+  summary: {
+    justifyContent: 'space-between',
+    padding: ROW_GAP,
+    borderRadius: RADIUS.row,
+    backgroundColor: colors.tint,
+  },
 }));

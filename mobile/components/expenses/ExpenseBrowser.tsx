@@ -38,7 +38,11 @@ export function ExpenseBrowser({ petId, petFilter }: ExpenseBrowserProps): React
       {petFilter}
       <HistoryBanner />
       {!hasTypedText && <MonthCard entries={entries} petId={petId} />}
-      <CategoryFilter entries={entries} selected={fields.category} onSelect={(category) => changeFields({ category })} />
+      <CategoryFilter
+        entries={entries}
+        selected={fields.category}
+        onSelect={(category) => changeFields({ category })}
+      />
       {isFiltered && <EntriesSummary entries={matches} />}
     </Column>
   );
@@ -50,7 +54,12 @@ export function ExpenseBrowser({ petId, petFilter }: ExpenseBrowserProps): React
       action={{ label: t('expenses.search.clear'), onPress: clearFields }}
     />
   ) : (
-    <EmptyNotice icon="wallet" title={t('expenses.emptyTitle')} message={t('expenses.emptyMessage')} action={addAction} />
+    <EmptyNotice
+      icon="wallet"
+      title={t('expenses.emptyTitle')}
+      message={t('expenses.emptyMessage')}
+      action={addAction}
+    />
   );
 
   return (

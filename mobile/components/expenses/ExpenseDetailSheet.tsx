@@ -33,8 +33,19 @@ function ExpenseActions({ expense }: { expense: Entity<'expense'> }): ReactNode 
     <>
       <Button variant="secondary" icon="repeat" label={t('expenses.repeat')} onPress={repeatExpense} />
       <Row>
-        <Button variant="dangerSoft" icon="trash-outline" label={t('actions.delete')} onPress={() => void deleteWithUndo([expense], t('expenses.deleted'))} isFlexible />
-        <Button icon="pencil" label={t('actions.edit')} onPress={() => openSheet('expense', { expense })} isFlexible />
+        <Button
+          variant="dangerSoft"
+          icon="trash-outline"
+          label={t('actions.delete')}
+          onPress={() => void deleteWithUndo([expense], t('expenses.deleted'))}
+          isFlexible
+        />
+        <Button
+          icon="pencil"
+          label={t('actions.edit')}
+          onPress={() => openSheet('expense', { expense })}
+          isFlexible
+        />
       </Row>
     </>
   );
@@ -47,11 +58,20 @@ function ExpenseDetail({ entry }: { entry: LedgerEntry }): ReactNode {
   const authorName = useAuthorName(source.authorId);
   const isOwn = source.type === 'expense';
   return (
-    <Sheet icon={getCategoryAppearance(category).icon} title={getCategoryName(t, category)} footer={isOwn && <ExpenseActions expense={source} />}>
+    <Sheet
+      icon={getCategoryAppearance(category).icon}
+      title={getCategoryName(t, category)}
+      footer={isOwn && <ExpenseActions expense={source} />}
+    >
       <Column gap={SPACING.xxs}>
-        <Typography variant="display" color="heading">{formatMoney(entry.hundredths, currency)}</Typography>
+        <Typography variant="display" color="heading">
+          {formatMoney(entry.hundredths, currency)}
+        </Typography>
         <Typography variant="caption" color="muted">
-          {joinDetails([formatCalendarDate(date), isOwn ? t('expenses.paidByYou') : t('expenses.paidBy', { name: authorName })])}
+          {joinDetails([
+            formatCalendarDate(date),
+            isOwn ? t('expenses.paidByYou') : t('expenses.paidBy', { name: authorName }),
+          ])}
         </Typography>
       </Column>
       {source.note ? <Typography selectable>{source.note}</Typography> : null}

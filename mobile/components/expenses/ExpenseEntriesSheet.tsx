@@ -28,7 +28,9 @@ export function ExpenseEntriesSheet({ title, petId, filter }: SheetProps['expens
           <ExpenseListItem key={item.key} item={item} today={today} />
         ))}
       </View>
-      {items.length < entries.length && <Button variant="secondary" label={t('expenses.showMore')} onPress={loadNextPage} />}
+      {items.length < entries.length && (
+        <Button variant="secondary" label={t('expenses.showMore')} onPress={loadNextPage} />
+      )}
     </Sheet>
   );
 }

@@ -9,13 +9,23 @@ import { Typography } from '../ui/Typography';
 import { ExpenseRow } from './ExpenseRow';
 
 /** An expense's row, under the day's heading and total if it is the first of its day. */
-export function ExpenseListItem({ item: { entry, dayEntries }, today }: { item: DayItem; today: string }): ReactNode {
+export function ExpenseListItem({
+  item: { entry, dayEntries },
+  today,
+}: {
+  item: DayItem;
+  today: string;
+}): ReactNode {
   return (
     <View testID="expense-item" style={styles.item}>
       {dayEntries && (
         <Row style={styles.heading} isWrapping>
-          <Typography role="heading" variant="strong" color="heading">{formatRelativeDay(entry.date, today)}</Typography>
-          <Typography variant="label" color="muted">{formatTotals(dayEntries)}</Typography>
+          <Typography role="heading" variant="strong" color="heading">
+            {formatRelativeDay(entry.date, today)}
+          </Typography>
+          <Typography variant="label" color="muted">
+            {formatTotals(dayEntries)}
+          </Typography>
         </Row>
       )}
       <ExpenseRow entry={entry} />

@@ -6,5 +6,12 @@ import { ActionTile } from '../ui/ActionTile';
 export function ExpenseQuickAction(): ReactNode {
   const { t } = useTranslation();
   const { openSheet } = useOverlays();
-  return <ActionTile label={t('expenses.quickAction')} icon="wallet" tone="care" onPress={() => openSheet('expense', {})} />;
+  return (
+    <ActionTile
+      label={t('expenses.quickAction')}
+      icon="wallet"
+      tone="care"
+      onPress={() => openSheet('expense', {})}
+    />
+  );
 }

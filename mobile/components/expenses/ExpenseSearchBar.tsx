@@ -45,7 +45,11 @@ export function ExpenseSearchBar({ fields, onChange }: ExpenseSearchBarProps): R
     <Column gap={SPACING.sm} style={styles.bar}>
       <Row>
         <Column isFlexible>
-          <SearchInput label={t('expenses.search.label')} value={fields.query} onChange={(query) => onChange({ query })} />
+          <SearchInput
+            label={t('expenses.search.label')}
+            value={fields.query}
+            onChange={(query) => onChange({ query })}
+          />
         </Column>
         <RoundButton
           icon={isRangeShown ? 'close' : 'options-outline'}
@@ -55,12 +59,22 @@ export function ExpenseSearchBar({ fields, onChange }: ExpenseSearchBarProps): R
       </Row>
       {isRangeShown && (
         <Row align="flex-start">
-          <AmountBoundField label={t('expenses.search.minAmount')} value={fields.minAmount} onChange={(minAmount) => onChange({ minAmount })} />
-          <AmountBoundField label={t('expenses.search.maxAmount')} value={fields.maxAmount} onChange={(maxAmount) => onChange({ maxAmount })} />
+          <AmountBoundField
+            label={t('expenses.search.minAmount')}
+            value={fields.minAmount}
+            onChange={(minAmount) => onChange({ minAmount })}
+          />
+          <AmountBoundField
+            label={t('expenses.search.maxAmount')}
+            value={fields.maxAmount}
+            onChange={(maxAmount) => onChange({ maxAmount })}
+          />
         </Row>
       )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ bar: { paddingTop: ROW_GAP, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.md } });
+const styles = StyleSheet.create({
+  bar: { paddingTop: ROW_GAP, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.md },
+});

@@ -23,11 +23,21 @@ export function ExpenseSheet(props: SheetProps['expense']): ReactNode {
   const { control } = form;
   const petIds = useWatch({ control, name: 'petIds' });
   const formerPetIds = (expense?.petIds ?? []).filter((petId) => !pets.some(({ id }) => id === petId));
-  const petOptions = [...pets.map(toPetOption), ...formerPetIds.map((petId) => ({ value: petId, label: getPetName(petId) }))];
+  const petOptions = [
+    ...pets.map(toPetOption),
+    ...formerPetIds.map((petId) => ({ value: petId, label: getPetName(petId) })),
+  ];
 
   return (
     <FormSheet form={form} icon="wallet" title={t(expense ? 'expenses.edit' : 'expenses.add')}>
-      <AmountField control={control} name="amount" currencyName="currency" label={t('expenses.fields.amount')} autoFocus={!expense && !template} />
+      <AmountField
+        control={control}
+        name="amount"
+        currencyName="currency"
+        label={t('expenses.fields.amount')}
+        autoFocus={!expense && !template}
+      />
+      <CategoryField control={control} />
       {petOptions.length !== 1 && (
         <ChipField
           control={control}
@@ -38,10 +48,9 @@ export function ExpenseSheet(props: SheetProps['expense']): ReactNode {
           selection="multiple"
         />
       )}
-      <CategoryField control={control} />
+      <AudienceNotice petIds={petIds} />
       <DateField control={control} name="date" label={t('labels.date')} />
       <TextField control={control} name="note" label={t('expenses.fields.note')} multiline />
-      <AudienceNotice petIds={petIds} />
     </FormSheet>
   );
 }

@@ -18,7 +18,9 @@ export function HeroButton({ label, icon, onPress }: HeroButtonProps): ReactNode
   return (
     <Touchable label={label} onPress={onPress} style={styles.button}>
       <ControlIcon name={icon} color="onHero" size={16} />
-      <Typography variant="label" color="onHero" style={styles.label}>{label}</Typography>
+      <Typography variant="label" color="onHero" style={styles.label}>
+        {label}
+      </Typography>
     </Touchable>
   );
 }

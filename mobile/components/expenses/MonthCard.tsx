@@ -19,7 +19,12 @@ import { Typography } from '../ui/Typography';
 import { HeroButton } from './HeroButton';
 import { ProgressBar } from './ProgressBar';
 
-function BudgetBar({ currency, budgetHundredths, remainingHundredths, spentFraction }: BudgetProgress): ReactNode {
+function BudgetBar({
+  currency,
+  budgetHundredths,
+  remainingHundredths,
+  spentFraction,
+}: BudgetProgress): ReactNode {
   const { t } = useTranslation();
   const isExceeded = remainingHundredths < 0;
   return (
@@ -57,8 +62,12 @@ export function MonthCard({ entries, petId }: MonthCardProps): ReactNode {
   return (
     <HeroCard testID="month-card">
       <Column gap={SPACING.xxs}>
-        <Typography variant="overline" color="onHero">{t('expenses.spentIn', { period: formatPeriod(period) })}</Typography>
-        <Typography variant="display" color="onHero">{formatTotals(monthEntries) || formatMoney(0, currency)}</Typography>
+        <Typography variant="overline" color="onHero">
+          {t('expenses.spentIn', { period: formatPeriod(period) })}
+        </Typography>
+        <Typography variant="display" color="onHero">
+          {formatTotals(monthEntries) || formatMoney(0, currency)}
+        </Typography>
       </Column>
       {budget && <BudgetBar {...calculateBudgetProgress(budget, monthEntries)} />}
       <Row>
@@ -67,7 +76,11 @@ export function MonthCard({ entries, petId }: MonthCardProps): ReactNode {
           label={t('expenses.statistics.title')}
           onPress={() => navigation.navigate('ExpenseStatistics', petId ? { petId } : undefined)}
         />
-        <HeroButton icon="flag" label={t(budget ? 'expenses.budget.edit' : 'expenses.budget.set')} onPress={() => openSheet('budget', { petId })} />
+        <HeroButton
+          icon="flag"
+          label={t(budget ? 'expenses.budget.edit' : 'expenses.budget.set')}
+          onPress={() => openSheet('budget', { petId })}
+        />
       </Row>
     </HeroCard>
   );

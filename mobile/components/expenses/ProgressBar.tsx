@@ -23,7 +23,12 @@ export function ProgressBar({ label, fraction, isOnHero }: ProgressBarProps): Re
       aria-valuenow={percent}
       style={[styles.bar, { backgroundColor: isOnHero ? colors.heroLine : colors.track }]}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: isOnHero ? colors.onHero : colors.brand }]} />
+      <View
+        style={[
+          styles.bar,
+          { width: `${percent}%`, backgroundColor: isOnHero ? colors.onHero : colors.brand },
+        ]}
+      />
     </View>
   );
 }

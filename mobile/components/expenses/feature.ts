@@ -42,18 +42,24 @@ export const expensesFeature: Feature = {
   screens: {
     ExpenseStatistics: {
       path: 'expenses/statistics',
-      component: createLazyComponent(async () => (await import('./statistics/StatisticsView')).StatisticsView),
+      component: createLazyComponent(
+        async () => (await import('./statistics/StatisticsView')).StatisticsView,
+      ),
     },
   },
   sheets: {
     expense: createLazyComponent(async () => (await import('./ExpenseSheet')).ExpenseSheet),
     expenseDetail: createLazyComponent(async () => (await import('./ExpenseDetailSheet')).ExpenseDetailSheet),
-    expenseEntries: createLazyComponent(async () => (await import('./ExpenseEntriesSheet')).ExpenseEntriesSheet),
+    expenseEntries: createLazyComponent(
+      async () => (await import('./ExpenseEntriesSheet')).ExpenseEntriesSheet,
+    ),
     budget: createLazyComponent(async () => (await import('./BudgetSheet')).BudgetSheet),
     currency: createLazyComponent(async () => (await import('./CurrencySheet')).CurrencySheet),
   },
   slots: {
     quickActions: [{ order: 40, component: ExpenseQuickAction }],
-    profilePreferences: [{ order: 20, component: createLazyComponent(async () => (await import('./CurrencyRow')).CurrencyRow) }],
+    profilePreferences: [
+      { order: 20, component: createLazyComponent(async () => (await import('./CurrencyRow')).CurrencyRow) },
+    ],
   },
 };

@@ -16,7 +16,10 @@ export function useDayItems(entries: readonly LedgerEntry[]): { items: DayItem[]
   const { pagedItems, loadNextPage } = usePagedItems(entries);
   const items = useMemo(() => {
     const oldestDate = pagedItems.at(-1)?.date ?? '';
-    const entriesByDate = groupBy(entries.filter(({ date }) => date >= oldestDate), ({ date }) => date);
+    const entriesByDate = groupBy(
+      entries.filter(({ date }) => date >= oldestDate),
+      ({ date }) => date,
+    );
     return pagedItems.map((entry, index) => ({
       key: getRowKey(entry.source.space, entry.source.id),
       entry,

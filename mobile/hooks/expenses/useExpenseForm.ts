@@ -32,7 +32,9 @@ export interface ExpenseFormValues {
 function useInitialPetIds(previousPetIds: readonly string[] = []): string[] {
   const pets = usePets();
   const defaultPetId = useDefaultPetId();
-  const livingPetIds = previousPetIds.filter((petId) => pets.some(({ id, status }) => id === petId && status !== 'deceased'));
+  const livingPetIds = previousPetIds.filter((petId) =>
+    pets.some(({ id, status }) => id === petId && status !== 'deceased'),
+  );
   return livingPetIds.length === 0 && defaultPetId ? [defaultPetId] : livingPetIds;
 }
 
@@ -52,7 +54,9 @@ function useInitialValues({ expense, template, petId }: SheetProps['expense']): 
   };
 }
 
-export function useExpenseForm(props: SheetProps['expense']): ValidatedForm<ExpenseFormValues> & SheetSubmission {
+export function useExpenseForm(
+  props: SheetProps['expense'],
+): ValidatedForm<ExpenseFormValues> & SheetSubmission {
   const { expense, template, petId } = props;
   const { t } = useTranslation();
   const { createId, saveWrites } = useWrites();
@@ -72,7 +76,11 @@ export function useExpenseForm(props: SheetProps['expense']): ValidatedForm<Expe
       category: resolveCategory(t, categories, values.category),
     }),
     async onSubmit(data) {
-      await saveWrites([expense ? buildEdit(expense, data) : buildCreate({ type: 'expense', space: userId, id: createId() }, data)]);
+      await saveWrites([
+        expense
+          ? buildEdit(expense, data)
+          : buildCreate({ type: 'expense', space: userId, id: createId() }, data),
+      ]);
       showToast({ message: t('expenses.saved') });
     },
   });

@@ -28,7 +28,9 @@ export function usePeriodChart(columnCount: number, maxHundredths: number): Peri
   const { fontScale } = useWindowDimensions();
   const [containerWidth, setContainerWidth] = useState(0);
   const axisMaximum = calculateAxisMaximum(maxHundredths / 100, SECTION_COUNT);
-  const labels = Array.from({ length: SECTION_COUNT + 1 }, (_, index) => formatNumber((axisMaximum / SECTION_COUNT) * index));
+  const labels = Array.from({ length: SECTION_COUNT + 1 }, (_, index) =>
+    formatNumber((axisMaximum / SECTION_COUNT) * index),
+  );
   const axisWidth = (formatNumber(axisMaximum).length + 1) * LABEL_CHARACTER_WIDTH * fontScale;
   const plotWidth = Math.max(0, containerWidth - axisWidth);
   return {

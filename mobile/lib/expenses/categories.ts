@@ -1,4 +1,8 @@
-import { isBuiltInCategory, normalizeCategory, type BuiltInCategory } from '@pawmanac/core/expenses/categories';
+import {
+  isBuiltInCategory,
+  normalizeCategory,
+  type BuiltInCategory,
+} from '@pawmanac/core/expenses/categories';
 import { normalizeText } from '@pawmanac/core/text/search';
 import type { TFunction } from 'i18next';
 import type { Tone } from '@/constants/themes';
@@ -44,6 +48,8 @@ export function getCategoryName(t: TFunction, category: string): string {
 /** The one of `categories` whose name is `text` in any letter case, else `text` as a new category. */
 export function resolveCategory(t: TFunction, categories: readonly string[], text: string): string {
   const normalizedText = normalizeText(text.trim());
-  const existing = categories.find((category) => normalizeText(getCategoryName(t, category)) === normalizedText);
+  const existing = categories.find(
+    (category) => normalizeText(getCategoryName(t, category)) === normalizedText,
+  );
   return existing ?? normalizeCategory(text.trim());
 }

@@ -10,8 +10,15 @@ export function calculateAxisMaximum(maxValue: number, sectionCount: number): nu
 }
 
 /** The index of the non-zero bar nearest to `x`, or -1 if none is within `maxDistance` of it. */
-export function findNearestBarIndex(values: readonly number[], columnWidth: number, x: number, maxDistance: number): number {
-  const distances = values.map((value, index) => (value > 0 ? Math.abs((index + 0.5) * columnWidth - x) : Infinity));
+export function findNearestBarIndex(
+  values: readonly number[],
+  columnWidth: number,
+  x: number,
+  maxDistance: number,
+): number {
+  const distances = values.map((value, index) =>
+    value > 0 ? Math.abs((index + 0.5) * columnWidth - x) : Infinity,
+  );
   const minDistance = Math.min(...distances);
   return minDistance <= maxDistance ? distances.indexOf(minDistance) : -1;
 }

@@ -7,7 +7,9 @@ import { formatMoney } from '../money';
 
 /** One total for each currency, as in "£12.00 + €3.50". Empty if there are no `entries`. */
 export function formatTotals(entries: readonly LedgerEntry[]): string {
-  return sumByCurrency(entries).map(({ key, hundredths }) => formatMoney(hundredths, key)).join(' + ');
+  return sumByCurrency(entries)
+    .map(({ key, hundredths }) => formatMoney(hundredths, key))
+    .join(' + ');
 }
 
 export function formatPeriod(period: Period): string {

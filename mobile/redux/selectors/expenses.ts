@@ -15,4 +15,7 @@ export const selectLedger = createSelector(
   { memoize: lruMemoize },
 );
 
-export const selectExpensePetNames = createSelector([(state: RootState) => selectEntities(state, 'expense'), selectPets], mapPetNames);
+export const selectExpensePetNames = createSelector(
+  [(state: RootState) => selectEntities(state, 'expense'), selectPets],
+  mapPetNames,
+);

@@ -35,7 +35,12 @@ export function PetBreakdownCard({ statistics, currency, onSelect }: BreakdownPr
   );
 }
 
-function AuthorRow({ subtotal: { key: authorId, hundredths }, statistics, currency, onSelect }: BreakdownProps & { subtotal: Subtotal }): ReactNode {
+function AuthorRow({
+  subtotal: { key: authorId, hundredths },
+  statistics,
+  currency,
+  onSelect,
+}: BreakdownProps & { subtotal: Subtotal }): ReactNode {
   const name = useAuthorName(authorId);
   return (
     <SubtotalRow

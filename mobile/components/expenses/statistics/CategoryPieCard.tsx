@@ -29,7 +29,11 @@ interface CategoryPieCardProps extends PeriodFigures {
   onSelect: (name: string, categories: string[]) => void;
 }
 
-export function CategoryPieCard({ statistics: { byCategory, hundredths: totalHundredths }, currency, onSelect }: CategoryPieCardProps): ReactNode {
+export function CategoryPieCard({
+  statistics: { byCategory, hundredths: totalHundredths },
+  currency,
+  onSelect,
+}: CategoryPieCardProps): ReactNode {
   const { t } = useTranslation();
   const { colors, chartColors } = useTheme();
   const slices = groupIntoSlices(byCategory, chartColors.length);
@@ -38,7 +42,10 @@ export function CategoryPieCard({ statistics: { byCategory, hundredths: totalHun
   if (!largest) return null;
 
   function selectCategories(categories: string[]): void {
-    onSelect(categories.map((category) => getCategoryName(t, category)).join(t('expenses.nameSeparator')), categories);
+    onSelect(
+      categories.map((category) => getCategoryName(t, category)).join(t('expenses.nameSeparator')),
+      categories,
+    );
   }
 
   function selectSliceAt(x: number, y: number): void {
@@ -49,7 +56,10 @@ export function CategoryPieCard({ statistics: { byCategory, hundredths: totalHun
   return (
     <StatisticsCard
       title={t('expenses.statistics.byCategory')}
-      summary={t('expenses.statistics.categorySummary', { name: getCategoryName(t, largest.key), percent: formatPercent(largest.hundredths / totalHundredths) })}
+      summary={t('expenses.statistics.categorySummary', {
+        name: getCategoryName(t, largest.key),
+        percent: formatPercent(largest.hundredths / totalHundredths),
+      })}
     >
       <Column align="center">
         <ChartSurface testID="pie-chart" onTap={selectSliceAt}>

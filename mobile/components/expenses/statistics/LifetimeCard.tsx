@@ -9,7 +9,13 @@ import { Typography } from '../../ui/Typography';
 import { PetBadge } from '../PetBadge';
 import { StatisticsCard } from './StatisticsCard';
 
-export function LifetimeCard({ costs, currency }: { costs: readonly LifetimeCost[]; currency: string }): ReactNode {
+export function LifetimeCard({
+  costs,
+  currency,
+}: {
+  costs: readonly LifetimeCost[];
+  currency: string;
+}): ReactNode {
   const { t } = useTranslation();
   const getPetName = usePetNameLookup();
   if (costs.length === 0) return null;
@@ -19,12 +25,19 @@ export function LifetimeCard({ costs, currency }: { costs: readonly LifetimeCost
         <Row key={petId} accessible>
           <PetBadge petId={petId} />
           <Column gap={0} isFlexible>
-            <Typography numberOfLines={2}>{getPetName(petId)}</Typography>
+            <Row>
+              <Column isFlexible>
+                <Typography numberOfLines={2}>{getPetName(petId)}</Typography>
+              </Column>
+              <Typography variant="strong">{formatMoney(hundredths, currency)}</Typography>
+            </Row>
             <Typography variant="caption" color="muted">
-              {t('expenses.statistics.monthlyAverage', { amount: formatMoney(monthlyHundredths, currency), period: formatCalendarDate(firstDate, 'monthAndYear') })}
+              {t('expenses.statistics.monthlyAverage', {
+                amount: formatMoney(monthlyHundredths, currency),
+                period: formatCalendarDate(firstDate, 'monthAndYear'),
+              })}
             </Typography>
           </Column>
-          <Typography variant="strong">{formatMoney(hundredths, currency)}</Typography>
         </Row>
       ))}
     </StatisticsCard>

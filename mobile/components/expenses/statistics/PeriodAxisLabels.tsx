@@ -1,4 +1,10 @@
-import { getFirstDate, getPeriodUnit, listChartPeriods, type Period, type PeriodUnit } from '@pawmanac/core/expenses/periods';
+import {
+  getFirstDate,
+  getPeriodUnit,
+  listChartPeriods,
+  type Period,
+  type PeriodUnit,
+} from '@pawmanac/core/expenses/periods';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PeriodChartLayout } from '@/hooks/expenses/usePeriodChart';
@@ -14,7 +20,11 @@ function formatLabel(chartPeriod: Period, index: number, unit: PeriodUnit): stri
 }
 
 /** The x-axis labels. The chart's own would be truncated to the width of one bar. */
-export function PeriodAxisLabels({ period, axisWidth, columnWidth }: PeriodChartLayout & { period: Period }): ReactNode {
+export function PeriodAxisLabels({
+  period,
+  axisWidth,
+  columnWidth,
+}: PeriodChartLayout & { period: Period }): ReactNode {
   const unit = getPeriodUnit(period);
   return (
     <View style={styles.axis}>
@@ -38,4 +48,7 @@ export function PeriodAxisLabels({ period, axisWidth, columnWidth }: PeriodChart
   );
 }
 
-const styles = StyleSheet.create({ axis: { height: 20 }, label: { position: 'absolute', width: LABEL_WIDTH } });
+const styles = StyleSheet.create({
+  axis: { height: 20 },
+  label: { position: 'absolute', width: LABEL_WIDTH },
+});

@@ -15,7 +15,12 @@ import { StatisticsCard, type PeriodFigures } from './StatisticsCard';
 
 const BAR_GAP_FRACTION = 0.35;
 
-export function PeriodBarCard({ statistics: { byPeriod }, period, currency, onSelect }: PeriodFigures & { onSelect: (barPeriod: Period) => void }): ReactNode {
+export function PeriodBarCard({
+  statistics: { byPeriod },
+  period,
+  currency,
+  onSelect,
+}: PeriodFigures & { onSelect: (barPeriod: Period) => void }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const unit = getPeriodUnit(period);
@@ -27,14 +32,18 @@ export function PeriodBarCard({ statistics: { byPeriod }, period, currency, onSe
   const barGap = layout.columnWidth * BAR_GAP_FRACTION;
 
   function selectBarAt(x: number): void {
-    const bar = byPeriod[findNearestBarIndex(values, layout.columnWidth, x - layout.axisWidth, MIN_TOUCH_SIZE)];
+    const bar =
+      byPeriod[findNearestBarIndex(values, layout.columnWidth, x - layout.axisWidth, MIN_TOUCH_SIZE)];
     if (bar) onSelect(bar.key);
   }
 
   return (
     <StatisticsCard
       title={t(`expenses.statistics.bars.${unit}`)}
-      summary={t('expenses.statistics.bars.summary', { period: formatPeriod(highestBar.key), amount: formatMoney(maxHundredths, currency) })}
+      summary={t('expenses.statistics.bars.summary', {
+        period: formatPeriod(highestBar.key),
+        amount: formatMoney(maxHundredths, currency),
+      })}
     >
       <View onLayout={measureContainer}>
         <ChartSurface testID="bar-chart" onTap={selectBarAt}>

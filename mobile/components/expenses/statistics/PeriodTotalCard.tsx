@@ -16,7 +16,13 @@ interface PeriodTotalCardProps extends PeriodFigures {
   onShowEntries: () => void;
 }
 
-export function PeriodTotalCard({ statistics, period, currency, onChangePeriod, onShowEntries }: PeriodTotalCardProps): ReactNode {
+export function PeriodTotalCard({
+  statistics,
+  period,
+  currency,
+  onChangePeriod,
+  onShowEntries,
+}: PeriodTotalCardProps): ReactNode {
   const { t } = useTranslation();
   const { hundredths, previousHundredths, entryCount } = statistics;
   const unit = getPeriodUnit(period);
@@ -25,20 +31,41 @@ export function PeriodTotalCard({ statistics, period, currency, onChangePeriod, 
     <HeroCard testID="period-total">
       <Column gap={SPACING.xxs} aria-live="polite">
         <Row>
-          <RoundButton variant="hero" icon="chevron-back" label={t(`expenses.statistics.previous.${unit}`)} onPress={() => onChangePeriod(previousPeriod)} />
+          <RoundButton
+            variant="hero"
+            icon="chevron-back"
+            label={t(`expenses.statistics.previous.${unit}`)}
+            onPress={() => onChangePeriod(previousPeriod)}
+          />
           <Column isFlexible>
-            <Typography role="heading" variant="strong" color="onHero" isCentered>{formatPeriod(period)}</Typography>
+            <Typography role="heading" variant="strong" color="onHero" isCentered>
+              {formatPeriod(period)}
+            </Typography>
           </Column>
-          <RoundButton variant="hero" icon="chevron-forward" label={t(`expenses.statistics.next.${unit}`)} onPress={() => onChangePeriod(shiftPeriod(period, 1))} />
+          <RoundButton
+            variant="hero"
+            icon="chevron-forward"
+            label={t(`expenses.statistics.next.${unit}`)}
+            onPress={() => onChangePeriod(shiftPeriod(period, 1))}
+          />
         </Row>
-        <Typography variant="display" color="onHero" isCentered>{formatMoney(hundredths, currency)}</Typography>
+        <Typography variant="display" color="onHero" isCentered>
+          {formatMoney(hundredths, currency)}
+        </Typography>
         <Typography variant="caption" color="onHero" isCentered>
-          {t('expenses.statistics.periodTotal', { period: formatPeriod(previousPeriod), amount: formatMoney(previousHundredths, currency) })}
+          {t('expenses.statistics.periodTotal', {
+            period: formatPeriod(previousPeriod),
+            amount: formatMoney(previousHundredths, currency),
+          })}
         </Typography>
       </Column>
       {entryCount > 0 && (
         <Row>
-          <HeroButton icon="list" label={t('expenses.count', { count: entryCount })} onPress={onShowEntries} />
+          <HeroButton
+            icon="list"
+            label={t('expenses.count', { count: entryCount })}
+            onPress={onShowEntries}
+          />
         </Row>
       )}
     </HeroCard>

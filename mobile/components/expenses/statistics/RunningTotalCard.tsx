@@ -19,7 +19,9 @@ function LegendItem({ color, label }: { color: string; label: string }): ReactNo
   return (
     <Row gap={SPACING.xs}>
       <LegendMarker color={color} />
-      <Typography variant="caption" color="muted">{label}</Typography>
+      <Typography variant="caption" color="muted">
+        {label}
+      </Typography>
     </Row>
   );
 }

@@ -23,8 +23,14 @@ export function StatisticsCard({ title, summary, children }: StatisticsCardProps
   return (
     <Card role="group" aria-label={title}>
       <Column gap={SPACING.xxs}>
-        <Typography role="heading" variant="heading" color="heading">{title}</Typography>
-        {summary ? <Typography variant="caption" color="muted">{summary}</Typography> : null}
+        <Typography role="heading" variant="heading" color="heading">
+          {title}
+        </Typography>
+        {summary ? (
+          <Typography variant="caption" color="muted">
+            {summary}
+          </Typography>
+        ) : null}
       </Column>
       {children}
     </Card>

@@ -55,20 +55,39 @@ export function StatisticsView({ route }: ScreenProps<'ExpenseStatistics'>): Rea
           />
           <PetFilter petId={petId} onChange={setPetId} />
           {currencies.length > 1 && (
-            <ChipFilter label={t('expenses.currency.title')} options={currencies.map((value) => ({ value, label: value }))} value={currency} onChange={selectCurrency} />
+            <ChipFilter
+              label={t('expenses.currency.title')}
+              options={currencies.map((value) => ({ value, label: value }))}
+              value={currency}
+              onChange={selectCurrency}
+            />
           )}
           <HistoryBanner />
-          <PeriodTotalCard {...figures} onChangePeriod={setPeriod} onShowEntries={() => showEntries('', {})} />
+          <PeriodTotalCard
+            {...figures}
+            onChangePeriod={setPeriod}
+            onShowEntries={() => showEntries('', {})}
+          />
         </Column>
         <PeriodBarCard {...figures} onSelect={(barPeriod) => showEntries('', { period: barPeriod })} />
         {statistics.hundredths === 0 ? (
-          <EmptyNotice icon="chart-donut" title={t('expenses.statistics.emptyTitle')} message={t('expenses.statistics.emptyMessage')} />
+          <EmptyNotice
+            icon="chart-donut"
+            title={t('expenses.statistics.emptyTitle')}
+            message={t('expenses.statistics.emptyMessage')}
+          />
         ) : (
           <>
-            <CategoryPieCard {...figures} onSelect={(name, categories) => showEntries(name, { categories })} />
+            <CategoryPieCard
+              {...figures}
+              onSelect={(name, categories) => showEntries(name, { categories })}
+            />
             {!petId && <PetBreakdownCard {...figures} onSelect={(name, id) => showEntries(name, {}, id)} />}
             {unit !== 'day' && <RunningTotalCard {...figures} />}
-            <AuthorBreakdownCard {...figures} onSelect={(name, authorId) => showEntries(name, { authorId })} />
+            <AuthorBreakdownCard
+              {...figures}
+              onSelect={(name, authorId) => showEntries(name, { authorId })}
+            />
           </>
         )}
         <LifetimeCard costs={lifetimeCosts} currency={currency} />

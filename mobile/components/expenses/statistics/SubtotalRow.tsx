@@ -20,9 +20,15 @@ export function SubtotalRow({ marker, name, fraction, amount, onPress }: Subtota
   return (
     <Touchable label={joinDetails([name, percent, amount])} onPress={onPress} style={styles.row}>
       {marker}
-      <Typography numberOfLines={2} style={styles.name}>{name}</Typography>
-      <Typography variant="caption" color="muted">{percent}</Typography>
-      <Typography variant="strong" style={styles.amount}>{amount}</Typography>
+      <Typography numberOfLines={2} style={styles.name}>
+        {name}
+      </Typography>
+      <Typography variant="caption" color="muted">
+        {percent}
+      </Typography>
+      <Typography variant="strong" style={styles.amount}>
+        {amount}
+      </Typography>
     </Touchable>
   );
 }
