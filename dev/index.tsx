@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
+import { defineBackgroundRefresh } from '@/app/defineBackgroundRefresh';
 import { Root } from '@/app/Root';
 import type { BillingFactory } from '@/services/billing';
 import { createLocalBilling } from './client/localBilling';
@@ -19,4 +20,5 @@ function DevRoot(): ReactNode {
   return <Root apiUrl={apiUrl} createBilling={createBilling} />;
 }
 
+defineBackgroundRefresh(apiUrl);
 registerRootComponent(DevRoot);

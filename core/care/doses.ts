@@ -36,6 +36,11 @@ export function listGivenDoses(medicine: Medicine, completions: readonly Complet
   return completions.filter(({ taskId, status }) => taskId === medicine.id && status === 'done');
 }
 
+/** `completions` is newest first. */
+export function findLastDose(medicine: Medicine, completions: readonly Completion[]): Completion | undefined {
+  return completions.find(({ taskId, status }) => taskId === medicine.id && status === 'done');
+}
+
 /** The latest given dose that a new dose at `at` would conflict with. `completions` is newest first. */
 export function findConflictingDose(
   medicine: Medicine,

@@ -20,6 +20,8 @@ export const ITEM_CATEGORIES = [
 
 export type ItemCategory = (typeof ITEM_CATEGORIES)[number];
 
+export const DEFAULT_REMIND_DAYS_BEFORE = 7;
+
 export const CARE_LIMITS = {
   repeatInterval: 999,
   timesPerDay: 12,

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { defineInput, type RuleViolation } from '../entities/definition';
 import { dateField, idField, instantField, labelField, nameField, textField } from '../entities/fields';
-import { CARE_LIMITS, REPEATS } from './options';
+import { INVITE_CODE_LENGTH, normalizeInviteCode } from './inviteCode';
+import { CARE_LIMITS, DEFAULT_REMIND_DAYS_BEFORE, REPEATS } from './options';
 import { isTimeZone, toZonedDate } from './zonedTime';
 
-const wallTimeField = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be HH:mm');
+export const wallTimeField = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be HH:mm');
 const timeZoneField = z.string().max(64).refine(isTimeZone, 'must be an IANA time zone');
 const intervalField = z.int().min(1).max(CARE_LIMITS.repeatInterval).default(1);
 const optionalDateField = dateField.nullable().default(null);
@@ -28,12 +29,19 @@ const pastSchedulesField = z
   .max(CARE_LIMITS.pastSchedules)
   .default([]);
 
-function checkEndDate(startDate: string | undefined, endDate: string | null | undefined): RuleViolation[] {
+export function checkEndDate(
+  startDate: string | undefined,
+  endDate: string | null | undefined,
+): RuleViolation[] {
   if (!startDate || !endDate || endDate >= startDate) return [];
   return [
     { field: 'endDate', message: 'must not precede the start', translationKey: 'schedule.endBeforeStart' },
   ];
 }
+
+export const joinDefinition = defineInput({
+  schema: z.object({ code: z.string().overwrite(normalizeInviteCode).length(INVITE_CODE_LENGTH) }),
+});
 
 export const careDefinitions = {
   reminder: defineInput({
@@ -104,7 +112,7 @@ export const careDefinitions = {
       openedAt: optionalDateField,
       expiresAt: optionalDateField,
       useWithinDays: dayCountField.nullable().default(null),
-      remindDaysBefore: dayCountField.default(7),
+      remindDaysBefore: dayCountField.default(DEFAULT_REMIND_DAYS_BEFORE),
     }),
   }),
   /** `toUserId` is null once the offer is answered or withdrawn. */

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { useAddPet, useArePetsLoading } from '@/hooks/pets/usePetActions';
 import { useCurrentMinute } from '@/hooks/useClock';
-import { usePets } from '@/hooks/useEntities';
+import { useEntities, usePets } from '@/hooks/useEntities';
 import { useOverlays } from '@/hooks/useOverlays';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { createLazyComponent } from '@/lib/lazyComponent';
 import { NoPetsNotice } from '../pets/NoPetsNotice';
 import { TabPage } from '../shell/TabPage';
 import { Button } from '../ui/Button';
+import { Column } from '../ui/Layout';
 import { LoadingRows } from '../ui/LoadingRows';
 import { PageScroll } from '../ui/Page';
 import { RoundButton } from '../ui/RoundButton';
@@ -16,6 +19,14 @@ import { Section } from '../ui/Section';
 import { Slot } from '../ui/Slot';
 import { PetList } from './PetList';
 import { QuickActionsRow } from './QuickActionsRow';
+
+/** With more pets, Today is below the first screen. */
+const MAX_PETS_WITHOUT_SUMMARY = 2;
+
+const TodaySummary = createLazyComponent<{ onPress: () => void }>(
+  async () => (await import('../care/agenda/TodaySummary')).TodaySummary,
+  () => <LoadingRows rowCount={1} />,
+);
 
 function getDayPart(time: number): 'morning' | 'afternoon' | 'evening' {
   const hour = new Date(time).getHours();
@@ -30,6 +41,9 @@ export function HomeView(): ReactNode {
   const addPet = useAddPet();
   const { openSheet } = useOverlays();
   const scrollRef = useRef<ScrollView>(null);
+  const [todayOffset, setTodayOffset] = useState(0);
+  const isMotionReduced = useReducedMotion();
+  const hasTasks = useEntities('medicine').length + useEntities('reminder').length > 0;
   const dayPart = getDayPart(useCurrentMinute());
 
   const petActions = (
@@ -48,13 +62,21 @@ export function HomeView(): ReactNode {
   return (
     <TabPage title={t(`home.greeting.${dayPart}`)}>
       <PageScroll ref={scrollRef}>
+        <Slot name="homeNotices" props={{}} />
         {pets.length === 0 && (isLoading ? <LoadingRows /> : <NoPetsNotice />)}
         {pets.length > 0 && (
           <>
-            <Section title={t('home.myPets')} actions={petActions}>
-              <PetList pets={pets} scrollRef={scrollRef} />
-            </Section>
-            <QuickActionsRow />
+            <Column onLayout={({ nativeEvent: { layout } }) => setTodayOffset(layout.y + layout.height)}>
+              {hasTasks && pets.length > MAX_PETS_WITHOUT_SUMMARY && (
+                <TodaySummary
+                  onPress={() => scrollRef.current?.scrollTo({ y: todayOffset, animated: !isMotionReduced })}
+                />
+              )}
+              <Section title={t('home.myPets')} actions={petActions}>
+                <PetList pets={pets} scrollRef={scrollRef} />
+              </Section>
+              <QuickActionsRow />
+            </Column>
             <Slot name="homeSections" props={{}} />
           </>
         )}

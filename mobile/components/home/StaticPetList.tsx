@@ -9,7 +9,8 @@ export interface PetListProps {
   scrollRef: RefObject<ScrollView | null>;
 }
 
-export const MAX_FULL_SIZE_CARDS = 2;
+/** Two full-size cards would push Today off the first screen. */
+export const MAX_FULL_SIZE_CARDS = 1;
 
 export function StaticPetList({ pets }: PetListProps): ReactNode {
   return (

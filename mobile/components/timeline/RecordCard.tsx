@@ -51,7 +51,7 @@ export const RecordCard = memo(function RecordCard({
           </Typography>
         ) : null}
       </Touchable>
-      <MediaGrid mediaKeys={record.mediaKeys} />
+      <MediaGrid mediaKeys={record.mediaKeys} documentNames={record.documentNames} />
     </>
   );
 });

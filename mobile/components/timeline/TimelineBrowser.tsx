@@ -1,12 +1,15 @@
+import { compareNewestFirst } from '@pawmanac/core/entities/history';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ROW_GAP, SPACING } from '@/constants/tokens';
 import { useRecordTypes } from '@/hooks/records/useRecordTypes';
+import { CARE_KINDS, isCareKind, useCareEntries } from '@/hooks/timeline/useCareEntries';
 import { useTimelineEntries } from '@/hooks/timeline/useTimelineEntries';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
 import { useOverlays } from '@/hooks/useOverlays';
+import { CARE_APPEARANCE } from '@/lib/care/display';
 import { groupMonthByDay } from '@/lib/timeline/groupMonthByDay';
 import { HistoryBanner } from '../sync/HistoryBanner';
 import { ChipFilter } from '../ui/Chip';
@@ -35,15 +38,25 @@ export function TimelineBrowser({
   // Undefined while the timeline shows instead of the calendar.
   const [calendarDate, setCalendarDate] = useState<string>();
 
-  const entries = useTimelineEntries({ petId, typeId, query }, types);
+  const records = useTimelineEntries({ petId, typeId, query }, types);
+  const careEntries = useCareEntries({ petId, typeId, query }, calendarDate !== undefined);
+  const entries = useMemo(() => [...records, ...careEntries], [records, careEntries]);
   const month = calendarDate?.slice(0, 7);
   const entriesByDay = useMemo(() => (month ? groupMonthByDay(entries, month) : undefined), [entries, month]);
   const typeOptions = types.options
     .filter(({ isArchived }) => !isArchived)
     .map(({ id, name, icon, tone }) => ({ value: id, label: name, icon, tone }));
-  const addRecord = (): void => openSheet('record', { petId, typeId, date: calendarDate });
+  const careOptions = CARE_KINDS.map((kind) => ({
+    value: kind,
+    label: t(`agenda.kinds.${kind}`),
+    ...CARE_APPEARANCE[kind],
+  }));
+  const addRecord = (): void =>
+    openSheet('record', { petId, typeId: isCareKind(typeId) ? undefined : typeId, date: calendarDate });
   const isFiltered = query.trim() !== '' || typeId !== undefined;
-  const visibleEntries = calendarDate ? (entriesByDay?.get(calendarDate) ?? []) : entries;
+  const visibleEntries = calendarDate
+    ? [...(entriesByDay?.get(calendarDate) ?? [])].sort(compareNewestFirst)
+    : entries;
 
   function clearFilters(): void {
     setQuery('');
@@ -55,7 +68,7 @@ export function TimelineBrowser({
       {petFilter}
       <ChipFilter
         label={t('records.fields.type')}
-        options={[{ value: undefined, label: t('records.allTypes') }, ...typeOptions]}
+        options={[{ value: undefined, label: t('records.allTypes') }, ...typeOptions, ...careOptions]}
         value={typeId}
         onChange={setTypeId}
       />

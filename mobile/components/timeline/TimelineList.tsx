@@ -5,15 +5,20 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { RecordTypes } from '@/hooks/records/useRecordTypes';
+import { getCareKind } from '@/hooks/timeline/useCareEntries';
 import { useToday } from '@/hooks/useClock';
 import { usePagedItems } from '@/hooks/usePagedItems';
+import { CARE_APPEARANCE } from '@/lib/care/display';
 import { formatRelativeDay } from '@/lib/format';
 import { PAGE_LIST_PADDING } from '../ui/Page';
+import { CompletionCard, FeedLogCard } from './CareCards';
 import { RecordCard } from './RecordCard';
 import { TimelineRow } from './TimelineRow';
 
+type TimelineEntry = Entity<'record' | 'completion' | 'feedLog'>;
+
 interface TimelineListProps {
-  entries: readonly Entity<'record'>[];
+  entries: readonly TimelineEntry[];
   types: RecordTypes;
   showsPetName: boolean;
   /** The list returns to its top when this changes. */
@@ -23,12 +28,12 @@ interface TimelineListProps {
 }
 
 interface TimelineItem {
-  entry: Entity<'record'>;
+  entry: TimelineEntry;
   /** Set on the first entry of each day. */
   headingDate: string | undefined;
 }
 
-function addDayHeadings(entries: readonly Entity<'record'>[]): TimelineItem[] {
+function addDayHeadings(entries: readonly TimelineEntry[]): TimelineItem[] {
   const dates = entries.map(({ at }) => toCalendarDate(at));
   return entries.map((entry, index) => ({
     entry,
@@ -53,24 +58,32 @@ export function TimelineList({
     list.current?.scrollToTop({ animated: false });
   }, [scrollResetKey]);
 
+  function renderRow({ entry, headingDate }: TimelineItem): ReactElement {
+    const { icon, tone } =
+      entry.type === 'record' ? types.getType(entry.typeId) : CARE_APPEARANCE[getCareKind(entry)];
+    return (
+      <TimelineRow
+        at={entry.at}
+        heading={headingDate && formatRelativeDay(headingDate, today)}
+        icon={icon}
+        tone={tone}
+      >
+        {entry.type === 'record' && (
+          <RecordCard record={entry} type={types.getType(entry.typeId)} showsPetName={showsPetName} />
+        )}
+        {entry.type === 'completion' && <CompletionCard completion={entry} showsPetName={showsPetName} />}
+        {entry.type === 'feedLog' && <FeedLogCard feedLog={entry} showsPetName={showsPetName} />}
+      </TimelineRow>
+    );
+  }
+
   return (
     <FlashList
       ref={list}
       data={items}
       keyExtractor={({ entry }) => getRowKey(entry.space, entry.id)}
-      renderItem={({ item: { entry, headingDate } }) => {
-        const type = types.getType(entry.typeId);
-        return (
-          <TimelineRow
-            at={entry.at}
-            heading={headingDate && formatRelativeDay(headingDate, today)}
-            icon={type.icon}
-            tone={type.tone}
-          >
-            <RecordCard record={entry} type={type} showsPetName={showsPetName} />
-          </TimelineRow>
-        );
-      }}
+      getItemType={({ entry }) => entry.type}
+      renderItem={({ item }) => renderRow(item)}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}

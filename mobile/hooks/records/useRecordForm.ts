@@ -11,6 +11,7 @@ import {
   type RecordFormValues,
 } from '@/lib/records/recordForm';
 import type { RecordTypeOption } from '@/lib/records/recordTypes';
+import { useNextDue } from '../care/useNextDue';
 import { useSheetForm, type SheetSubmission } from '../forms/useSheetForm';
 import type { ValidatedForm } from '../forms/useValidatedForm';
 import { useDefaultPetId } from '../pets/useDefaultPetId';
@@ -29,6 +30,7 @@ export function useRecordForm({ record, petId, typeId, date }: SheetProps['recor
   const { t } = useTranslation();
   const { createId, saveWrites } = useWrites();
   const { showToast } = useOverlays();
+  const { buildFollowUpToast } = useNextDue();
   const types = useRecordTypes();
   const records = useEntities('record');
   const defaultPetId = useDefaultPetId(records[0]?.space);
@@ -39,9 +41,9 @@ export function useRecordForm({ record, petId, typeId, date }: SheetProps['recor
     return record?.typeId === id && record.value !== null ? { ...type, hasValue: true } : type;
   }
 
-  function getInitialUnit({ id, units }: RecordTypeOption): string {
-    const savedUnit = record?.typeId === id ? record.unit : null;
-    return savedUnit ?? units[0] ?? '';
+  function getInitialUnit({ id, units, defaultUnit }: RecordTypeOption): string {
+    if (record?.typeId === id && record.value !== null) return record.unit ?? defaultUnit;
+    return units[0] ?? '';
   }
 
   const initialType = getType(record?.typeId ?? typeId ?? BUILT_IN_TYPE_IDS.note);
@@ -61,11 +63,10 @@ export function useRecordForm({ record, petId, typeId, date }: SheetProps['recor
         at: toInstant(localDate, time, record?.at),
         mediaKeys: attachments.map(({ key }) => key),
       };
-      await saveWrites(buildWritesForPets({ type: 'record', existing: record, petIds, data, createId }), {
-        attachments,
-        isAtomic: Boolean(record),
-      });
-      showToast({ message: t('records.saved') });
+      const writes = buildWritesForPets({ type: 'record', existing: record, petIds, data, createId });
+      await saveWrites(writes, { attachments, isAtomic: Boolean(record) });
+      const newRecords = record ? [] : writes.map(({ space, row }) => ({ ...data, space, id: row }));
+      showToast(buildFollowUpToast(newRecords) ?? { message: t('records.saved') });
     },
   });
 

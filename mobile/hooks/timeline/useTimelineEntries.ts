@@ -5,7 +5,7 @@ import { formatRecordValue } from '@/lib/records/display';
 import type { RecordTypes } from '../records/useRecordTypes';
 import { useEntities } from '../useEntities';
 
-interface TimelineFilter {
+export interface TimelineFilter {
   petId: string | undefined;
   typeId: string | undefined;
   query: string;
@@ -22,7 +22,8 @@ export function useTimelineEntries(
     () =>
       cacheNormalizedText((record: Entity<'record'>) => {
         const type = getType(record.typeId);
-        return `${type.name} ${record.text} ${record.excretion ? formatRecordValue(record, type) : (record.value ?? '')}`;
+        const value = record.excretion ? formatRecordValue(record, type) : record.value;
+        return [type.name, record.text, value, ...Object.values(record.documentNames ?? {})].join(' ');
       }),
     [getType],
   );

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Tone } from '@/constants/themes';
+import { MIN_TOUCH_SIZE, RADIUS, ROW_GAP, SPACING } from '@/constants/tokens';
+import { createStyles } from '@/hooks/useTheme';
+import { joinDetails } from '@/lib/format';
+import type { SubjectIconName } from '@/lib/icons';
+import { IconBadge } from '../ui/IconBadge';
+import { Column, Row } from '../ui/Layout';
+import { Touchable } from '../ui/Touchable';
+import { Typography } from '../ui/Typography';
+
+interface CareRowProps {
+  icon: SubjectIconName;
+  tone: Tone;
+  title: string;
+  caption: string;
+  /** Lines under the caption. They sit outside the button, so that a screen reader reaches them. */
+  status?: ReactNode;
+  onPress: () => void;
+  /** Controls at the end of the row. They move below it when the title would be squeezed. */
+  children?: ReactNode;
+}
+
+const BADGE_SIZE = 40;
+
+export function CareRow({ icon, tone, title, caption, status, onPress, children }: CareRowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View testID="care-row" style={styles.row}>
+      <Row gap={SPACING.xs} isWrapping>
+        <Touchable label={joinDetails([title, caption])} onPress={onPress} style={styles.summary}>
+          <IconBadge icon={icon} tone={tone} size={BADGE_SIZE} />
+          <Column gap={0} isFlexible>
+            <Typography variant="strong" numberOfLines={2}>
+              {title}
+            </Typography>
+            <Typography variant="caption" color="muted" numberOfLines={3}>
+              {caption}
+            </Typography>
+          </Column>
+        </Touchable>
+        {children ? (
+          <Row gap={SPACING.xs} style={styles.controls}>
+            {children}
+          </Row>
+        ) : null}
+      </Row>
+      <View style={styles.status}>{status}</View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, shadows }) => ({
+  row: {
+    paddingHorizontal: ROW_GAP,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.row,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  summary: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 140,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: ROW_GAP,
+  },
+  controls: { marginLeft: 'auto' },
+  status: { marginLeft: BADGE_SIZE + ROW_GAP },
+}));

@@ -1,0 +1,75 @@
+import { isOpen, type DueEntry } from '@pawmanac/core/care/careState';
+import type { Completion } from '@pawmanac/core/care/completions';
+import { getItemStatus } from '@pawmanac/core/care/items';
+import { HOUR_MS } from '@pawmanac/core/limits';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Tone } from '@/constants/themes';
+import { useIsPossibleDouble } from '@/hooks/care/useDoseStatus';
+import { useStaleNotice } from '@/hooks/care/useSyncCheck';
+import { useCurrentMinute, useToday } from '@/hooks/useClock';
+import { useAuthorName } from '@/hooks/useMembers';
+import { useStoreSelector } from '@/hooks/useSession';
+import { describeCompletion } from '@/lib/care/completionDisplay';
+import { formatDayAndTime } from '@/lib/care/display';
+import { joinDetails } from '@/lib/format';
+import { selectIsShared } from '@/redux/selectors/sharing';
+import { Typography } from '../../ui/Typography';
+
+export function StatusLine({ text, tone }: { text: string; tone: Tone }): ReactNode {
+  return (
+    <Typography variant="label" tone={tone}>
+      {text}
+    </Typography>
+  );
+}
+
+export function CompletionLine({ completion }: { completion: Completion }): ReactNode {
+  const { t } = useTranslation();
+  const text = describeCompletion(completion, useAuthorName(completion.authorId), useToday());
+  if (useIsPossibleDouble(completion))
+    return <StatusLine tone="danger" text={joinDetails([text, t('medicines.possibleDouble')])} />;
+  return <StatusLine tone={completion.status === 'done' ? 'brand' : 'neutral'} text={text} />;
+}
+
+/** Who answered the entry and when, or else how late it is. */
+export function EntryStatus({
+  entry,
+  isCheckFailed,
+}: {
+  entry: DueEntry;
+  isCheckFailed?: boolean;
+}): ReactNode {
+  const { task, occurrence, completions, snoozedUntil = 0 } = entry;
+  const { t } = useTranslation();
+  const now = useCurrentMinute();
+  const today = useToday();
+  const staleNotice = useStaleNotice(isCheckFailed);
+  const isShared = useStoreSelector((state) => selectIsShared(state, task.space));
+
+  if (!isOpen(entry))
+    return completions.map((completion) => <CompletionLine key={completion.id} completion={completion} />);
+  if (staleNotice && (isShared || task.type === 'medicine') && occurrence.dueAt <= now + HOUR_MS)
+    return <StatusLine tone="warning" text={staleNotice} />;
+  if (snoozedUntil > Math.max(now, occurrence.dueAt))
+    return (
+      <StatusLine
+        tone="neutral"
+        text={t('agenda.snoozedUntil', { time: formatDayAndTime(snoozedUntil, today) })}
+      />
+    );
+  if (task.type === 'item') {
+    const status = getItemStatus(task, today);
+    return (
+      status !== 'good' && (
+        <StatusLine tone={status === 'expired' ? 'danger' : 'warning'} text={t(`items.statuses.${status}`)} />
+      )
+    );
+  }
+  if (occurrence.dueAt > now) return null;
+  return now - occurrence.dueAt < HOUR_MS ? (
+    <StatusLine tone="warning" text={t('agenda.dueNow')} />
+  ) : (
+    <StatusLine tone="danger" text={t('agenda.overdue')} />
+  );
+}

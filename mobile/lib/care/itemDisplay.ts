@@ -1,0 +1,45 @@
+import { getExpiryDate } from '@pawmanac/core/care/items';
+import { ITEM_CATEGORIES, type ItemCategory } from '@pawmanac/core/care/options';
+import type { Entity } from '@pawmanac/core/entities/entity';
+import type { Tone } from '@/constants/themes';
+import { formatCalendarDate } from '../format';
+import { i18n } from '../i18n';
+import type { SubjectIconName } from '../icons';
+
+interface CategoryOption {
+  value: string;
+  label: string;
+  icon: SubjectIconName;
+  tone: Tone;
+}
+
+const CATEGORY_APPEARANCE: Record<ItemCategory, Pick<CategoryOption, 'icon' | 'tone'>> = {
+  dryFood: { icon: 'sack', tone: 'food' },
+  wetFood: { icon: 'fish', tone: 'food' },
+  treats: { icon: 'bone', tone: 'food' },
+  medicine: { icon: 'pill', tone: 'medicine' },
+  supplements: { icon: 'bottle-tonic-plus', tone: 'medicine' },
+  parasiteControl: { icon: 'shield-bug', tone: 'vaccine' },
+  litter: { icon: 'tray-full', tone: 'care' },
+  grooming: { icon: 'content-cut', tone: 'care' },
+  dental: { icon: 'toothbrush', tone: 'care' },
+  cleaning: { icon: 'spray-bottle', tone: 'measure' },
+  toys: { icon: 'tennis-ball', tone: 'brand' },
+  gear: { icon: 'bag-personal', tone: 'measure' },
+  other: { icon: 'package-variant', tone: 'neutral' },
+};
+
+export function toCategoryOption(category: string): CategoryOption {
+  const builtInKey = ITEM_CATEGORIES.find((key) => key === (category || 'other'));
+  return builtInKey
+    ? { value: category, label: i18n.t(`items.categories.${builtInKey}`), ...CATEGORY_APPEARANCE[builtInKey] }
+    : { value: category, label: category, icon: 'tag', tone: 'brand' };
+}
+
+export function describeExpiry(item: Entity<'item'>, today: string): string | undefined {
+  const expiryDate = getExpiryDate(item);
+  if (!expiryDate) return undefined;
+  return i18n.t(expiryDate < today ? 'items.expiredOn' : 'items.expiresOn', {
+    date: formatCalendarDate(expiryDate),
+  });
+}
