@@ -43,6 +43,7 @@ export function describeSchedule({
     repeat === 'none'
       ? formatCalendarDate(startDate)
       : i18n.t(`schedule.every.${repeat}`, { count: interval }),
+    repeat === 'weekly' && formatCalendarDate(startDate, 'weekday'),
     times.map((time) => formatInstant(toLocalDate(REFERENCE_DATE, time), 'time')).join(', '),
     timeZone !== getDeviceTimeZone() && i18n.t('schedule.zoneTime', { zone: formatTimeZone(timeZone) }),
     end,
