@@ -9,11 +9,13 @@ import { mediaFeature } from '@/components/media/feature';
 import { ownershipFeature } from '@/components/ownership/feature';
 import { petsFeature } from '@/components/pets/feature';
 import { recordsFeature } from '@/components/records/feature';
+import { shellFeature } from '@/components/shell/feature';
 import { spreadsheetsFeature } from '@/components/spreadsheets/feature';
 import { syncFeature } from '@/components/sync/feature';
 import type { Feature } from '@/lib/features';
 
 export const FEATURES: readonly Feature[] = [
+  shellFeature,
   petsFeature,
   recordsFeature,
   mediaFeature,
