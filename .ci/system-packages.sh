@@ -1,4 +1,4 @@
-# Sourced by .ci/run. Installs Chromium and PostgreSQL where they are missing.
+# Sourced by .ci/run. Installs Chromium, PostgreSQL and SeaweedFS where they are missing.
 
 install_packages() {
   apt-get update -qq
@@ -7,6 +7,16 @@ install_packages() {
 
 command -v chromium >/dev/null || install_packages chromium fonts-noto-cjk fonts-noto-color-emoji
 compgen -G '/usr/lib/postgresql/*/bin/initdb' >/dev/null || install_packages postgresql
+
+# The S3-compatible store of the fault suite. Debian has no package of it.
+if ! command -v weed >/dev/null; then
+  seaweedfs_prefix="$PWD/.cache/seaweedfs"
+  if [ ! -x "$seaweedfs_prefix/bin/weed" ]; then
+    command -v micromamba >/dev/null || { echo 'neither weed nor micromamba is on PATH' >&2; exit 1; }
+    micromamba create --yes --quiet --prefix "$seaweedfs_prefix" --override-channels --channel conda-forge 'seaweedfs=4.18'
+  fi
+  export PATH="$PATH:$seaweedfs_prefix/bin"
+fi
 
 if [ -z "${DATABASE_URL:-}" ]; then
   pg_isready -q -h 127.0.0.1 || pg_ctlcluster --skip-systemctl-redirect "$(ls /etc/postgresql | tail -n 1)" main start

@@ -14,7 +14,10 @@ export interface MailCatcher {
 }
 
 /** A loopback SMTP server that keeps what it receives. */
-export async function startMailCatcher(onMessage?: (message: MailMessage) => void): Promise<MailCatcher> {
+export async function startMailCatcher(
+  onMessage?: (message: MailMessage) => void,
+  port = 0,
+): Promise<MailCatcher> {
   const messages: MailMessage[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -33,7 +36,7 @@ export async function startMailCatcher(onMessage?: (message: MailMessage) => voi
         }, callback);
     },
   });
-  const listener = smtpServer.listen(0, '127.0.0.1');
+  const listener = smtpServer.listen(port, '127.0.0.1');
   await once(listener, 'listening');
   return {
     smtpUrl: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,

@@ -3,11 +3,11 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-const SERVER_BUNDLE_PATH = path.join(import.meta.dirname, '../../server/dist/main.js');
+export const SERVER_BUILD_DIRECTORY = path.join(import.meta.dirname, '../../server/dist');
 
 /** Starts the output of `npm run build` as its own process on loopback. */
 export async function startProductionServer(settings: Record<string, string>) {
-  const child = spawn(process.execPath, [SERVER_BUNDLE_PATH], {
+  const child = spawn(process.execPath, [path.join(SERVER_BUILD_DIRECTORY, 'main.js')], {
     env: {
       PATH: process.env.PATH,
       HOST: '127.0.0.1',
@@ -17,7 +17,7 @@ export async function startProductionServer(settings: Record<string, string>) {
     },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exited = once(child, 'exit');
+  const exited = once(child, 'close');
   const logLines: string[] = [];
   const url = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
@@ -30,9 +30,11 @@ export async function startProductionServer(settings: Record<string, string>) {
     url,
     pid: child.pid,
     logLines,
+    /** Returns the exit code. */
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
-      await exited;
+      const [exitCode] = await exited;
+      return exitCode;
     },
   };
 }
