@@ -13,12 +13,21 @@ import { Typography } from '../ui/Typography';
 
 interface CodeStepProps {
   email: string;
+  submitLabel: string;
+  isDestructive?: boolean;
   onSubmit: (code: string) => Promise<void>;
   onResend: () => Promise<void>;
-  onChangeEmail: () => void;
+  onChangeEmail?: () => void;
 }
 
-export function CodeStep({ email, onSubmit, onResend, onChangeEmail }: CodeStepProps): ReactNode {
+export function CodeStep({
+  email,
+  submitLabel,
+  isDestructive,
+  onSubmit,
+  onResend,
+  onChangeEmail,
+}: CodeStepProps): ReactNode {
   const { t } = useTranslation();
   const [resendNotice, setResendNotice] = useState<{ tone: Tone; message: string }>();
   const { control, submit, submitError, isSubmitting } = useValidatedForm({
@@ -36,9 +45,6 @@ export function CodeStep({ email, onSubmit, onResend, onChangeEmail }: CodeStepP
 
   return (
     <>
-      <Typography role="heading" variant="title" color="heading">
-        {t('signIn.codeTitle')}
-      </Typography>
       <Typography color="muted">
         {t('signIn.codeHint', { digits: LIMITS.signInCodeDigits, email })}
       </Typography>
@@ -54,10 +60,17 @@ export function CodeStep({ email, onSubmit, onResend, onChangeEmail }: CodeStepP
       />
       {submitError ? <Banner tone="danger" message={submitError} /> : null}
       {resendNotice && <Banner {...resendNotice} />}
-      <Button label={t('signIn.title')} onPress={submit} isBusy={isSubmitting} />
+      <Button
+        variant={isDestructive ? 'danger' : 'primary'}
+        label={submitLabel}
+        onPress={submit}
+        isBusy={isSubmitting}
+      />
       <Column gap={0}>
         <Button variant="plain" label={t('signIn.resend')} onPress={resendCode} isCompact />
-        <Button variant="plain" label={t('signIn.changeEmail')} onPress={onChangeEmail} isCompact />
+        {onChangeEmail && (
+          <Button variant="plain" label={t('signIn.changeEmail')} onPress={onChangeEmail} isCompact />
+        )}
       </Column>
     </>
   );

@@ -7,13 +7,14 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Typography } from '../ui/Typography';
 
-export function EmailStep({
-  initialEmail,
-  onSubmit,
-}: {
+interface EmailStepProps {
+  label: string;
+  hint: string;
   initialEmail: string;
   onSubmit: (email: string) => Promise<void>;
-}): ReactNode {
+}
+
+export function EmailStep({ label, hint, initialEmail, onSubmit }: EmailStepProps): ReactNode {
   const { t } = useTranslation();
   const { control, submit, submitError, isSubmitting } = useValidatedForm({
     defaultValues: { email: initialEmail },
@@ -22,14 +23,11 @@ export function EmailStep({
   });
   return (
     <>
-      <Typography role="heading" variant="title" color="heading">
-        {t('signIn.title')}
-      </Typography>
-      <Typography color="muted">{t('signIn.emailHint')}</Typography>
+      <Typography color="muted">{hint}</Typography>
       <TextField
         control={control}
         name="email"
-        label={t('signIn.email')}
+        label={label}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -56,15 +56,24 @@ export function SignInView({ apiUrl, expiredEmail, onSignedIn }: SignInViewProps
         </Gradient>
         <Card style={styles.card}>
           {expiredEmail ? <Banner tone="warning" message={t('signIn.expired')} /> : null}
+          <Typography role="heading" variant="title" color="heading">
+            {isCodeSent ? t('signIn.codeTitle') : t('signIn.title')}
+          </Typography>
           {isCodeSent ? (
             <CodeStep
               email={email}
+              submitLabel={t('signIn.title')}
               onSubmit={async (code) => onSignedIn(await verifySignInCode(api, email, code))}
               onResend={() => sendCode(email)}
               onChangeEmail={() => setStep({ email, isCodeSent: false })}
             />
           ) : (
-            <EmailStep initialEmail={email} onSubmit={sendCode} />
+            <EmailStep
+              label={t('signIn.email')}
+              hint={t('signIn.emailHint')}
+              initialEmail={email}
+              onSubmit={sendCode}
+            />
           )}
         </Card>
       </ScrollView>
