@@ -5,7 +5,6 @@ import { LIMITS } from '@pawmanac/core/limits';
 import { isVideoTooLong } from '@pawmanac/core/media/video';
 import {
   Conversion,
-  EncodedPacketSink,
   FilePathSource,
   FilePathTarget,
   Input,
@@ -17,18 +16,24 @@ import {
 import type { PreparedMedia } from './preparedMedia';
 
 const AUDIO_CODECS = ['aac', 'opus', 'mp3'];
+const TRUNCATION_TOLERANCE_SECONDS = 0.5;
 
-async function assertPlayable(input: Input): Promise<void> {
+async function assertCodecs(input: Input): Promise<void> {
   const videoTrack = await input.getPrimaryVideoTrack();
-  if (!videoTrack || (await videoTrack.getCodec()) !== 'avc')
+  if ((await videoTrack?.getCodec()) !== 'avc')
     throw new AppError('unsupported_media', 'file: has no H.264 video track');
-  const lastPacket = await new EncodedPacketSink(videoTrack).getPacket(Infinity);
-  if (!lastPacket) throw new AppError('unsupported_media', 'file: the video is truncated');
   const audioTrack = await input.getPrimaryAudioTrack();
   if (audioTrack && !AUDIO_CODECS.includes((await audioTrack.getCodec()) ?? 'unknown'))
     throw new AppError('unsupported_media', `file: audio codec is not one of ${AUDIO_CODECS.join(', ')}`);
-  if (isVideoTooLong(await input.computeDuration()))
+}
+
+async function assertDuration(input: Input): Promise<void> {
+  const durationSeconds = await input.computeDuration();
+  if (isVideoTooLong(durationSeconds))
     throw new AppError('too_large', `file: a video is limited to ${LIMITS.videoSeconds} seconds`);
+  const declaredSeconds = (await input.getDurationFromMetadata()) ?? durationSeconds;
+  if (durationSeconds === 0 || declaredSeconds - durationSeconds > TRUNCATION_TOLERANCE_SECONDS)
+    throw new AppError('unsupported_media', 'file: the video is truncated');
 }
 
 /**
@@ -59,7 +64,8 @@ export async function prepareVideo(filePath: string): Promise<PreparedMedia> {
   const input = new Input({ source: new FilePathSource(filePath), formats: [MP4, QTFF] });
   const outputPath = `${filePath}.remuxed`;
   try {
-    await assertPlayable(input);
+    await assertCodecs(input);
+    await assertDuration(input);
     await remuxVideo(input, outputPath);
     await rename(outputPath, filePath);
   } catch (error) {

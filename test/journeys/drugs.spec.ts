@@ -78,6 +78,15 @@ for (const [text, options] of [
   });
 }
 
+test('a second pack can be scanned after a result', async ({ account, openApp }) => {
+  await showBarcodeToCamera('NADA 141-152');
+  const page = await openApp(account, 'scan', CAMERA_ALLOWED);
+  await expect(getHeading(page, 'Revolution')).toBeVisible();
+  await showBarcodeToCamera('NADA 140-896');
+  await getButton(page, 'Scan another pack').click();
+  await expect(getHeading(page, 'Otomax')).toBeVisible();
+});
+
 test('an unknown Chinese code shows its own text as unverified', async ({ account, openApp }) => {
   await showBarcodeToCamera('202501150000100000000001，示例驱虫片，兽药字000000001，示例药业，010-00000000');
   const page = await openApp(account, 'scan', CAMERA_ALLOWED);

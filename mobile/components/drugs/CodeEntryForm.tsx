@@ -10,14 +10,21 @@ import { Field } from '../sheets/Field';
 import { Button } from '../ui/Button';
 import { Input } from '../ui/Input';
 import { Column, Row } from '../ui/Layout';
+import { RoundButton } from '../ui/RoundButton';
 
 const definition = defineInput({
   schema: z.object({ code: z.string().trim().min(1).max(LIMITS.drugCodeLength) }),
 });
 
-export function CodeEntryForm({ onSubmit }: { onSubmit: (code: string) => void }): ReactNode {
+interface CodeEntryFormProps {
+  onSubmit: (code: string) => void;
+  /** Defined while a result is shown instead of the camera. */
+  onScanAgain: (() => void) | undefined;
+}
+
+export function CodeEntryForm({ onSubmit, onScanAgain }: CodeEntryFormProps): ReactNode {
   const { t } = useTranslation();
-  const { control, submit } = useValidatedForm({
+  const { control, submit, reset } = useValidatedForm({
     defaultValues: { code: '' },
     definition,
     async onSubmit({ code }) {
@@ -30,9 +37,18 @@ export function CodeEntryForm({ onSubmit }: { onSubmit: (code: string) => void }
     fieldState: { error },
   } = useController({ control, name: 'code' });
   const label = t('drugs.entry.label');
+
+  function scanAgain(): void {
+    reset();
+    onScanAgain?.();
+  }
+
   return (
     <Field label={label} error={error?.message}>
       <Row>
+        {onScanAgain && (
+          <RoundButton icon="camera-outline" label={t('drugs.scanAgain')} onPress={scanAgain} />
+        )}
         <Column isFlexible>
           <Input
             label={label}

@@ -6,7 +6,6 @@ import { useDrugLookup, type DrugLookup } from '@/hooks/drugs/useDrugLookup';
 import { useStoreSelector } from '@/hooks/useSession';
 import { selectIsOffline } from '@/redux/selectors/sync';
 import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { EmptyNotice } from '../ui/EmptyNotice';
 import { LoadingRows } from '../ui/LoadingRows';
 import { PageScroll } from '../ui/Page';
@@ -69,19 +68,17 @@ export function CodeLookupView({ onSearchByName }: { onSearchByName: () => void 
   return (
     <>
       <View style={styles.entry}>
-        <CodeEntryForm onSubmit={(text) => void lookUpCode(text)} />
+        <CodeEntryForm onSubmit={(text) => void lookUpCode(text)} onScanAgain={lookup && clearLookup} />
       </View>
-      <PageScroll>
+      {/* The key resets the scroll position for each result. */}
+      <PageScroll key={lookup?.text}>
         {usesSavedCatalog && <Banner tone="warning" message={t('drugs.offline.banner')} />}
         {lookup ? (
-          <>
-            <LookupResult
-              lookup={lookup}
-              onRetry={() => void lookUpCode(lookup.text)}
-              onSearchByName={onSearchByName}
-            />
-            <Button variant="secondary" icon="scan" label={t('drugs.scanAgain')} onPress={clearLookup} />
-          </>
+          <LookupResult
+            lookup={lookup}
+            onRetry={() => void lookUpCode(lookup.text)}
+            onSearchByName={onSearchByName}
+          />
         ) : (
           <CodeScanner onScanned={(text) => void lookUpCode(text)} />
         )}

@@ -99,7 +99,6 @@ export function DrugDetails({ drug, code }: DrugDetailsProps): ReactNode {
       {pet && !isLabelledFor(drug.species, pet.species) && (
         <Banner tone="danger" message={t(`drugs.speciesWarnings.${pet.species}`, { name: pet.name })} />
       )}
-      <DrugFactsCard drug={drug} />
       <FieldPair>
         <Button
           variant="secondary"
@@ -113,6 +112,7 @@ export function DrugDetails({ drug, code }: DrugDetailsProps): ReactNode {
           />
         )}
       </FieldPair>
+      <DrugFactsCard drug={drug} />
     </Column>
   );
 }

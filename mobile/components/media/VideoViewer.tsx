@@ -59,7 +59,13 @@ function VideoPlayback({ uri }: { uri: string }): ReactNode {
   if (status === 'error') return <VideoNotice message={t('video.unplayable')} />;
   return (
     <Column isFlexible>
-      <VideoView player={player} contentFit="contain" playsInline style={styles.video} />
+      <VideoView
+        player={player}
+        contentFit="contain"
+        playsInline
+        fullscreenOptions={{ enable: true }}
+        style={styles.video}
+      />
     </Column>
   );
 }

@@ -1,3 +1,4 @@
+import type { PixelSize } from '@pawmanac/core/media/photoSize';
 import { fitVideoSize } from '@pawmanac/core/media/video';
 import {
   BlobSource,
@@ -21,7 +22,9 @@ import {
 import type { CompressionOptions, VideoCompressor } from './contract';
 
 const MAX_BITS_PER_SECOND = 1_600_000;
-/** Keeps the output of an already compressed source smaller than that source. */
+/** Below this the picture degrades, so it takes precedence over the source's bitrate. */
+const MIN_BITS_PER_PIXEL_SECOND = 0.8;
+/** Shrinks a source that is already below the maximum bitrate. */
 const SOURCE_BITRATE_FACTOR = 0.7;
 const POSTER_QUALITY = 0.8;
 
@@ -34,14 +37,17 @@ async function readInput<Result>(
   return read(input).finally(() => input.dispose());
 }
 
-async function getOutputSize(track: InputVideoTrack): Promise<{ width: number; height: number }> {
+async function getOutputSize(track: InputVideoTrack): Promise<PixelSize> {
   return fitVideoSize({ width: await track.getDisplayWidth(), height: await track.getDisplayHeight() });
 }
 
 async function getVideoOptions(track: InputVideoTrack): Promise<ConversionVideoOptions> {
   const { averageBitrate } = await track.computePacketStats();
-  const bitrate = Math.min(MAX_BITS_PER_SECOND, Math.ceil(averageBitrate * SOURCE_BITRATE_FACTOR));
-  return { ...(await getOutputSize(track)), fit: 'cover', codec: 'avc', quality: new Quality({ bitrate }) };
+  const size = await getOutputSize(track);
+  const minBitrate = size.width * size.height * MIN_BITS_PER_PIXEL_SECOND;
+  const reducedBitrate = Math.min(averageBitrate * SOURCE_BITRATE_FACTOR, MAX_BITS_PER_SECOND);
+  const bitrate = Math.ceil(Math.max(minBitrate, reducedBitrate));
+  return { ...size, fit: 'cover', codec: 'avc', quality: new Quality({ bitrate }) };
 }
 
 /** AAC is copied. Other codecs become AAC, or Opus in a browser without an AAC encoder. */
