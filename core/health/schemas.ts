@@ -4,6 +4,8 @@ import { dateField, idField, labelField, textField } from '../entities/fields';
 
 const measureField = z.number().positive().max(2000).nullable().default(null);
 const boundField = z.number().min(-1e9).max(1e9).nullable().default(null);
+/** Short enough to fit on one image. */
+const cardTextField = textField.max(1000).default('');
 
 function checkBoundOrder(highField: string, low?: number | null, high?: number | null): RuleViolation[] {
   if ((low ?? -Infinity) <= (high ?? Infinity)) return [];
@@ -49,8 +51,8 @@ export const healthDefinitions = {
     schema: z.object({
       contact: labelField.default(''),
       lastSeen: labelField.default(''),
-      description: textField.default(''),
-      sitterNotes: textField.default(''),
+      description: cardTextField,
+      sitterNotes: cardTextField,
     }),
   }),
 };

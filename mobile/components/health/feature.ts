@@ -17,6 +17,8 @@ declare module '@/lib/features' {
     litter: object;
     vetRange: { pet: Entity<'pet'>; type: RecordTypeOption };
     tapCounter: { petId: string; vital: CountedVital };
+    cardDetails: { petId: string; kind: 'lost' | 'sitter' };
+    vetReport: { pet: Entity<'pet'> };
   }
 }
 
@@ -29,6 +31,7 @@ export const healthFeature: Feature = {
       labelKey: 'measurements.title',
       component: createLazyComponent(async () => (await import('./weight/WeightTab')).WeightTab),
     },
+    { name: 'PetCards', path: 'cards', order: 40, labelKey: 'petCards.title', component: createLazyComponent(async () => (await import('./cards/CardsTab')).CardsTab) },
   ],
   screens: {
     Vitals: {
@@ -53,6 +56,8 @@ export const healthFeature: Feature = {
     litter: createLazyComponent(async () => (await import('./weight/LitterSheet')).LitterSheet),
     vetRange: createLazyComponent(async () => (await import('./vitals/VetRangeSheet')).VetRangeSheet),
     tapCounter: createLazyComponent(async () => (await import('./vitals/TapCounterSheet')).TapCounterSheet),
+    cardDetails: createLazyComponent(async () => (await import('./cards/CardDetailsSheet')).CardDetailsSheet),
+    vetReport: createLazyComponent(async () => (await import('./report/VetReportSheet')).VetReportSheet),
   },
   slots: {
     quickActions: [{ order: 30, component: WeightQuickAction }],

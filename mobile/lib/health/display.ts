@@ -7,6 +7,7 @@ import type { VitalRanges } from '@pawmanac/core/health/vitals';
 import { convertLength, convertWeight } from '@pawmanac/core/units/convert';
 import type { UnitPreferences } from '@pawmanac/core/units/preferences';
 import { chooseWeightUnit, toDisplayWeight } from '@pawmanac/core/units/weight';
+import type { Tone } from '@/constants/themes';
 import {
   formatCalendarDate,
   formatInstant,
@@ -65,6 +66,15 @@ export function formatVitalRanges({ value, diastolic }: VitalRanges, unit: strin
     value && `${getPressureLineName(0)} ${formatRange(value, unit)}`,
     `${getPressureLineName(1)} ${formatRange(diastolic, unit)}`,
   ]);
+}
+
+export function formatDateRange(startDate: string, endDate: string | null): string {
+  const start = formatCalendarDate(startDate);
+  return endDate ? i18n.t('vetReport.dateRange', { start, end: formatCalendarDate(endDate) }) : i18n.t('vetReport.since', { date: start });
+}
+
+export function getLineTone(lineIndex: number): Tone {
+  return lineIndex === 0 ? 'measure' : 'care';
 }
 
 export function getPressureLineName(lineIndex: number): string {

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, ROW_GAP, SPACING } from '@/constants/tokens';
 import { createStyles, useTheme } from '@/hooks/useTheme';
-import { getPressureLineName } from '@/lib/health/display';
+import { getLineTone, getPressureLineName } from '@/lib/health/display';
 import { Row } from '../../ui/Layout';
 import { Typography } from '../../ui/Typography';
-import { getLineTone } from './TrendChart';
 
 function LegendItem({ label, swatchStyle }: { label: string; swatchStyle: StyleProp<ViewStyle> }): ReactNode {
   return (

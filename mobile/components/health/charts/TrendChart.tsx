@@ -3,11 +3,10 @@ import { calculateChartLayout, findNearestPoint } from '@pawmanac/core/health/ch
 import type { Trend, TrendPoint } from '@pawmanac/core/health/trend';
 import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
-import type { Tone } from '@/constants/themes';
 import { CONTENT_COLUMN, RADIUS, SPACING } from '@/constants/tokens';
 import type { DayEvent } from '@/hooks/health/useDayEvents';
 import { createStyles, useTheme } from '@/hooks/useTheme';
-import { listTimeLabels } from '@/lib/health/display';
+import { getLineTone, listTimeLabels } from '@/lib/health/display';
 import { Typography } from '../../ui/Typography';
 import { ChartBackground, VALUE_AXIS_WIDTH } from './ChartBackground';
 import { ChartLine, PLOT_INSET } from './ChartLine';
@@ -17,10 +16,6 @@ const PLOT_END_MARGIN = SPACING.xs;
 /** The padding of the page and of the card, on both sides. */
 const OUTER_PADDING = 4 * SPACING.md;
 const RING_SIZE = 18;
-
-export function getLineTone(lineIndex: number): Tone {
-  return lineIndex === 0 ? 'measure' : 'care';
-}
 
 /** Fixes the time axis to one day, and marks that day's events. */
 export interface ChartDay {

@@ -137,7 +137,7 @@ export const health = {
     },
     share: 'Share image',
     shareFailed: 'Couldn’t make the image. Try again.',
-    identity: { title: 'Pet identity card', born: 'Born', noChip: 'None on record', yes: 'Yes', no: 'No' },
+    identity: { title: 'Pet identity card', noChip: 'None on record', yes: 'Yes', no: 'No' },
     signature: {
       line: 'Today’s line',
       defaultLine: 'Another good day together.',
@@ -151,6 +151,7 @@ export const health = {
       datedStatement: 'was sterilized on {{date}}',
       ownerRecord: 'Owner’s record',
       disclaimer: 'Not issued or verified by a veterinarian.',
+      editPet: 'Update details',
       unavailableTitle: 'Not marked as neutered',
       unavailableMessage:
         'The certificate is for neutered pets. If {{name}} is, turn on Neutered in their details.',
@@ -161,6 +162,7 @@ export const health = {
       microchipped: 'Microchipped',
       needsMedicine: 'Needs medicine',
       callToAction: 'If you see me, contact',
+      hint: 'Check the details before you share.',
       missingContact: 'Add a phone number, so that a finder can reach you.',
     },
     sitter: {
@@ -171,11 +173,13 @@ export const health = {
       routine: 'Routine',
       owner: 'Reach me',
       notes: 'Good to know',
+      hint: 'Feeding, medicines and routine come from the diary.',
       updated: 'As of {{date}}',
     },
     details: {
       edit: 'Edit details',
       contact: 'Your name and phone',
+      contactHint: 'Co-carers of this pet see it too.',
       lastSeen: 'Last seen',
       lastSeenHint: 'Where and when.',
       description: 'How to recognise them',

@@ -130,7 +130,7 @@ export const health: typeof english = {
     },
     share: '分享图片',
     shareFailed: '图片生成失败，请重试。',
-    identity: { title: '宠物身份卡', born: '出生', noChip: '未登记', yes: '是', no: '否' },
+    identity: { title: '宠物身份卡', noChip: '未登记', yes: '是', no: '否' },
     signature: {
       line: '今日一句',
       defaultLine: '有你在，又是美好的一天。',
@@ -144,6 +144,7 @@ export const health: typeof english = {
       datedStatement: '已于{{date}}完成绝育',
       ownerRecord: '主人自行记录',
       disclaimer: '非兽医签发，未经兽医核实。',
+      editPet: '修改资料',
       unavailableTitle: '尚未标记为已绝育',
       unavailableMessage: '证书仅适用于已绝育的宠物。如果{{name}}已绝育，请在资料中开启“已绝育”。',
     },
@@ -153,6 +154,7 @@ export const health: typeof english = {
       microchipped: '已植入芯片',
       needsMedicine: '需要用药',
       callToAction: '如果见到我，请联系',
+      hint: '分享前请核对内容。',
       missingContact: '请填写电话，方便发现的人联系你。',
     },
     sitter: {
@@ -163,11 +165,13 @@ export const health: typeof english = {
       routine: '日常安排',
       owner: '联系我',
       notes: '注意事项',
+      hint: '喂食、用药和日常安排取自日记。',
       updated: '截至{{date}}',
     },
     details: {
       edit: '编辑内容',
       contact: '你的称呼和电话',
+      contactHint: '这只宠物的共养人也能看到。',
       lastSeen: '最后出现',
       lastSeenHint: '地点和时间。',
       description: '外貌特征',
