@@ -47,7 +47,7 @@ function listTickValues(min: number, max: number): number[] {
 }
 
 /** Keeps the first and last point, and the lowest and highest point of each time bucket. */
-export function downsamplePoints(points: readonly TrendPoint[]): readonly TrendPoint[] {
+function downsamplePoints(points: readonly TrendPoint[]): readonly TrendPoint[] {
   const [first] = points;
   const last = points.at(-1);
   if (!first || !last || points.length <= 2 * BUCKET_COUNT) return points;

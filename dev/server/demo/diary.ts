@@ -14,7 +14,7 @@ async function createUser(context: ServerContext, email: string, displayName: st
   return updateUser(context, user.id, { displayName });
 }
 
-function buildRecord(
+export function buildRecord(
   petId: string,
   typeKey: BuiltInTypeKey,
   daysAgo: number,

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { toInstant } from '@pawmanac/core/dates/calendarDate';
-import { BUILT_IN_TYPE_IDS, type BuiltInTypeKey } from '@pawmanac/core/records/builtInTypes';
+import { BUILT_IN_TYPE_IDS } from '@pawmanac/core/records/builtInTypes';
 import type { RowData, Write } from '@pawmanac/core/sync/protocol';
 import { applyWrites } from '@pawmanac/server/sync/push';
+import { buildRecord } from './diary';
 import { getDateDaysAgo, type DemoHousehold } from './household';
 
 const WEIGHING_INTERVAL_DAYS = 24;
