@@ -34,15 +34,15 @@ export interface ChartLayout extends PlotSize {
   getY: (value: number) => number;
 }
 
-/** Round values, ascending, that enclose `min` and `max`. */
+/** Round values, ascending, from below `min` to above `max`. None is negative unless `min` is. */
 function listTickValues(min: number, max: number): number[] {
   const minSpan = Math.max(Math.abs(max) * MIN_RELATIVE_SPAN, MIN_STEP * TARGET_INTERVAL_COUNT);
   const padding = Math.max(0, minSpan - (max - min)) / 2;
   const roughStep = Math.max(max - min, minSpan) / TARGET_INTERVAL_COUNT;
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));
   const step = magnitude * (STEP_MULTIPLIERS.find((multiplier) => multiplier * magnitude >= roughStep) ?? 10);
-  const firstIndex = Math.floor((min - padding) / step);
-  const lastIndex = Math.ceil((max + padding) / step);
+  const firstIndex = Math.max(Math.ceil((min - padding) / step) - 1, min < 0 ? -Infinity : 0);
+  const lastIndex = Math.floor((max + padding) / step) + 1;
   return Array.from({ length: lastIndex - firstIndex + 1 }, (_, index) => (firstIndex + index) * step);
 }
 

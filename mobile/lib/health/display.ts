@@ -62,10 +62,9 @@ export function formatRange({ low, high }: ValueRange, unit: string, fractionDig
 
 export function formatVitalRanges({ value, diastolic }: VitalRanges, unit: string): string {
   if (!diastolic) return value ? formatRange(value, unit) : '';
-  return joinDetails([
-    value && `${getPressureLineName(0)} ${formatRange(value, unit)}`,
-    `${getPressureLineName(1)} ${formatRange(diastolic, unit)}`,
-  ]);
+  return [value, diastolic]
+    .flatMap((range, index) => (range ? `${getPressureLineName(index)} ${formatRange(range, unit)}` : []))
+    .join('\n');
 }
 
 export function formatDateRange(startDate: string, endDate: string | null): string {

@@ -81,7 +81,8 @@ export function SitterCard({ content }: { content: CardContent }): ReactNode {
         <CardBox style={styles.column}>
           <CardText style={[styles.sectionTitle, styles.headerText]}>{t('petCards.sitter.title')}</CardText>
           <CardText style={[styles.name, fitNameStyle(pet.name, 28)]}>{pet.name}</CardText>
-          <CardText style={styles.headerText}>{joinDetails([describePet(pet), formatPetAge(pet, today), weight])}</CardText>
+          <CardText style={styles.headerText}>{describePet(pet)}</CardText>
+<CardText style={styles.headerText}>{joinDetails([formatPetAge(pet, today), weight])}</CardText>
         </CardBox>
       </CardBox>
       <CardBox style={styles.body}>

@@ -1,7 +1,7 @@
 import type { ChartLayout } from '@pawmanac/core/health/chartLayout';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { RADIUS, TEXT_VARIANTS } from '@/constants/tokens';
+import { StyleSheet, View } from 'react-native';
+import { TEXT_VARIANTS } from '@/constants/tokens';
 import type { DayEvent } from '@/hooks/health/useDayEvents';
 import { createStyles, useTheme } from '@/hooks/useTheme';
 import { formatNumber } from '@/lib/format';
@@ -66,7 +66,10 @@ const useStyles = createStyles(({ colors, tones }) => ({
     position: 'absolute',
     left: 0,
     right: 0,
-    borderRadius: RADIUS.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: tones.brand.foreground,
+    opacity: 0.7,
     backgroundColor: tones.brand.background,
   },
   tick: {

@@ -7,6 +7,8 @@ import { useTheme } from '@/hooks/useTheme';
 /** Room around the plot, so that a dot on its edge is not clipped. */
 export const PLOT_INSET = 12;
 
+/** The library draws its line this far above its own axis. */
+const LINE_OFFSET = 1;
 const DOT_RADIUS = 4;
 const OUTSIDE_MARK_SIZES = { sparse: 10, dense: 4 };
 
@@ -43,7 +45,7 @@ export const ChartLine = memo(function ChartLine({ points, layout, color }: Char
         initialSpacing={PLOT_INSET + (points[0]?.x ?? 0)}
         spacing={0}
         endSpacing={PLOT_INSET}
-        yAxisExtraHeight={PLOT_INSET}
+        yAxisExtraHeight={PLOT_INSET + LINE_OFFSET}
         yAxisLabelWidth={0}
         yAxisThickness={0}
         xAxisThickness={0}

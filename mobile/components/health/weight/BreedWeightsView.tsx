@@ -83,7 +83,7 @@ export function BreedWeightsView({ route }: ScreenProps<'BreedWeights'>): ReactN
         getKey={(breed) => `${breed.species}/${breed.breed}`}
         renderRow={(breed) => (
           <ListRow
-            icon={SPECIES_ICONS[breed.species]}
+            
             title={breed.breed}
             caption={breed.details}
             value={breed.weight}

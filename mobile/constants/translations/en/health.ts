@@ -8,7 +8,7 @@ export const health = {
   trends: {
     chart: '{{title}} chart',
     period: 'Period',
-    periods: { day: 'Day', week: 'Week', month: 'Month', quarter: '3 mo', year: 'Year', all: 'All' },
+    periods: { day: 'Day', week: '7 d', month: '30 d', quarter: '90 d', year: '1 yr', all: 'All' },
     change: 'Change',
     history: 'History',
     emptyPeriod: 'Nothing in this period. Try a longer one.',

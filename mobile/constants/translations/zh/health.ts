@@ -10,7 +10,7 @@ export const health: typeof english = {
   trends: {
     chart: '{{title}}图表',
     period: '时间范围',
-    periods: { day: '单日', week: '一周', month: '一个月', quarter: '三个月', year: '一年', all: '全部' },
+    periods: { day: '单日', week: '7 天', month: '30 天', quarter: '90 天', year: '1 年', all: '全部' },
     change: '变化',
     history: '历史记录',
     emptyPeriod: '这段时间没有数据，试试更长的范围。',

@@ -39,7 +39,7 @@ function renderValueAxis({ bands, valueTicks, width }: ChartLayout): HtmlContent
     bands.map(({ y, height }) => buildHtml`<rect y="${y}" width="${width}" height="${height}" fill="${PRINT_COLORS.greenTint}"/>`),
     valueTicks.map(
       ({ value, y }) => buildHtml`
-        <line x2="${width}" y1="${y}" y2="${y}" stroke="${PRINT_COLORS.muted}" stroke-width="0.2"/>
+        <line x2="${width}" y1="${y}" y2="${y}" stroke="${PRINT_COLORS.muted}" stroke-width="0.5" stroke-opacity="0.25"/>
         <text x="-6" y="${y + 3}" text-anchor="end" fill="${PRINT_COLORS.muted}">${formatNumber(value)}</text>`,
     ),
   ];

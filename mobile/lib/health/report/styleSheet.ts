@@ -16,6 +16,7 @@ export const REPORT_STYLE_SHEET = buildHtml`<style>
   table { width: 100%; border-collapse: collapse; }
   th, td { padding: 4pt 10pt 4pt 0; border-bottom: 0.5pt solid ${border}; text-align: left; vertical-align: top; }
   th { white-space: nowrap; }
+  section { orphans: 1; widows: 1; }
   tr, figure { break-inside: avoid; }
   dd, .text { white-space: pre-wrap; }
   figure { display: inline-block; width: 50%; padding: 4pt 12pt 8pt 0; vertical-align: top; }
