@@ -1,5 +1,12 @@
 import { describe, expect, test } from 'vitest';
-import { buildCompletion, buildMedicine, buildPet, buildReminder, parseUtc, toIsoInstant } from '../../test/support/care';
+import {
+  buildCompletion,
+  buildMedicine,
+  buildPet,
+  buildReminder,
+  parseUtc,
+  toIsoInstant,
+} from '../../test/support/care';
 import { buildBuiltInRecord } from '../../test/support/health';
 import { toInstant } from '../dates/calendarDate';
 import { listTimelineRecords, listTreatments, summarizeMedicines } from './report';
@@ -8,7 +15,15 @@ const NOW = parseUtc('2027-01-04 09:30');
 const OPTIONS = { startDate: '2026-12-01', endDate: '2027-01-10', includesNotes: false };
 
 function buildDiary(rows) {
-  return { pet: buildPet(), records: [], measurements: [], medicines: [], reminders: [], completions: [], ...rows };
+  return {
+    pet: buildPet(),
+    records: [],
+    measurements: [],
+    medicines: [],
+    reminders: [],
+    completions: [],
+    ...rows,
+  };
 }
 
 describe('medicines', () => {
@@ -19,9 +34,9 @@ describe('medicines', () => {
   ];
 
   test('have their doses counted by outcome', () => {
-    expect(summarizeMedicines(buildDiary({ medicines: [medicine], completions }), OPTIONS, NOW)).toMatchObject([
-      { givenCount: 1, skippedCount: 1, missedTimes: [toIsoInstant('2027-01-03 08:00')] },
-    ]);
+    expect(
+      summarizeMedicines(buildDiary({ medicines: [medicine], completions }), OPTIONS, NOW),
+    ).toMatchObject([{ givenCount: 1, skippedCount: 1, missedTimes: [toIsoInstant('2027-01-03 08:00')] }]);
   });
 
   test('that were deleted keep the doses that were given', () => {
@@ -53,7 +68,10 @@ describe('vaccines and deworming', () => {
   test('move the next date past an occurrence that was done', () => {
     const reminder = buildReminder('2026-12-01 09:00', { recordId: latest.id, repeat: 'yearly' });
     const completions = [buildCompletion(reminder, '2026-12-01 09:00')];
-    const [treatment] = listTreatments(buildDiary({ records: [latest], reminders: [reminder], completions }), OPTIONS);
+    const [treatment] = listTreatments(
+      buildDiary({ records: [latest], reminders: [reminder], completions }),
+      OPTIONS,
+    );
     expect(treatment.nextDueAt).toBe(parseUtc('2027-12-01 09:00'));
   });
 });
@@ -66,13 +84,17 @@ describe('the timeline', () => {
     [false, [checkUp]],
     [true, [checkUp, note]],
   ])('follows includesNotes: %s', (includesNotes, expected) => {
-    expect(listTimelineRecords(buildDiary({ records: [checkUp, note] }), { ...OPTIONS, includesNotes })).toEqual(expected);
+    expect(
+      listTimelineRecords(buildDiary({ records: [checkUp, note] }), { ...OPTIONS, includesNotes }),
+    ).toEqual(expected);
   });
 
   test('ends with the last local minute of endDate', () => {
     const lastMinute = { ...checkUp, at: toInstant('2027-01-10', '23:59') };
     const nextDay = { ...checkUp, at: toInstant('2027-01-11', '00:00') };
-    expect(listTimelineRecords(buildDiary({ records: [nextDay, lastMinute] }), OPTIONS)).toEqual([lastMinute]);
+    expect(listTimelineRecords(buildDiary({ records: [nextDay, lastMinute] }), OPTIONS)).toEqual([
+      lastMinute,
+    ]);
   });
 
   test('has a reading only if it has notes', () => {

@@ -40,7 +40,11 @@ export interface MedicineSummary {
   possibleDoubleTimes: string[];
 }
 
-function summarizeDoses(name: string, medicine: Entity<'medicine'> | undefined, doses: readonly DoseEntry[]): MedicineSummary {
+function summarizeDoses(
+  name: string,
+  medicine: Entity<'medicine'> | undefined,
+  doses: readonly DoseEntry[],
+): MedicineSummary {
   const given = doses.filter(({ status }) => status === 'given');
   return {
     name,
@@ -53,11 +57,15 @@ function summarizeDoses(name: string, medicine: Entity<'medicine'> | undefined, 
   };
 }
 
-function summarizeDeletedMedicines({ medicines, completions }: PetDiary, options: ReportOptions): MedicineSummary[] {
+function summarizeDeletedMedicines(
+  { medicines, completions }: PetDiary,
+  options: ReportOptions,
+): MedicineSummary[] {
   const timeRange = getDateRange(options.startDate, options.endDate);
   const medicineIds = new Set(medicines.map(({ id }) => id));
   const orphanedDoses = completions.filter(
-    ({ taskType, taskId, at }) => taskType === 'medicine' && !medicineIds.has(taskId) && isInRange(Date.parse(at), timeRange),
+    ({ taskType, taskId, at }) =>
+      taskType === 'medicine' && !medicineIds.has(taskId) && isInRange(Date.parse(at), timeRange),
   );
   return [...groupBy(orphanedDoses, ({ title }) => title)].map(([name, group]) => {
     const doses = group.map((completion): DoseEntry => ({
@@ -93,7 +101,9 @@ export interface Treatment {
 function findNextDueAt(record: Entity<'record'>, { reminders, completions }: PetDiary): number | undefined {
   const reminder = reminders.find(({ recordId }) => recordId === record.id);
   if (!reminder) return undefined;
-  const answeredTimes = completions.flatMap(({ taskId, dueAt }) => (taskId === reminder.id && dueAt ? Date.parse(dueAt) : []));
+  const answeredTimes = completions.flatMap(({ taskId, dueAt }) =>
+    taskId === reminder.id && dueAt ? Date.parse(dueAt) : [],
+  );
   const searchStart = Math.max(0, ...answeredTimes) + 1;
   return findNextOccurrence(getReminderSchedule(reminder), searchStart)?.dueAt;
 }
@@ -106,7 +116,10 @@ export function listTreatments(diary: PetDiary, { startDate, endDate }: ReportOp
   const latestRecords = new Set([...recordsByName.values()].map(([latest]) => latest));
   return records
     .filter((record) => latestRecords.has(record) || isInRange(Date.parse(record.at), timeRange))
-    .map((record) => ({ record, nextDueAt: latestRecords.has(record) ? findNextDueAt(record, diary) : undefined }));
+    .map((record) => ({
+      record,
+      nextDueAt: latestRecords.has(record) ? findNextDueAt(record, diary) : undefined,
+    }));
 }
 
 const EVERYDAY_TYPE_IDS = [BUILT_IN_TYPE_IDS.note, BUILT_IN_TYPE_IDS.care];

@@ -12,7 +12,13 @@ const REFERENCES = [
   { measure: 'heartRate', unit: 'bpm', lifeStage: 'young', low: 120, high: 160 },
   { measure: 'temperature', unit: '°C', low: 37.8, high: 38.9 },
 ].map((row) => healthCatalogSchemas['vital-refs'].parse({ species: 'dog', ...row }));
-const DOG_CONTEXT = { species: 'dog', lifeStage: 'adult', weightKg: undefined, references: REFERENCES, vetRanges: [] };
+const DOG_CONTEXT = {
+  species: 'dog',
+  lifeStage: 'adult',
+  weightKg: undefined,
+  references: REFERENCES,
+  vetRanges: [],
+};
 
 function getType(builtInKey: string, preferredUnit?: string) {
   const { id, units } = BUILT_IN_TYPES.find(({ key }) => key === builtInKey);
@@ -24,7 +30,11 @@ function buildReading(type, fields) {
 }
 
 function listChartValues(type, readings) {
-  const { lines } = buildVitalTrend(readings.map((fields) => buildReading(type, fields)), type, undefined);
+  const { lines } = buildVitalTrend(
+    readings.map((fields) => buildReading(type, fields)),
+    type,
+    undefined,
+  );
   return lines.map(({ points }) => points.map(({ value }) => value));
 }
 
@@ -52,7 +62,9 @@ describe('the chart', () => {
 
 describe('the range', () => {
   const heartRate = getType('heartRate');
-  const buildVetRanges = (bounds) => [buildEntity('vitalRange', { typeId: heartRate.id, unit: 'bpm', ...bounds })];
+  const buildVetRanges = (bounds) => [
+    buildEntity('vitalRange', { typeId: heartRate.id, unit: 'bpm', ...bounds }),
+  ];
 
   test.each([
     ['an adult of unknown weight', {}, { low: 60, high: 140 }],
@@ -74,7 +86,9 @@ describe('the range', () => {
     [311, 'K', 'incomparable'],
   ])('of 37.8–38.9 °C, shown in °F, has %d %s %s', (value, unit, expected) => {
     const type = getType('temperature', '°F');
-    expect(classifyReading(buildReading(type, { value, unit }), type, findVitalRanges(type, DOG_CONTEXT))).toBe(expected);
+    expect(
+      classifyReading(buildReading(type, { value, unit }), type, findVitalRanges(type, DOG_CONTEXT)),
+    ).toBe(expected);
   });
 
   test('marks a pressure of which only the diastolic value is high', () => {

@@ -10,7 +10,12 @@ import { buildMeasureTrend } from './measureTrend';
 import { ALL_TIME, getPeriodRange, summarizeLine } from './trend';
 
 function buildWeightTrend(measurements, query = {}) {
-  return buildMeasureTrend(measurements, { measure: 'weightKg', timeRange: ALL_TIME, units: getRegionUnits(null), ...query });
+  return buildMeasureTrend(measurements, {
+    measure: 'weightKg',
+    timeRange: ALL_TIME,
+    units: getRegionUnits(null),
+    ...query,
+  });
 }
 
 describe('the last weight', () => {
@@ -24,38 +29,54 @@ describe('the last weight', () => {
   });
 
   test('is not hidden by a later measurement of length alone', () => {
-    const measurements = [buildMeasurement('2027-01-02', null, { lengthCm: 40 }), buildMeasurement('2027-01-01', 4)];
+    const measurements = [
+      buildMeasurement('2027-01-02', null, { lengthCm: 40 }),
+      buildMeasurement('2027-01-01', 4),
+    ];
     expect(findLatestWeightKg(measurements)).toBe(4);
   });
 });
 
 describe('the weight trend', () => {
   test('places 1, 2 and 31 January with gaps of 1:29', () => {
-    const trend = buildWeightTrend(['2027-01-31', '2027-01-01', '2027-01-02'].map((date) => buildMeasurement(date, 4)));
+    const trend = buildWeightTrend(
+      ['2027-01-31', '2027-01-01', '2027-01-02'].map((date) => buildMeasurement(date, 4)),
+    );
     const [points] = calculateChartLayout(trend, { width: 30, height: 10 }).lines;
     expect(points.map(({ x }) => x)).toEqual([0, 1, 30]);
   });
 
   test('shows 96 g then 104 g as a change of 8 g', () => {
-    const trend = buildWeightTrend([buildMeasurement('2027-01-01', 0.096), buildMeasurement('2027-01-02', 0.104)]);
+    const trend = buildWeightTrend([
+      buildMeasurement('2027-01-01', 0.096),
+      buildMeasurement('2027-01-02', 0.104),
+    ]);
     expect([summarizeLine(trend.lines[0]).change, trend.unit]).toEqual([8, 'g']);
   });
 
   test('of a week covers today and the six days before', () => {
-    const measurements = [buildMeasurement('2027-01-01', 1), buildMeasurement('2027-01-02', 2), buildMeasurement('2027-01-08', 3)];
+    const measurements = [
+      buildMeasurement('2027-01-01', 1),
+      buildMeasurement('2027-01-02', 2),
+      buildMeasurement('2027-01-08', 3),
+    ];
     const trend = buildWeightTrend(measurements, { timeRange: getPeriodRange('week', '2027-01-08') });
     expect(trend.lines[0].points.map(({ value }) => value)).toEqual([2, 3]);
   });
 
   test('leaves out an adult band that would flatten a newborn’s line', () => {
-    const trend = buildWeightTrend([buildMeasurement('2027-01-01', 0.1)], { adultRangeKg: { low: 3, high: 5 } });
+    const trend = buildWeightTrend([buildMeasurement('2027-01-01', 0.1)], {
+      adultRangeKg: { low: 3, high: 5 },
+    });
     expect(trend.referenceBand).toBeUndefined();
   });
 });
 
 describe('gain per day', () => {
   test('is divided by the days since the last weighing', () => {
-    const gainKg = calculateDailyGainKg(buildMeasurement('2027-01-04', 0.13), [buildMeasurement('2027-01-01', 0.1)]);
+    const gainKg = calculateDailyGainKg(buildMeasurement('2027-01-04', 0.13), [
+      buildMeasurement('2027-01-01', 0.1),
+    ]);
     expect(gainKg).toBeCloseTo(0.01, 6);
   });
 
@@ -70,7 +91,9 @@ describe('gain per day', () => {
 
   test('is unknown on the first day', () => {
     const history = [buildMeasurement('2027-01-01', 0.096, { time: '08:00' })];
-    expect(calculateDailyGainKg(buildMeasurement('2027-01-01', 0.1, { time: '08:05' }), history)).toBeUndefined();
+    expect(
+      calculateDailyGainKg(buildMeasurement('2027-01-01', 0.1, { time: '08:05' }), history),
+    ).toBeUndefined();
   });
 });
 

@@ -16,20 +16,35 @@ describe.each(BACKENDS)('health on %s', (backend) => {
   });
 
   function buildRangeWrite(low: number, high: number) {
-    const set = { typeId: BUILT_IN_TYPE_IDS.heartRate, unit: 'bpm', low, high, diastolicLow: null, diastolicHigh: null };
+    const set = {
+      typeId: BUILT_IN_TYPE_IDS.heartRate,
+      unit: 'bpm',
+      low,
+      high,
+      diastolicLow: null,
+      diastolicHigh: null,
+    };
     return buildCareWrite('vitalRange', pet.id, set);
   }
 
   test.each(['cat', 'dog'])('every built-in vital has a usual range for an adult %s', async (species) => {
-    const context = { species, lifeStage: 'adult', references: await owner.listItems('/vital-refs'), vetRanges: [] };
+    const context = {
+      species,
+      lifeStage: 'adult',
+      references: await owner.listItems('/vital-refs'),
+      vetRanges: [],
+    };
     const typesWithoutRange = BUILT_IN_TYPES.filter(
-      ({ id, key, units }) => units.length > 0 && !findVitalRanges({ id, builtInKey: key, units }, context)?.value,
+      ({ id, key, units }) =>
+        units.length > 0 && !findVitalRanges({ id, builtInKey: key, units }, context)?.value,
     );
     expect(typesWithoutRange).toEqual([]);
   });
 
   test('a vet’s range whose bounds are reversed is refused', async () => {
-    expect(await owner.pushWrites([buildRangeWrite(200, 100)])).toMatchObject([{ ok: false, error: { code: 'invalid' } }]);
+    expect(await owner.pushWrites([buildRangeWrite(200, 100)])).toMatchObject([
+      { ok: false, error: { code: 'invalid' } },
+    ]);
   });
 
   test('a carer can change the vet’s range that the owner set', async () => {
@@ -37,7 +52,9 @@ describe.each(BACKENDS)('health on %s', (backend) => {
     await setCarer(server, pet.id, carer);
     const original = buildRangeWrite(100, 200);
     await owner.pushWrites([original]);
-    expect(await carer.pushWrites([{ ...buildRangeWrite(110, 190), row: original.row }])).toMatchObject([{ ok: true }]);
+    expect(await carer.pushWrites([{ ...buildRangeWrite(110, 190), row: original.row }])).toMatchObject([
+      { ok: true },
+    ]);
   });
 
   test('a measurement with an impossible time is refused', async () => {

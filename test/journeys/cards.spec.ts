@@ -32,7 +32,10 @@ test('every card exports as a sharp image with the name as typed', async ({ acco
   }
 });
 
-test('the certificate is disabled, with the reason, until the pet is neutered', async ({ account, openApp }) => {
+test('the certificate is disabled, with the reason, until the pet is neutered', async ({
+  account,
+  openApp,
+}) => {
   const pet = await account.createPet();
   const page = await openApp(account, `pets/${pet.id}/cards`);
   await chooseOption(page, 'Sterilization certificate');
@@ -67,7 +70,11 @@ test('the lost poster’s details reach another device', async ({ account, openA
 test('the vet report is made offline and covers the chosen period', async ({ server, account, openApp }) => {
   const pet = await account.createPet({ allergies: 'Penicillin' });
   const { vaccine, medical } = BUILT_IN_TYPE_IDS;
-  const rabies = await account.createRecord(pet.id, { typeId: vaccine, at: '2025-03-01T10:00:00Z', text: 'Rabies' });
+  const rabies = await account.createRecord(pet.id, {
+    typeId: vaccine,
+    at: '2025-03-01T10:00:00Z',
+    text: 'Rabies',
+  });
   await account.createRecord(pet.id, { typeId: medical, at: '2026-01-04T10:00:00Z', text: 'Vomited twice' });
   await account.createRecord(pet.id, { typeId: medical, at: '2026-02-04T10:00:00Z', text: 'Limping' });
   await account.createResource('/measurements', { petId: pet.id, date: '2026-01-04', weightKg: 4.2 });
@@ -75,8 +82,17 @@ test('the vet report is made offline and covers the chosen period', async ({ ser
   const doseTime = '2026-01-05T08:00:00Z';
   await account.pushWrites([
     medicine,
-    buildCareWrite('completion', pet.id, { taskType: 'medicine', taskId: medicine.row, dueAt: doseTime, at: doseTime }),
-    buildCareWrite('reminder', pet.id, { title: 'Rabies', fireAt: '2026-03-01T09:00:00Z', recordId: rabies.id }),
+    buildCareWrite('completion', pet.id, {
+      taskType: 'medicine',
+      taskId: medicine.row,
+      dueAt: doseTime,
+      at: doseTime,
+    }),
+    buildCareWrite('reminder', pet.id, {
+      title: 'Rabies',
+      fireAt: '2026-03-01T09:00:00Z',
+      recordId: rabies.id,
+    }),
   ]);
   const page = await openApp(account, `pets/${pet.id}/cards`);
   await expect(page.getByTestId('card-preview')).toBeVisible();
@@ -84,17 +100,33 @@ test('the vet report is made offline and covers the chosen period', async ({ ser
   disconnectApi(server);
 
   const report = await printReport(page, { From: '2026-01-01', To: '2026-01-31' });
-  const getSection = (title: string) => report.locator('section', { has: report.locator('h2', { hasText: title }) });
+  const getSection = (title: string) =>
+    report.locator('section', { has: report.locator('h2', { hasText: title }) });
   await expect(getSection('Allergies')).toContainText('Penicillin');
-  await expect(getSection('Medicines').locator('td')).toHaveText([/^Insulin · 2 units/, /8:00/, '1', '0', '2']);
-  await expect(getSection('Vaccines').locator('td')).toHaveText(['1 Mar 2025', 'Vaccine', 'Rabies', /^1 Mar 2026/]);
+  await expect(getSection('Medicines').locator('td')).toHaveText([
+    /^Insulin · 2 units/,
+    /8:00/,
+    '1',
+    '0',
+    '2',
+  ]);
+  await expect(getSection('Vaccines').locator('td')).toHaveText([
+    '1 Mar 2025',
+    'Vaccine',
+    'Rabies',
+    /^1 Mar 2026/,
+  ]);
   await expect(getSection('Charts').locator('figure')).toHaveText([/Weight.*4\.2 kg/s]);
   await expect(getSection('Medical timeline').locator('tbody tr')).toHaveText([/Vomited twice/]);
 });
 
 test('the vet report prints markup in users’ text as typed', async ({ account, openApp }) => {
   const pet = await account.createPet({ name: MARKUP_NAME, breed: MARKUP_NAME, allergies: MARKUP_NAME });
-  const type = await account.createResource('/record-types', { name: MARKUP_NAME, hasValue: true, unit: '<b>' });
+  const type = await account.createResource('/record-types', {
+    name: MARKUP_NAME,
+    hasValue: true,
+    unit: '<b>',
+  });
   await account.createRecord(pet.id, { typeId: type.id, value: 1, text: MARKUP_NAME });
   const report = await printReport(await openApp(account, `pets/${pet.id}/cards`));
   await expect(report.locator('h1')).toHaveText(MARKUP_NAME);

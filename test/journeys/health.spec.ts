@@ -40,7 +40,11 @@ test('7. three measurements show as three points in date order', async ({ accoun
 });
 
 test('the line is drawn in the coordinates of the axes', async ({ account, openApp }) => {
-  const pet = await createWeighedPet(account, { '2026-01-01': 3, '2026-02-01': 5 }, { breed: 'Domestic (mixed breed)' });
+  const pet = await createWeighedPet(
+    account,
+    { '2026-01-01': 3, '2026-02-01': 5 },
+    { breed: 'Domestic (mixed breed)' },
+  );
   const page = await openApp(account, `pets/${pet.id}/weight`);
   await expect(getVisibleText(page, 'Adult range: 3–5 kg')).toBeVisible();
   await expect(async () => {
@@ -78,7 +82,9 @@ test('a weight entered offline reaches the server later', async ({ server, accou
   await saveSheet(page);
   await expect(getVisibleText(page, '4.2 kg')).toBeVisible();
   await reconnectApi(server, page);
-  await expect.poll(() => account.listItems(`/measurements?petId=${pet.id}`)).toMatchObject([{ weightKg: 4.2 }]);
+  await expect
+    .poll(() => account.listItems(`/measurements?petId=${pet.id}`))
+    .toMatchObject([{ weightKg: 4.2 }]);
 });
 
 test('an edit in pounds leaves an untouched weight at full precision', async ({ account, openApp }) => {
@@ -148,5 +154,7 @@ test('the breed list is searched by name and gives weights by sex', async ({ acc
   const page = await openApp(account, `pets/${(await account.createPet({ species: 'dog' })).id}/weight`);
   await getButton(page, 'Breeds').click();
   await page.getByRole('searchbox', { name: 'Search breeds' }).fill('labrador');
-  await expect(getVisibleText(page, /^Male .* · Female /)).toHaveText(['Male 29.5–36.3 kg · Female 24.9–31.8 kg']);
+  await expect(getVisibleText(page, /^Male .* · Female /)).toHaveText([
+    'Male 29.5–36.3 kg · Female 24.9–31.8 kg',
+  ]);
 });

@@ -1,6 +1,13 @@
 import { BUILT_IN_TYPE_IDS } from '@pawmanac/core/records/builtInTypes';
 import { buildCareWrite, buildMedicineWrite } from '../support/care';
-import { chooseOption, fillField, getButton, getVisibleText, listAxeViolations, saveSheet } from './support/actions';
+import {
+  chooseOption,
+  fillField,
+  getButton,
+  getVisibleText,
+  listAxeViolations,
+  saveSheet,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import { getChartPoints } from './support/health';
 
@@ -15,7 +22,10 @@ async function createPetWithReadings(account, typeId: string, readings: object[]
 }
 
 test('a reading outside the species’ usual range is marked', async ({ account, openApp }) => {
-  const pet = await createPetWithReadings(account, temperature, [{ value: 38.5 }, { value: 104.5, unit: '°F' }]);
+  const pet = await createPetWithReadings(account, temperature, [
+    { value: 38.5 },
+    { value: 104.5, unit: '°F' },
+  ]);
   const page = await openApp(account, `pets/${pet.id}/weight`);
   await getButton(page, 'Vitals').click();
   await expect(getVisibleText(page, '37.8–39.5 °C')).toBeVisible();
@@ -63,7 +73,13 @@ test('the one-day glucose curve marks that day’s doses and meals', async ({ ac
   const medicine = buildMedicineWrite(pet.id, { startDate: '2026-01-05', endDate: '2026-01-05' });
   await account.pushWrites([
     medicine,
-    buildCareWrite('completion', pet.id, { taskType: 'medicine', taskId: medicine.row, at: '2026-01-05T08:00:00Z', title: 'Insulin', dose: '2 units' }),
+    buildCareWrite('completion', pet.id, {
+      taskType: 'medicine',
+      taskId: medicine.row,
+      at: '2026-01-05T08:00:00Z',
+      title: 'Insulin',
+      dose: '2 units',
+    }),
     buildCareWrite('feedLog', pet.id, { at: '2026-01-05T07:45:00Z', food: 'Pâté', grams: 40 }),
     buildCareWrite('feedLog', pet.id, { at: '2026-01-04T19:45:00Z', food: 'Pâté', grams: 35 }),
   ]);

@@ -21,7 +21,9 @@ beforeEach(() => shareFile.mockClear());
 
 test('a touch on the weight chart shows the nearest value', async () => {
   await renderApp(`pets/${pet.row}/weight`, { writes });
-  fireEvent(await screen.findByLabelText('Weight chart'), 'responderGrant', { nativeEvent: { locationX: 50, locationY: 80 } });
+  fireEvent(await screen.findByLabelText('Weight chart'), 'responderGrant', {
+    nativeEvent: { locationX: 50, locationY: 80 },
+  });
   expect(screen.getByTestId('chart-value')).toHaveTextContent(/^96 g/);
 });
 
@@ -68,7 +70,10 @@ test.each(['ID card', 'Daily card', 'Sterilization certificate', 'Lost poster', 
     await renderApp(`pets/${pet.row}/cards`, { writes });
     await pressLabel(kind);
     await pressLabel('Share image');
-    expect(shareFile).toHaveBeenCalledWith('file:///cache/card.png', { fileName: `<b>Mi & so</b> ${kind}.png`, mimeType: 'image/png' });
+    expect(shareFile).toHaveBeenCalledWith('file:///cache/card.png', {
+      fileName: `<b>Mi & so</b> ${kind}.png`,
+      mimeType: 'image/png',
+    });
   },
 );
 
@@ -89,7 +94,10 @@ async function createReport() {
 test('the vet report goes to the share sheet as a PDF', async () => {
   await createReport();
   await waitFor(() =>
-    expect(shareFile).toHaveBeenCalledWith('file:///cache/report.pdf', expect.objectContaining({ mimeType: 'application/pdf' })),
+    expect(shareFile).toHaveBeenCalledWith(
+      'file:///cache/report.pdf',
+      expect.objectContaining({ mimeType: 'application/pdf' }),
+    ),
   );
 });
 

@@ -31,7 +31,13 @@ export const healthFeature: Feature = {
       labelKey: 'measurements.title',
       component: createLazyComponent(async () => (await import('./weight/WeightTab')).WeightTab),
     },
-    { name: 'PetCards', path: 'cards', order: 40, labelKey: 'petCards.title', component: createLazyComponent(async () => (await import('./cards/CardsTab')).CardsTab) },
+    {
+      name: 'PetCards',
+      path: 'cards',
+      order: 40,
+      labelKey: 'petCards.title',
+      component: createLazyComponent(async () => (await import('./cards/CardsTab')).CardsTab),
+    },
   ],
   screens: {
     Vitals: {

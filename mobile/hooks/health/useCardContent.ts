@@ -8,7 +8,12 @@ import { useMediaUri } from '../useMediaUri';
 import { useLatestWeightKg } from './useLatestWeightKg';
 import { useUnits } from './useUnits';
 
-export const EMPTY_CARD_DETAILS: EntityData<'cardDetails'> = { contact: '', lastSeen: '', description: '', sitterNotes: '' };
+export const EMPTY_CARD_DETAILS: EntityData<'cardDetails'> = {
+  contact: '',
+  lastSeen: '',
+  description: '',
+  sitterNotes: '',
+};
 
 const ROUTINE_REPEATS = ['hourly', 'daily', 'weekly'];
 

@@ -9,7 +9,9 @@ import { useEntities } from '../useEntities';
 import { useWrites } from '../useWrites';
 import { EMPTY_CARD_DETAILS } from './useCardContent';
 
-export function useCardDetailsForm(petId: string): ValidatedForm<EntityData<'cardDetails'>> & SheetSubmission {
+export function useCardDetailsForm(
+  petId: string,
+): ValidatedForm<EntityData<'cardDetails'>> & SheetSubmission {
   const { saveWrites } = useWrites();
   const [existing] = useEntities('cardDetails', petId);
   const { contact, lastSeen, description, sitterNotes } = existing ?? EMPTY_CARD_DETAILS;

@@ -9,7 +9,10 @@ const MIN_NAME_SCALE = 0.45;
 const NAME_LINE_HEIGHT = 1.25;
 
 /** Multiplies every length by `scale`. Unlike a transform, this keeps enlarged text sharp. */
-export function scaleStyle<Style extends ViewStyle | TextStyle>(style: StyleProp<Style>, scale: number): Style {
+export function scaleStyle<Style extends ViewStyle | TextStyle>(
+  style: StyleProp<Style>,
+  scale: number,
+): Style {
   const entries = Object.entries(StyleSheet.flatten(style) ?? {}).map(([property, value]) => {
     const isLength = typeof value === 'number' && !UNITLESS_PROPERTIES.includes(property);
     return [property, isLength ? value * scale : value];

@@ -67,9 +67,8 @@ export function formatVitalRanges({ value, diastolic }: VitalRanges, unit: strin
     .join('\n');
 }
 
-export function formatDateRange(startDate: string, endDate: string | null): string {
-  const start = formatCalendarDate(startDate);
-  return endDate ? i18n.t('vetReport.dateRange', { start, end: formatCalendarDate(endDate) }) : i18n.t('vetReport.since', { date: start });
+export function formatStartDate(startDate: string): string {
+  return i18n.t('vetReport.since', { date: formatCalendarDate(startDate) });
 }
 
 export function getLineTone(lineIndex: number): Tone {

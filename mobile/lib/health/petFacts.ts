@@ -18,7 +18,10 @@ function formatBirthDate({ birthDate, isBirthDateEstimated }: Entity<'pet'>): st
 
 /** The facts that identify a pet on its cards and in the vet report. */
 export function getIdentityFacts(pet: Entity<'pet'>): Record<IdentityFactName, Fact> {
-  const createFact = (name: IdentityFactName, value: string): Fact => ({ label: i18n.t(`pets.fields.${name}`), value });
+  const createFact = (name: IdentityFactName, value: string): Fact => ({
+    label: i18n.t(`pets.fields.${name}`),
+    value,
+  });
   return {
     species: createFact('species', i18n.t(`pets.species.${pet.species}`)),
     breed: createFact('breed', pet.breed),

@@ -24,7 +24,10 @@ export async function listPointCenters(page: Page, expectedCount: number) {
 
 /** Shares the card in view and returns the downloaded image. */
 export async function exportCard(page: Page) {
-  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Share image').click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Share image').click(),
+  ]);
   return sharp(await download.path());
 }
 

@@ -11,11 +11,26 @@ export function CardDetailsSheet({ petId, kind }: SheetProps['cardDetails']): Re
   const { control } = form;
   return (
     <FormSheet form={form} icon="card-text" title={t(`petCards.kinds.${kind}`)}>
-      <TextField control={control} name="contact" label={t('petCards.details.contact')} hint={t('petCards.details.contactHint')} />
+      <TextField
+        control={control}
+        name="contact"
+        label={t('petCards.details.contact')}
+        hint={t('petCards.details.contactHint')}
+      />
       {kind === 'lost' ? (
         <>
-          <TextField control={control} name="lastSeen" label={t('petCards.details.lastSeen')} hint={t('petCards.details.lastSeenHint')} />
-          <TextField control={control} name="description" label={t('petCards.details.description')} multiline />
+          <TextField
+            control={control}
+            name="lastSeen"
+            label={t('petCards.details.lastSeen')}
+            hint={t('petCards.details.lastSeenHint')}
+          />
+          <TextField
+            control={control}
+            name="description"
+            label={t('petCards.details.description')}
+            multiline
+          />
         </>
       ) : (
         <TextField control={control} name="sitterNotes" label={t('petCards.details.sitterNotes')} multiline />

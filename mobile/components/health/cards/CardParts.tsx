@@ -19,7 +19,12 @@ export function CardPhoto({ content: { pet, photoUri }, iconSize, style }: CardP
   return (
     <CardBox style={[styles.photo, style]}>
       {photoUri ? (
-        <Image source={{ uri: photoUri }} resizeMode="cover" fadeDuration={0} style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri: photoUri }}
+          resizeMode="cover"
+          fadeDuration={0}
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <CardIcon name={SPECIES_ICONS[pet.species]} size={iconSize} color={PRINT_COLORS.green} />
       )}
@@ -28,7 +33,13 @@ export function CardPhoto({ content: { pet, photoUri }, iconSize, style }: CardP
 }
 
 /** Unknown facts are left out. */
-export function CardFacts({ facts, isCentered }: { facts: readonly Fact[]; isCentered?: boolean }): ReactNode {
+export function CardFacts({
+  facts,
+  isCentered,
+}: {
+  facts: readonly Fact[];
+  isCentered?: boolean;
+}): ReactNode {
   return (
     <CardBox style={[styles.facts, isCentered && styles.centeredFacts]}>
       {facts
@@ -54,12 +65,23 @@ export function CardLogo({ color = PRINT_COLORS.green }: { color?: string }): Re
 }
 
 const styles = StyleSheet.create({
-  photo: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', backgroundColor: PRINT_COLORS.greenTint },
+  photo: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: PRINT_COLORS.greenTint,
+  },
   facts: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, rowGap: 6 },
   centeredFacts: { justifyContent: 'center' },
   centeredText: { textAlign: 'center' },
   fact: { maxWidth: '100%' },
-  factLabel: { fontSize: 9, lineHeight: 13, fontWeight: '700', textTransform: 'uppercase', color: PRINT_COLORS.muted },
+  factLabel: {
+    fontSize: 9,
+    lineHeight: 13,
+    fontWeight: '700',
+    textTransform: 'uppercase',
+    color: PRINT_COLORS.muted,
+  },
   factValue: { fontSize: 12, lineHeight: 17, fontWeight: '700' },
   logo: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   logoText: { fontSize: 10, lineHeight: 14, fontWeight: '800' },

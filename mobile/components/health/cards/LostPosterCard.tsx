@@ -26,7 +26,9 @@ export function LostPosterCard({ content }: { content: CardContent }): ReactNode
       <CardPhoto content={content} iconSize={130} style={styles.photo} />
       <CardBox style={styles.body}>
         <CardText style={[styles.name, fitNameStyle(pet.name, 32)]}>{pet.name}</CardText>
-        <CardText style={styles.summary}>{joinDetails([describePet(pet), formatPetAge(pet, today), weight])}</CardText>
+        <CardText style={styles.summary}>
+          {joinDetails([describePet(pet), formatPetAge(pet, today), weight])}
+        </CardText>
         {details.description ? <CardText style={styles.paragraph}>{details.description}</CardText> : null}
         {alerts ? <CardText style={styles.alerts}>{alerts}</CardText> : null}
         {details.lastSeen ? (
@@ -49,7 +51,14 @@ export function LostPosterCard({ content }: { content: CardContent }): ReactNode
 const styles = StyleSheet.create({
   paper: { backgroundColor: PRINT_COLORS.paper },
   header: { paddingTop: 8, paddingBottom: 12, backgroundColor: PRINT_COLORS.red },
-  title: { fontSize: 50, lineHeight: 62, fontWeight: '900', textAlign: 'center', textTransform: 'uppercase', color: PRINT_COLORS.paper },
+  title: {
+    fontSize: 50,
+    lineHeight: 62,
+    fontWeight: '900',
+    textAlign: 'center',
+    textTransform: 'uppercase',
+    color: PRINT_COLORS.paper,
+  },
   bandCaption: { fontWeight: '700', textAlign: 'center', color: PRINT_COLORS.paper },
   photo: { height: 250 },
   body: { gap: 4, padding: 14 },
@@ -58,8 +67,21 @@ const styles = StyleSheet.create({
   paragraph: { fontSize: 14, lineHeight: 19, textAlign: 'center' },
   alerts: { fontWeight: '800', textAlign: 'center', color: PRINT_COLORS.red },
   lastSeen: { marginTop: 6, padding: 8, borderRadius: 8, backgroundColor: PRINT_COLORS.goldTint },
-  lastSeenLabel: { fontSize: 10, lineHeight: 14, fontWeight: '800', textAlign: 'center', textTransform: 'uppercase', color: PRINT_COLORS.goldText },
+  lastSeenLabel: {
+    fontSize: 10,
+    lineHeight: 14,
+    fontWeight: '800',
+    textAlign: 'center',
+    textTransform: 'uppercase',
+    color: PRINT_COLORS.goldText,
+  },
   lastSeenText: { fontSize: 15, lineHeight: 20, fontWeight: '700', textAlign: 'center' },
   footer: { padding: 14, backgroundColor: PRINT_COLORS.heading },
-  contact: { fontSize: 24, lineHeight: 31, fontWeight: '900', textAlign: 'center', color: PRINT_COLORS.paper },
+  contact: {
+    fontSize: 24,
+    lineHeight: 31,
+    fontWeight: '900',
+    textAlign: 'center',
+    color: PRINT_COLORS.paper,
+  },
 });

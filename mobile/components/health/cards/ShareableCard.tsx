@@ -32,12 +32,23 @@ export function ShareableCard({ title, children }: ShareableCardProps): ReactNod
         <View testID="card-preview" style={[styles.preview, { width: previewWidth }]}>
           <CardScaleContext value={previewWidth / CARD_WIDTH}>{children}</CardScaleContext>
         </View>
-        <View ref={exportRef} aria-hidden collapsable={false} style={[styles.offScreen, { width: exportWidth }]}>
+        <View
+          ref={exportRef}
+          aria-hidden
+          collapsable={false}
+          style={[styles.offScreen, { width: exportWidth }]}
+        >
           <CardScaleContext value={exportWidth / CARD_WIDTH}>{children}</CardScaleContext>
         </View>
       </View>
       <Row isWrapping>
-        <Button icon="share-outline" label={t('petCards.share')} onPress={() => void shareImage()} isBusy={isSharing} isFlexible />
+        <Button
+          icon="share-outline"
+          label={t('petCards.share')}
+          onPress={() => void shareImage()}
+          isBusy={isSharing}
+          isFlexible
+        />
         <Slot name="cardActions" props={{ captureImage }} />
       </Row>
     </>

@@ -37,7 +37,13 @@ const styles = StyleSheet.create({
   photo: { height: 296, borderRadius: 12 },
   body: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 14, paddingTop: 16 },
   date: { minWidth: 76, alignItems: 'center' },
-  weekday: { fontSize: 11, lineHeight: 14, fontWeight: '800', textTransform: 'uppercase', color: PRINT_COLORS.goldText },
+  weekday: {
+    fontSize: 11,
+    lineHeight: 14,
+    fontWeight: '800',
+    textTransform: 'uppercase',
+    color: PRINT_COLORS.goldText,
+  },
   day: { fontSize: 48, lineHeight: 56, fontWeight: '800', color: PRINT_COLORS.green },
   month: { fontSize: 10, lineHeight: 14, fontWeight: '700', color: PRINT_COLORS.muted },
   quote: {

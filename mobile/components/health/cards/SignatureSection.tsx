@@ -58,7 +58,10 @@ export function SignatureSection({ title, content, draft, onChange }: SignatureS
       </Field>
       {picker.problem ? <Banner tone="danger" message={picker.problem} /> : null}
       <ShareableCard title={title}>
-        <SignatureCard content={{ ...content, photoUri: draft.photoUri ?? content.photoUri }} line={draft.line} />
+        <SignatureCard
+          content={{ ...content, photoUri: draft.photoUri ?? content.photoUri }}
+          line={draft.line}
+        />
       </ShareableCard>
     </>
   );

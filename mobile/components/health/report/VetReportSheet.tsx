@@ -41,7 +41,10 @@ export function VetReportSheet({ pet }: SheetProps['vetReport']): ReactNode {
       <HistoryBanner />
       <Segments
         label={t('trends.period')}
-        options={PERIODS.map((period) => ({ value: getPeriodStartDate(period, today), label: t(`vetReport.periods.${period}`) }))}
+        options={PERIODS.map((period) => ({
+          value: getPeriodStartDate(period, today),
+          label: t(`vetReport.periods.${period}`),
+        }))}
         value={endDate === today ? startDate : ''}
         onChange={selectPeriod}
       />

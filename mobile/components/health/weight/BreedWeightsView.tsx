@@ -81,14 +81,7 @@ export function BreedWeightsView({ route }: ScreenProps<'BreedWeights'>): ReactN
         header={<ListNotice isLoaded={references !== undefined} hasResults={results.length > 0} />}
         items={results}
         getKey={(breed) => `${breed.species}/${breed.breed}`}
-        renderRow={(breed) => (
-          <ListRow
-            
-            title={breed.breed}
-            caption={breed.details}
-            value={breed.weight}
-          />
-        )}
+        renderRow={(breed) => <ListRow title={breed.breed} caption={breed.details} value={breed.weight} />}
       />
     </StackPage>
   );

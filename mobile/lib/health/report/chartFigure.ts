@@ -16,7 +16,11 @@ export interface ReportChart {
   bandCaption: string;
 }
 
-function renderPoint({ x, y, isOutside }: PlottedPoint, color: string, { isDense }: ChartLayout): HtmlContent {
+function renderPoint(
+  { x, y, isOutside }: PlottedPoint,
+  color: string,
+  { isDense }: ChartLayout,
+): HtmlContent {
   const radius = isDense ? 1.5 : 2.6;
   if (isOutside)
     return buildHtml`<rect x="${x - radius}" y="${y - radius}" width="${2 * radius}" height="${2 * radius}" fill="${PRINT_COLORS.red}"/>`;
@@ -36,7 +40,10 @@ function renderLines(layout: ChartLayout): HtmlContent {
 
 function renderValueAxis({ bands, valueTicks, width }: ChartLayout): HtmlContent {
   return [
-    bands.map(({ y, height }) => buildHtml`<rect y="${y}" width="${width}" height="${height}" fill="${PRINT_COLORS.greenTint}"/>`),
+    bands.map(
+      ({ y, height }) =>
+        buildHtml`<rect y="${y}" width="${width}" height="${height}" fill="${PRINT_COLORS.greenTint}"/>`,
+    ),
     valueTicks.map(
       ({ value, y }) => buildHtml`
         <line x2="${width}" y1="${y}" y2="${y}" stroke="${PRINT_COLORS.muted}" stroke-width="0.5" stroke-opacity="0.25"/>

@@ -8,7 +8,8 @@ export type HtmlContent = Html | string | number | false | null | undefined | re
 
 function renderContent(content: HtmlContent): string {
   if (content === false || content === null || content === undefined) return '';
-  if (typeof content !== 'object') return String(content).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+  if (typeof content !== 'object')
+    return String(content).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
   return 'markup' in content ? content.markup : content.map(renderContent).join('');
 }
 

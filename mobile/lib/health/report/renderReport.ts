@@ -3,7 +3,7 @@ import { findLatestWeighing } from '@pawmanac/core/health/measurements';
 import { formatCalendarDate, formatInstant, joinDetails } from '../../format';
 import { i18n } from '../../i18n';
 import { formatPetAge } from '../../pets/display';
-import { formatDateRange, formatMeasure } from '../display';
+import { formatMeasure } from '../display';
 import { getIdentityFacts, type Fact } from '../petFacts';
 import { renderChartFigure } from './chartFigure';
 import { buildHtml, type Html, type HtmlContent } from './html';
@@ -29,7 +29,10 @@ function listPetFacts({ diary: { pet, measurements }, units, now }: ReportInput)
       label: i18n.t('vetReport.latestWeight'),
       value: weighing ? appendDate(formatMeasure('weightKg', weighing.weightKg, units), weighing.date) : '',
     },
-    { label: i18n.t('pets.fields.status'), value: appendDate(i18n.t(`pets.statuses.${pet.status}`), pet.deathDate) },
+    {
+      label: i18n.t('pets.fields.status'),
+      value: appendDate(i18n.t(`pets.statuses.${pet.status}`), pet.deathDate),
+    },
     chipNo,
     { label: i18n.t('pets.fields.vetContact'), value: pet.vetContact },
   ];
@@ -46,10 +49,20 @@ export function getReportTitle({ diary, options }: ReportInput): string {
 
 /** A self-contained HTML document: it loads nothing, so it prints offline. */
 export function renderReport(input: ReportInput): string {
-  const { diary: { pet }, options, now } = input;
-  const facts = listPetFacts(input).map(({ label, value }) => buildHtml`<div><dt>${label}</dt><dd>${value}</dd></div>`);
+  const {
+    diary: { pet },
+    options,
+    now,
+  } = input;
+  const facts = listPetFacts(input).map(
+    ({ label, value }) => buildHtml`<div><dt>${label}</dt><dd>${value}</dd></div>`,
+  );
   const allergies = pet.allergies && buildHtml`<p class="warning text">${pet.allergies}</p>`;
   const figures = listReportCharts(input).map(renderChartFigure);
+  const period = i18n.t('vetReport.dateRange', {
+    start: formatCalendarDate(options.startDate),
+    end: formatCalendarDate(options.endDate),
+  });
   const noneRecorded = i18n.t('vetReport.noneRecorded');
   const noneInPeriod = i18n.t('vetReport.noneInPeriod');
 
@@ -68,7 +81,7 @@ export function renderReport(input: ReportInput): string {
         <h1>${pet.name}</h1>
       </div>
       <div class="dates">
-        <strong>${formatDateRange(options.startDate, options.endDate)}</strong>
+        <strong>${period}</strong>
         ${renderNote(i18n.t('vetReport.created', { date: formatInstant(now, 'date') }))}
       </div>
     </header>

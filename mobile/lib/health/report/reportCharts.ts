@@ -28,12 +28,16 @@ function listVitalCharts({ diary, options, recordTypes, rangeContext }: ReportIn
     return {
       title: type.name,
       trend,
-      bandCaption: ranges ? `${i18n.t(`vitals.range.sources.${ranges.source}`)} ${formatVitalRanges(ranges, trend.unit)}` : '',
+      bandCaption: ranges
+        ? `${i18n.t(`vitals.range.sources.${ranges.source}`)} ${formatVitalRanges(ranges, trend.unit)}`
+        : '',
     };
   });
 }
 
 /** One chart for each measure and record type that has a value in the period. */
 export function listReportCharts(input: ReportInput): ReportChart[] {
-  return [...listMeasureCharts(input), ...listVitalCharts(input)].filter(({ trend }) => trend.lines[0].points.length > 0);
+  return [...listMeasureCharts(input), ...listVitalCharts(input)].filter(
+    ({ trend }) => trend.lines[0].points.length > 0,
+  );
 }

@@ -6,6 +6,8 @@ export const reportFormDefinition = defineInput({
   schema: z.object({ startDate: dateField, endDate: dateField, includesNotes: z.boolean() }),
   checkRules({ startDate = '', endDate = '' }) {
     if (startDate <= endDate) return [];
-    return [{ field: 'endDate', message: 'must not precede startDate', translationKey: 'vetReport.endBeforeStart' }];
+    return [
+      { field: 'endDate', message: 'must not precede startDate', translationKey: 'vetReport.endBeforeStart' },
+    ];
   },
 });

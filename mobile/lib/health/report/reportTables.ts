@@ -1,11 +1,16 @@
 import { toCalendarDate } from '@pawmanac/core/dates/calendarDate';
 import type { Entity } from '@pawmanac/core/entities/entity';
-import { listTimelineRecords, listTreatments, summarizeMedicines, type MedicineSummary } from '@pawmanac/core/health/report';
+import {
+  listTimelineRecords,
+  listTreatments,
+  summarizeMedicines,
+  type MedicineSummary,
+} from '@pawmanac/core/health/report';
 import { describeSchedule } from '../../care/display';
 import { formatInstant, formatNumber, joinDetails } from '../../format';
 import { i18n } from '../../i18n';
 import { formatRecordValue } from '../../records/display';
-import { formatDateRange } from '../display';
+import { formatStartDate } from '../display';
 import { buildHtml, type Html, type HtmlContent } from './html';
 import type { ReportInput } from './reportInput';
 
@@ -21,10 +26,17 @@ export function renderNote(text: string | false | undefined): HtmlContent {
 }
 
 /** Undefined without rows. */
-function renderTable(columns: readonly TableColumn[], rows: readonly (readonly HtmlContent[])[]): Html | undefined {
+function renderTable(
+  columns: readonly TableColumn[],
+  rows: readonly (readonly HtmlContent[])[],
+): Html | undefined {
   if (rows.length === 0) return undefined;
-  const headings = columns.map(({ title, widthPercent }) => buildHtml`<th style="width: ${widthPercent}%">${title}</th>`);
-  const bodyRows = rows.map((cells) => buildHtml`<tr>${cells.map((cell) => buildHtml`<td class="text">${cell}</td>`)}</tr>`);
+  const headings = columns.map(
+    ({ title, widthPercent }) => buildHtml`<th style="width: ${widthPercent}%">${title}</th>`,
+  );
+  const bodyRows = rows.map(
+    (cells) => buildHtml`<tr>${cells.map((cell) => buildHtml`<td class="text">${cell}</td>`)}</tr>`,
+  );
   return buildHtml`<table><thead><tr>${headings}</tr></thead><tbody>${bodyRows}</tbody></table>`;
 }
 
@@ -36,19 +48,30 @@ function formatTimes(instants: readonly string[]): string {
   ]);
 }
 
-function renderMedicineCell({ name, medicine, givenDoses, missedTimes, possibleDoubleTimes }: MedicineSummary): HtmlContent {
+function renderMedicineCell({
+  name,
+  medicine,
+  givenDoses,
+  missedTimes,
+  possibleDoubleTimes,
+}: MedicineSummary): HtmlContent {
   const hasOtherDoses = givenDoses.some((dose) => dose !== medicine?.dose);
   return [
     buildHtml`<strong>${joinDetails([name, medicine?.dose])}</strong>`,
     renderNote(medicine?.instructions),
     renderNote(hasOtherDoses && i18n.t('vetReport.givenDoses', { doses: joinDetails(givenDoses) })),
-    renderNote(missedTimes.length > 0 && i18n.t('vetReport.missedDoses', { times: formatTimes(missedTimes) })),
-    renderNote(possibleDoubleTimes.length > 0 && i18n.t('vetReport.possibleDoubles', { times: formatTimes(possibleDoubleTimes) })),
+    renderNote(
+      missedTimes.length > 0 && i18n.t('vetReport.missedDoses', { times: formatTimes(missedTimes) }),
+    ),
+    renderNote(
+      possibleDoubleTimes.length > 0 &&
+        i18n.t('vetReport.possibleDoubles', { times: formatTimes(possibleDoubleTimes) }),
+    ),
   ];
 }
 
 function renderScheduleCell(medicine: Entity<'medicine'>): HtmlContent {
-  return [describeSchedule(medicine), renderNote(formatDateRange(medicine.startDate, medicine.endDate))];
+  return [describeSchedule(medicine), renderNote(formatStartDate(medicine.startDate))];
 }
 
 export function renderMedicineTable({ diary, options, now }: ReportInput): Html | undefined {
