@@ -10,9 +10,10 @@ import type { SyncRow } from './protocol';
 import { validateResentRow } from './validateResentRow';
 import type { WorkingSet } from './workingSet';
 
-/** Portions and the copies of custom record types. */
+const PROJECTED_TYPES: readonly EntityType[] = ['expensePortion', 'recordType'];
+
 function isProjected(type: EntityType, row: SyncRow, userId: string): boolean {
-  return row.space !== userId && (ENTITY_POLICIES[type].writer === 'server' || type === 'recordType');
+  return row.space !== userId && PROJECTED_TYPES.includes(type);
 }
 
 function assertBelongsInSpace(type: EntityType, row: SyncRow, userId: string): void {
@@ -70,6 +71,11 @@ export function applyResentRow(rows: WorkingSet, input: SyncRow, context: WriteC
   if (stored && (stored.data.purged || isProjected(type, stored, userId))) return;
 
   const { authorId } = (stored ?? resent).data;
+  if (ENTITY_POLICIES[type].writer === 'server' && !isProjected(type, resent, userId)) {
+    // No device can vouch for a row such as a handover offer. A tombstone takes it off the devices that hold it.
+    if (!stored) rows.putRow({ ...resent, data: { authorId, deleted: true, purged: true } });
+    return;
+  }
   if (role !== 'owner' && authorId !== userId && !canChangeRow({ type, authorId }, userId, role))
     throw new AppError('forbidden', `id: role ${role} may not write ${type} ${resent.id}`);
 

@@ -78,7 +78,12 @@ export async function openSession({
   const storage = await openStorage(user.id);
   const releaseLock = await acquireSessionLock();
   const mediaFiles = openMediaFiles({ userId: user.id, apiUrl, token });
-  const api = createApiClient({ apiUrl, token, onUnauthorized: () => void endSession('expired') });
+  const api = createApiClient({
+    apiUrl,
+    token,
+    onUnauthorized: () => void endSession('expired'),
+    onAccountDeleted: () => void endSession('signedOut'),
+  });
   const channel = openInstanceChannel<InstanceMessage>(user.id, handleMessage);
   const diary = new LocalDiary(store, storage, (change) => {
     channel.postMessage({ kind: 'changed', change });

@@ -1,4 +1,4 @@
-import { isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { deleteAccount } from '../account/deleteAccount';
 import type { ServerContext } from '../context';
 import type { Connection } from '../db/connection';
@@ -8,6 +8,7 @@ import { mediaDeletions } from '../db/schema/cleanup';
 import { operatorSessions } from '../db/schema/operators';
 import { syncRows } from '../db/schema/sync';
 import type { ProductionContext } from '../openContext';
+import { saveOffer } from '../sharing/handover';
 import { changeSpaces } from '../spaces/commit';
 import { repeatHandover, repeatRemoval } from '../spaces/repeatChanges';
 import type { LoggedChange } from './readLoggedChanges';
@@ -15,6 +16,16 @@ import type { LoggedChange } from './readLoggedChanges';
 /** The backup holds credentials that have been used or revoked since. */
 async function deleteCredentials(connection: Connection): Promise<void> {
   for (const table of [tokens, oneTimeCodes, invites, operatorSessions]) await connection.delete(table);
+}
+
+/** An offer that is open in the backup can have been withdrawn since. */
+async function withdrawHandoverOffers(context: ProductionContext): Promise<void> {
+  const offers = await context.database.connection
+    .select({ petId: syncRows.space, userId: sql<string>`${syncRows.data} ->> 'authorId'` })
+    .from(syncRows)
+    .where(and(eq(syncRows.type, 'handover'), isNotNull(sql`${syncRows.data} ->> 'toUserId'`)));
+  for (const offer of offers)
+    await changeSpaces(context, [offer.petId], (stores) => saveOffer(stores, offer, null, context.getTime()));
 }
 
 /** Keeps the clean-up from purging what a user has restored since the backup, before their device heals it. */
@@ -45,6 +56,7 @@ export async function repairDatabase(
 ): Promise<void> {
   const { connection } = context.database;
   await deleteCredentials(connection);
+  await withdrawHandoverOffers(context);
   await restartRetention(connection, new Date(context.getTime()));
   await repeatChanges(context, changes);
 }

@@ -45,7 +45,7 @@ export async function compareCursor(
   }));
 
   const signingKey = memberSpaces.find(({ id }) => id === userId)?.signingKey;
-  if (!signingKey) throw new AppError('unauthorized', 'Authorization: the account was deleted');
+  if (!signingKey) throw new AppError('account_deleted', 'Authorization: the account was deleted');
   if (since !== '' && !isCursorSigned(since, signingKey))
     throw new AppError('invalid', 'since: the cursor was not issued to this user');
 

@@ -1,5 +1,5 @@
-import { AppError } from '@pawmanac/core/errors';
 import type { PullReply } from '@pawmanac/core/sync/protocol';
+import { createTokenError } from '../auth/authenticate';
 import type { ServerContext } from '../context';
 import type { Stores } from '../db/stores';
 import { compareCursor } from './compareCursor';
@@ -17,7 +17,7 @@ export type Page = Omit<PullReply, 'rows' | 'serverTime'> & { rowFragments: stri
 async function readPage(stores: Stores, { tokenHash, since, limit }: PullRequest): Promise<Page> {
   // Read under the snapshot: the token can end, and the user can change, while a pull waits.
   const user = (await stores.auth.findToken(tokenHash))?.user;
-  if (!user) throw new AppError('unauthorized', 'Authorization: bearer token was revoked');
+  if (!user) throw await createTokenError(stores, tokenHash);
   const {
     cursor: previous,
     signingKey,

@@ -82,10 +82,14 @@ describe('entries written after the backup', () => {
 });
 
 describe('after-restore', () => {
-  let removal, handover, invite;
+  let removal, handover, openOffer, invite;
 
   beforeAll(async () => {
     [removal, handover] = [await createSharedPet(server), await createSharedPet(server)];
+    openOffer = await createSharedPet(server);
+    await openOffer.owner.createResource(`/pets/${openOffer.pet.id}/handover`, {
+      userId: openOffer.carer.user.id,
+    });
     invite = await removal.owner.createResource('/invites', { petId: removal.pet.id });
     await deployment.postgres.createBackup();
 
@@ -107,6 +111,14 @@ describe('after-restore', () => {
     const stranger = await createAccount(server);
 
     expect(await stranger.request('POST', '/invites/redeem', { code: invite.code })).toMatchObject({
+      status: 404,
+    });
+  });
+
+  test('withdraws every handover offer', async () => {
+    const carer = await signInAgain(openOffer.carer);
+
+    expect(await carer.request('POST', `/pets/${openOffer.pet.id}/handover/accept`)).toMatchObject({
       status: 404,
     });
   });

@@ -172,6 +172,16 @@ describe('POST /sync/heal', () => {
     expect(await owner.listItems('/pets')).toHaveLength(1);
   });
 
+  test('ignores a handover offer', async () => {
+    const data = { authorId: carer.user.id, toUserId: carer.user.id };
+
+    await requestHealing(carer, carerDevice, {
+      rows: [{ id: randomUUID(), type: 'handover', data, stamps: {} }],
+    });
+
+    expect(await carer.request('POST', `/pets/${pet.id}/handover/accept`)).toMatchObject({ status: 404 });
+  });
+
   test('ignores a carer’s removals', async () => {
     await setCarer(server, pet.id, outsider);
     const removals = [{ userId: outsider.user.id, leftAt: new Date().toISOString() }];
