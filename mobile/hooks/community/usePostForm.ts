@@ -1,0 +1,66 @@
+import { newPostSchema, type NewPost } from '@pawmanac/core/community/schemas';
+import type { Attachment } from '@pawmanac/core/media/keys';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SheetProps } from '@/lib/features';
+import { communityApi } from '@/redux/community/api';
+import { uploadPhoto } from '@/redux/community/uploadPhoto';
+import { useSheetForm, type SheetSubmission } from '../forms/useSheetForm';
+import type { ValidatedForm } from '../forms/useValidatedForm';
+import { useOverlays } from '../useOverlays';
+import { useSession } from '../useSession';
+
+interface PostValues {
+  /** Empty until the first attempt. It is then part of the draft, so that a retry cannot post twice. */
+  id: string;
+  text: string;
+  photos: Attachment[];
+}
+
+type PostForm = ValidatedForm<PostValues> & SheetSubmission;
+
+export function usePostForm({ kind, parentId, photo, onPublished }: SheetProps['composer']): { form: PostForm; uploadedFraction: number } {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { showToast } = useOverlays();
+  const [publishPost] = communityApi.usePublishPostMutation();
+  const [deletePost] = communityApi.useDeletePostMutation();
+  const [uploadedFraction, setUploadedFraction] = useState(0);
+  const uploadedKeys = useRef(new Set<string>());
+
+  async function uploadPhotos(photos: readonly Attachment[]): Promise<void> {
+    setUploadedFraction(0);
+    for (const [index, attachment] of photos.entries()) {
+      if (uploadedKeys.current.has(attachment.key)) continue;
+      await uploadPhoto(session, attachment, (fraction) => setUploadedFraction((index + fraction) / photos.length));
+      uploadedKeys.current.add(attachment.key);
+    }
+  }
+
+  async function sendPost(post: NewPost, id: string, keepId: (id: string) => void): Promise<void> {
+    keepId(id);
+    const { error } = await publishPost({ ...post, id });
+    if (!error) return;
+    if (error.code !== 'conflict') throw error;
+    // An earlier attempt arrived although its reply did not, and the draft has been edited since.
+    await deletePost(id).unwrap();
+    await sendPost(post, session.createId(), keepId);
+  }
+
+  // A card's image gets a new key on each capture, so all cards share one draft.
+  const subject = parentId ?? (photo?.localUri ? 'card' : photo?.key) ?? '';
+  const form: PostForm = useSheetForm<PostValues, typeof newPostSchema>({
+    draftKey: `composer:${kind}:${subject}`,
+    defaultValues: { id: '', text: '', photos: photo ? [photo] : [] },
+    definition: { schema: newPostSchema },
+    toInput: ({ text, photos }) => ({ kind, parentId, text, mediaKeys: photos.map(({ key }) => key) }),
+    async onSubmit(post, { id, photos }) {
+      await uploadPhotos(photos);
+      await sendPost(post, id || session.createId(), (attemptedId) => form.setValue('id', attemptedId));
+      showToast({ message: t('community.composer.published') });
+      onPublished?.();
+    },
+  });
+
+  return { form, uploadedFraction };
+}
