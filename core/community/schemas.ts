@@ -26,7 +26,7 @@ export type NewPost = z.output<typeof newPostSchema>;
 
 export const postListQuerySchema = z
   .object({
-    /** Ignored when `parentId` selects a question's answers. */
+    /** Ignored when `parentId` selects answers or `q` selects questions. */
     kind: z.enum(POST_KINDS).default('post'),
     parentId: idField.optional(),
     filter: z.enum(POST_FILTERS).default('all'),

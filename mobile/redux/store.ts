@@ -1,5 +1,11 @@
 import type { User } from '@pawmanac/core/accounts/user';
-import { combineSlices, configureStore, createDynamicMiddleware, type Middleware, type Reducer } from '@reduxjs/toolkit';
+import {
+  combineSlices,
+  configureStore,
+  createDynamicMiddleware,
+  type Middleware,
+  type Reducer,
+} from '@reduxjs/toolkit';
 import type { ApiClient } from '@/services/api/client';
 import { createAccountReducer } from './accountSlice';
 import { catalogSlice } from './catalogSlice';
@@ -32,7 +38,11 @@ export function createStore(user: User) {
     reducer,
     // Both development checks walk the whole diary on every action.
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }).concat(dynamicMiddleware.middleware),
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(dynamicMiddleware.middleware),
   });
 
   /** Adds an RTK Query API on its first use, which keeps that library out of what loads before Home. */

@@ -65,7 +65,7 @@ export async function readPostPage(
   const queryTerms = q ? listQueryTerms(q) : undefined;
   if (queryTerms?.length === 0) return { items: [], next: null };
   return readPage(stores, viewerId, after, {
-    kind,
+    kind: queryTerms ? 'question' : kind,
     authorId: filter === 'mine' ? viewerId : undefined,
     isUnanswered: filter === 'unanswered',
     queryTerms,

@@ -1,9 +1,15 @@
 import { addReports, createPost, uploadImage } from '../support/community';
 import { fillField, getButton, listAxeViolations, openTab, saveSheet } from './support/actions';
 import { choosePostAction, createMember, followLink, getPostCard, test } from './support/community';
+import { lookUpCode } from './support/drugs';
 import { expect } from './support/fixtures';
 
-test('three reports hide a post and the operator restores it', async ({ server, account, openApp, backOffice }) => {
+test('three reports hide a post and the operator restores it', async ({
+  server,
+  account,
+  openApp,
+  backOffice,
+}) => {
   const text = '<script>document.title = "ran"</script> Reported post';
   const author = await createMember(server, 'Author');
   const post = await createPost(author, { text, mediaKeys: [await uploadImage(author)] });
@@ -29,7 +35,11 @@ test('three reports hide a post and the operator restores it', async ({ server, 
   await expect(getPostCard(readerPage, text)).toBeVisible();
 });
 
-test('the operator publishes a coupon and the app copies its code', async ({ account, openApp, backOffice }) => {
+test('the operator publishes a coupon and the app copies its code', async ({
+  account,
+  openApp,
+  backOffice,
+}) => {
   await followLink(backOffice, 'Coupons');
   await followLink(backOffice, 'Add coupon');
   await backOffice.getByLabel('Title').fill('10% off litter');
@@ -46,13 +56,55 @@ test('the operator publishes a coupon and the app copies its code', async ({ acc
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('LITTER10');
 });
 
+test('the operator adds a drug for a missed scan and the app finds it', async ({
+  account,
+  openApp,
+  backOffice,
+}) => {
+  const page = await openApp(account, 'scan');
+  await lookUpCode(page, 'missed-4711');
+  await expect(page.getByText('Product not found')).toBeVisible();
+
+  await followLink(backOffice, 'Missed scans');
+  await backOffice.getByRole('row', { name: 'MISSED-4711' }).getByRole('link', { name: 'Add drug' }).click();
+  await backOffice.getByLabel('Name').fill('Example ear drops');
+  await getButton(backOffice, 'Save').click();
+  await expect(backOffice.getByRole('status')).toHaveText('Saved.');
+
+  await page.reload();
+  await lookUpCode(page, 'missed-4711');
+  await expect(page.getByText('Example ear drops')).toBeVisible();
+});
+
+test('an edited taboo reaches a device that has the old list', async ({ account, openApp, backOffice }) => {
+  const page = await openApp(account, 'kitchen/taboos');
+  await page.getByRole('searchbox').fill('garlic');
+  await expect(page.getByText('Garlic', { exact: true })).toBeVisible();
+
+  await followLink(backOffice, 'Taboo foods');
+  await followLink(backOffice, 'Edit Garlic cat, dog');
+  const reason = backOffice.getByLabel('Reason', { exact: true });
+  await reason.fill(`${await reason.inputValue()} Edited by the operator.`);
+  expect(await listAxeViolations(backOffice)).toEqual([]);
+  await getButton(backOffice, 'Save').click();
+  await expect(backOffice.getByRole('status')).toHaveText('Saved.');
+
+  await page.reload();
+  await page.getByRole('searchbox').fill('garlic');
+  await expect(page.getByText('Edited by the operator.')).toBeVisible();
+});
+
 test('a CSV import is previewed with its errors before it is saved', async ({ backOffice }) => {
   const csv = 'species,breed,minKg,maxKg\ncat,Imported breed,3,5\nhorse,Refused breed,1,2';
   await followLink(backOffice, 'Weight references');
   await followLink(backOffice, 'Import CSV');
-  await backOffice.getByLabel('CSV file').setInputFiles({ name: 'weights.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
+  await backOffice
+    .getByLabel('CSV file')
+    .setInputFiles({ name: 'weights.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
   await getButton(backOffice, 'Preview').click();
-  await expect(backOffice.getByRole('row', { name: '3 species: Choose from: cat, dog, other.' })).toBeVisible();
+  await expect(
+    backOffice.getByRole('row', { name: '3 species: Choose from: cat, dog, other.' }),
+  ).toBeVisible();
   await getButton(backOffice, 'Import 1 row').click();
   await backOffice.getByRole('searchbox').fill('imported breed');
   await getButton(backOffice, 'Search').click();

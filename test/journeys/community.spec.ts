@@ -1,12 +1,29 @@
 import { readFileSync } from 'node:fs';
 import { createAnswer, createPost, createQuestion } from '../support/community';
-import { CAT_PHOTO_PATH, chooseFiles, chooseOption, disconnectApi, fillField, getButton, getSheet, getVisibleText, listAxeViolations, openTab, saveSheet } from './support/actions';
+import {
+  CAT_PHOTO_PATH,
+  chooseFiles,
+  chooseOption,
+  disconnectApi,
+  fillField,
+  getButton,
+  getSheet,
+  getVisibleText,
+  listAxeViolations,
+  openTab,
+  saveSheet,
+} from './support/actions';
 import { choosePostAction, createMember, getPostCard } from './support/community';
 import { expect, test } from './support/fixtures';
 
-const listOwnTexts = async (account) => (await account.listItems('/posts?filter=mine')).map(({ text }) => text);
+const listOwnTexts = async (account) =>
+  (await account.listItems('/posts?filter=mine')).map(({ text }) => text);
 
-test('a first post with images needs a name and the guidelines, and reaches a reader', async ({ server, account, openApp }) => {
+test('a first post with images needs a name and the guidelines, and reaches a reader', async ({
+  server,
+  account,
+  openApp,
+}) => {
   const page = await openApp(account);
   await openTab(page, 'Community');
   await getButton(page, 'New post').click();
@@ -30,25 +47,38 @@ test('markup in a post is text', async ({ account, openApp }) => {
   await expect(getVisibleText(await openApp(account, 'community'), text)).toBeVisible();
 });
 
-for (const [description, finalText] of [['as it is', 'Lost reply'], ['after an edit', 'Lost reply, edited']]) {
-  test(`a post whose reply was lost keeps its draft, and a retry ${description} posts once`, async ({ server, openApp }) => {
-    const author = await createMember(server, 'Author');
-    const page = await openApp(author, 'community');
+test.describe('after the reply to a post is lost and the form is reopened', () => {
+  let author, page;
+
+  test.beforeEach(async ({ server, openApp }) => {
+    author = await createMember(server, 'Author');
+    page = await openApp(author, 'community');
     await getButton(page, 'New post').click();
     await fillField(page, 'Your post', 'Lost reply');
-    server.setFault(({ method, path }) => (method === 'POST' && path === '/posts' ? { kind: 'dropReply' } : undefined));
+    server.setFault(({ method, path }) =>
+      method === 'POST' && path === '/posts' ? { kind: 'dropReply' } : undefined,
+    );
     await getButton(page, 'Post').click();
     await expect(getSheet(page).getByRole('alert')).toContainText('Can’t connect');
     server.setFault(undefined);
-
     await getButton(page, 'Close').click();
     await getButton(page, 'New post').click();
-    await expect(page.getByLabel('Your post')).toHaveValue('Lost reply');
-    await fillField(page, 'Your post', finalText);
-    await saveSheet(page, 'Post');
-    expect(await listOwnTexts(author)).toEqual([finalText]);
   });
-}
+
+  test('the draft is kept and a retry posts once', async () => {
+    await expect(page.getByLabel('Your post')).toHaveValue('Lost reply');
+    await saveSheet(page, 'Post');
+    expect(await listOwnTexts(author)).toEqual(['Lost reply']);
+  });
+
+  test('an edited draft becomes a second post only after a warning', async () => {
+    await fillField(page, 'Your post', 'Edited');
+    await getButton(page, 'Post').click();
+    await expect(getSheet(page).getByRole('alert')).toContainText('Your earlier version was posted');
+    await saveSheet(page, 'Post');
+    expect(await listOwnTexts(author)).toEqual(['Edited', 'Lost reply']);
+  });
+});
 
 test('scrolling loads older posts', async ({ account, openApp }) => {
   for (let index = 1; index <= 30; index++) await createPost(account, { text: `Scrolled post ${index}.` });
@@ -96,7 +126,9 @@ test("a diary photo is posted without its record's text", async ({ server, openA
   await getButton(page, 'Open photo 1').click();
   await getButton(page, 'Post to community').click();
   await saveSheet(page, 'Post');
-  expect(await author.listItems('/posts?filter=mine')).toMatchObject([{ text: '', mediaKeys: [expect.not.stringContaining(key)] }]);
+  expect(await author.listItems('/posts?filter=mine')).toMatchObject([
+    { text: '', mediaKeys: [expect.not.stringContaining(key)] },
+  ]);
 });
 
 test('a question gets an answer, which is marked as new and then accepted', async ({ server, openApp }) => {
@@ -140,7 +172,11 @@ test('questions are narrowed by search and filters', async ({ server, account, o
   await expect(rows).toHaveText([/体内/]);
 });
 
-test('a blocked author disappears until they are unblocked in Profile', async ({ server, account, openApp }) => {
+test('a blocked author disappears until they are unblocked in Profile', async ({
+  server,
+  account,
+  openApp,
+}) => {
   const { text } = await createPost(await createMember(server, 'Spammer'), { text: 'Unwanted advert' });
   const page = await openApp(account, 'community');
   await choosePostAction(page, text, 'Block Spammer');
@@ -155,7 +191,11 @@ test('a blocked author disappears until they are unblocked in Profile', async ({
 });
 
 for (const section of ['Feed', 'Q&A', 'Coupons']) {
-  test(`${section} says Offline, then shows progress during a slow retry`, async ({ server, account, openApp }) => {
+  test(`${section} says Offline, then shows progress during a slow retry`, async ({
+    server,
+    account,
+    openApp,
+  }) => {
     disconnectApi(server);
     const page = await openApp(account, 'community');
     const offlineHeading = page.getByRole('heading', { name: 'Offline' });

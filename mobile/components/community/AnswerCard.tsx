@@ -32,7 +32,9 @@ export function AnswerCard({ answer, question, isNew }: AnswerCardProps): ReactN
       tags={
         (isAccepted || isNew) && (
           <Row isWrapping>
-            {isAccepted && <Tag tone="brand" icon="checkmark-circle" label={t('community.answers.accepted')} />}
+            {isAccepted && (
+              <Tag tone="brand" icon="checkmark-circle" label={t('community.answers.accepted')} />
+            )}
             {isNew && <Tag tone="measure" icon="notifications" label={t('community.answers.new')} />}
           </Row>
         )

@@ -24,7 +24,9 @@ function BlockedUserRow({ userId, displayName }: BlockedUser): ReactNode {
         variant="secondary"
         label={t('community.blocks.unblock')}
         accessibilityLabel={t('community.blocks.unblockNamed', { name })}
-        onPress={() => void showOutcome(unblockUser(userId), { message: t('community.blocks.unblocked', { name }) })}
+        onPress={() =>
+          void showOutcome(unblockUser(userId), { message: t('community.blocks.unblocked', { name }) })
+        }
         isBusy={isLoading}
         isCompact
       />
@@ -43,7 +45,13 @@ export function BlockedUsersView(): ReactNode {
           request={request}
           keyExtractor={({ userId }) => userId}
           renderItem={(blockedUser) => <BlockedUserRow {...blockedUser} />}
-          emptyNotice={<EmptyNotice icon="account-heart-outline" title={t('community.blocks.emptyTitle')} message={t('community.blocks.emptyMessage')} />}
+          emptyNotice={
+            <EmptyNotice
+              icon="account-heart-outline"
+              title={t('community.blocks.emptyTitle')}
+              message={t('community.blocks.emptyMessage')}
+            />
+          }
         />
       </Column>
     </StackPage>

@@ -11,8 +11,17 @@ export function CommunityProfileSection(): ReactNode {
   const { openSheet } = useOverlays();
   return (
     <Section title={t('community.title')}>
-      <ListRow icon="account-cancel" tone="neutral" title={t('community.blocks.title')} onPress={() => navigation.navigate('BlockedUsers')} />
-      <ListRow icon="account-group" title={t('community.guidelines.title')} onPress={() => openSheet('guidelines', {})} />
+      <ListRow
+        icon="account-cancel"
+        tone="neutral"
+        title={t('community.blocks.title')}
+        onPress={() => navigation.navigate('BlockedUsers')}
+      />
+      <ListRow
+        icon="account-group"
+        title={t('community.guidelines.title')}
+        onPress={() => openSheet('guidelines', {})}
+      />
     </Section>
   );
 }

@@ -22,7 +22,8 @@ export function CommunityView(): ReactNode {
   const [section, setSection] = useState<SectionName>('feed');
   const refreshAll = useCommunityRefresh();
   const pollingInterval = useIsFocused() ? MINUTE_MS : 0;
-  const newAnswerCount = communityApi.useGetStatusQuery(undefined, { pollingInterval }).data?.newAnswerCount ?? 0;
+  const newAnswerCount =
+    communityApi.useGetStatusQuery(undefined, { pollingInterval }).data?.newAnswerCount ?? 0;
   const newAnswerMark = newAnswerCount > 0 && t('community.questions.newCount', { count: newAnswerCount });
 
   return (

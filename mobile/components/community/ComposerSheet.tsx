@@ -15,7 +15,11 @@ import { EmptyNotice } from '../ui/EmptyNotice';
 import { GuidelinesSheet } from './GuidelinesSheet';
 import { RequestNotice } from './RequestNotice';
 
-const ICONS: Record<PostKind, SubjectIconName> = { post: 'image-edit', question: 'comment-question', answer: 'comment-text' };
+const ICONS: Record<PostKind, SubjectIconName> = {
+  post: 'image-edit',
+  question: 'comment-question',
+  answer: 'comment-text',
+};
 
 function PostFormSheet(props: SheetProps['composer']): ReactNode {
   const { t } = useTranslation();
@@ -27,17 +31,29 @@ function PostFormSheet(props: SheetProps['composer']): ReactNode {
       ? t('community.composer.uploading', { percent: Math.round(uploadedFraction * 100) })
       : t('community.composer.submit');
   return (
-    <FormSheet form={form} icon={ICONS[kind]} title={t(`community.composer.${kind}.title`)} submitLabel={submitLabel} isBusy={picker.isBusy}>
+    <FormSheet
+      form={form}
+      icon={ICONS[kind]}
+      title={t(`community.composer.${kind}.title`)}
+      submitLabel={submitLabel}
+      isBusy={picker.isBusy}
+    >
       <TextField
         control={form.control}
         name="text"
         label={t(`community.composer.${kind}.label`)}
         placeholder={t(`community.composer.${kind}.placeholder`)}
         hint={t('community.composer.audience')}
+        autoFocus={!props.photo}
         readOnly={form.isSubmitting}
         multiline
       />
-      <PhotosField control={form.control} name="photos" label={t('community.composer.photos')} picker={picker} />
+      <PhotosField
+        control={form.control}
+        name="photos"
+        label={t('community.composer.photos')}
+        picker={picker}
+      />
       {kind === 'question' && <Banner message={t('community.vetNote')} />}
     </FormSheet>
   );
@@ -48,11 +64,20 @@ export function ComposerSheet(props: SheetProps['composer']): ReactNode {
   const { t } = useTranslation();
   const request = communityApi.useGetStatusQuery(undefined);
   const status = request.data;
-  if (status && !status.isSuspended) return status.hasAcceptedGuidelines ? <PostFormSheet {...props} /> : <GuidelinesSheet requiresAcceptance />;
+  if (status && !status.isSuspended)
+    return status.hasAcceptedGuidelines ? (
+      <PostFormSheet {...props} />
+    ) : (
+      <GuidelinesSheet requiresAcceptance />
+    );
   return (
     <Sheet icon={ICONS[props.kind]} title={t(`community.composer.${props.kind}.title`)}>
       {status ? (
-        <EmptyNotice icon="account-cancel-outline" title={t('community.suspendedTitle')} message={t('community.suspendedMessage')} />
+        <EmptyNotice
+          icon="account-cancel-outline"
+          title={t('community.suspendedTitle')}
+          message={t('community.suspendedMessage')}
+        />
       ) : (
         <RequestNotice request={request} />
       )}

@@ -24,7 +24,10 @@ export function CouponCard({ coupon: { title, code, validTo }, today }: CouponCa
 
   async function copyCode(): Promise<void> {
     const isCopied = await setStringAsync(code).catch(() => false);
-    showToast({ message: t(isCopied ? 'community.coupons.copied' : 'community.coupons.copyFailed'), isError: !isCopied });
+    showToast({
+      message: t(isCopied ? 'community.coupons.copied' : 'community.coupons.copyFailed'),
+      isError: !isCopied,
+    });
   }
 
   return (
@@ -39,8 +42,16 @@ export function CouponCard({ coupon: { title, code, validTo }, today }: CouponCa
         </Column>
       </Row>
       <Row style={styles.codeFrame}>
-        <Typography variant="strong" color="heading" selectable style={styles.code}>{code}</Typography>
-        <Button icon="copy-outline" label={t('community.coupons.copy')} accessibilityLabel={t('community.coupons.copyNamed', { code })} onPress={() => void copyCode()} isCompact />
+        <Typography variant="strong" color="heading" selectable style={styles.code}>
+          {code}
+        </Typography>
+        <Button
+          icon="copy-outline"
+          label={t('community.coupons.copy')}
+          accessibilityLabel={t('community.coupons.copyNamed', { code })}
+          onPress={() => void copyCode()}
+          isCompact
+        />
       </Row>
     </Card>
   );

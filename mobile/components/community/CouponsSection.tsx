@@ -16,7 +16,13 @@ export function CouponsSection(): ReactNode {
       request={request}
       keyExtractor={({ id }) => id}
       renderItem={(coupon) => <CouponCard coupon={coupon} today={today} />}
-      emptyNotice={<EmptyNotice icon="ticket-percent-outline" title={t('community.coupons.emptyTitle')} message={t('community.coupons.emptyMessage')} />}
+      emptyNotice={
+        <EmptyNotice
+          icon="ticket-percent-outline"
+          title={t('community.coupons.emptyTitle')}
+          message={t('community.coupons.emptyMessage')}
+        />
+      }
     />
   );
 }

@@ -24,10 +24,20 @@ export function FeedSection(): ReactNode {
         selection={{ kind: 'post' }}
         renderItem={(post) => <PostCard post={post} />}
         emptyNotice={
-          <EmptyNotice icon="image-multiple-outline" title={t('community.feed.emptyTitle')} message={t('community.feed.emptyMessage')} action={{ label: t('community.feed.emptyAction'), onPress: composePost }} />
+          <EmptyNotice
+            icon="image-multiple-outline"
+            title={t('community.feed.emptyTitle')}
+            message={t('community.feed.emptyMessage')}
+            action={{ label: t('community.feed.emptyAction'), onPress: composePost }}
+          />
         }
       />
-      <RoundButton variant="floating" icon="add" label={t('community.composer.post.title')} onPress={composePost} />
+      <RoundButton
+        variant="floating"
+        icon="add"
+        label={t('community.composer.post.title')}
+        onPress={composePost}
+      />
     </>
   );
 }

@@ -21,9 +21,19 @@ export function GuidelinesSheet({ requiresAcceptance }: { requiresAcceptance?: b
   const { t } = useTranslation();
   const showOutcome = useRequestFeedback();
   const [acceptGuidelines, { isLoading }] = communityApi.useAcceptGuidelinesMutation();
-  const acceptButton = <Button label={t('community.guidelines.accept')} isBusy={isLoading} onPress={() => void showOutcome(acceptGuidelines(undefined))} />;
+  const acceptButton = (
+    <Button
+      label={t('community.guidelines.accept')}
+      isBusy={isLoading}
+      onPress={() => void showOutcome(acceptGuidelines(undefined))}
+    />
+  );
   return (
-    <Sheet icon="account-group" title={t('community.guidelines.title')} footer={requiresAcceptance && acceptButton}>
+    <Sheet
+      icon="account-group"
+      title={t('community.guidelines.title')}
+      footer={requiresAcceptance && acceptButton}
+    >
       {GUIDELINES.map(({ name, icon, tone }) => (
         <Row key={name} gap={ROW_GAP} align="flex-start">
           <IconBadge icon={icon} tone={tone} />

@@ -24,13 +24,27 @@ export function LikeButton({ post: { id, isLiked, likeCount } }: { post: Post })
   }
 
   return (
-    <Touchable role="checkbox" aria-checked={isLiked} label={joinDetails([t('community.like'), countLabel])} onPress={toggleLike} style={styles.button}>
+    <Touchable
+      role="checkbox"
+      aria-checked={isLiked}
+      label={joinDetails([t('community.like'), countLabel])}
+      onPress={toggleLike}
+      style={styles.button}
+    >
       <ControlIcon name={isLiked ? 'heart' : 'heart-outline'} color={color} size={22} />
-      <Typography variant="label" color={color}>{countLabel ?? t('community.like')}</Typography>
+      <Typography variant="label" color={color}>
+        {countLabel ?? t('community.like')}
+      </Typography>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingRight: SPACING.lg },
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingRight: SPACING.lg,
+  },
 });

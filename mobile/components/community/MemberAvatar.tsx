@@ -14,11 +14,19 @@ export function MemberAvatar({ userId, name }: { userId: string; name: string })
   const [initial] = name.toUpperCase();
   return (
     <View aria-hidden style={[styles.avatar, { backgroundColor: tones[tone].background }]}>
-      <Typography variant="heading" tone={tone} allowFontScaling={false}>{initial}</Typography>
+      <Typography variant="heading" tone={tone} allowFontScaling={false}>
+        {initial}
+      </Typography>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  avatar: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  avatar: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
 });

@@ -34,10 +34,21 @@ export function PostCard({ post, tags, action }: PostCardProps): ReactNode {
       <Row gap={ROW_GAP} style={styles.header}>
         <MemberAvatar userId={post.authorId} name={name} />
         <Column gap={0} isFlexible>
-          <Typography variant="strong" numberOfLines={1}>{name}</Typography>
-          <Typography variant="caption" color="muted">{formatPostAge(post.createdAt, now)}</Typography>
+          <Typography variant="strong" numberOfLines={1}>
+            {name}
+          </Typography>
+          <Typography variant="caption" color="muted">
+            {formatPostAge(post.createdAt, now)}
+          </Typography>
         </Column>
-        <RoundButton variant="plain" icon="ellipsis-horizontal" label={t('community.menu.title')} onPress={() => openSheet('postMenu', { post })} />
+        <RoundButton
+          // Not recycled: the focus returns here when the menu closes, and must not land on another post.
+          key={post.id}
+          variant="plain"
+          icon="ellipsis-horizontal"
+          label={t('community.menu.title')}
+          onPress={() => openSheet('postMenu', { post })}
+        />
       </Row>
       {post.hidden && <Banner tone="warning" message={t('community.underReviewMessage')} />}
       {tags}

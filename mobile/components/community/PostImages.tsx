@@ -11,7 +11,15 @@ import { Touchable } from '../ui/Touchable';
 function PostImage({ mediaKey, isFullWidth }: { mediaKey: string; isFullWidth: boolean }): ReactNode {
   const thumbnailUri = useMediaUri(mediaKey, 'thumb');
   const fullUri = useMediaUri(isFullWidth ? mediaKey : undefined, 'full');
-  return <Image source={fullUri ?? thumbnailUri} recyclingKey={mediaKey} cachePolicy="memory" accessibilityLabel="" style={useStyles().image} />;
+  return (
+    <Image
+      source={fullUri ?? thumbnailUri}
+      recyclingKey={mediaKey}
+      cachePolicy="memory"
+      accessibilityLabel=""
+      style={useStyles().image}
+    />
+  );
 }
 
 function getCellStyleName(imageCount: number): 'fullCell' | 'halfCell' | 'thirdCell' {

@@ -17,7 +17,9 @@ export function PostList({ selection, ...listProps }: PostListProps): ReactNode 
       items={posts}
       request={request}
       keyExtractor={({ id }) => id}
-      onEndReached={hasNextPage && !request.isFetching && !request.error ? () => void fetchNextPage() : undefined}
+      onEndReached={
+        hasNextPage && !request.isFetching && !request.error ? () => void fetchNextPage() : undefined
+      }
     />
   );
 }

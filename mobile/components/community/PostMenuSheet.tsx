@@ -19,10 +19,19 @@ function AuthorActions({ post }: SheetProps['postMenu']): ReactNode {
 
   async function deleteWithUndo(): Promise<void> {
     const action = { label: t('actions.undo'), onPress: () => void showOutcome(restorePost(post.id)) };
-    if (await showOutcome(deletePost(post.id), { message: t('community.menu.deleted'), action })) closeSheet();
+    if (await showOutcome(deletePost(post.id), { message: t('community.menu.deleted'), action }))
+      closeSheet();
   }
 
-  return <Button variant="dangerSoft" icon="trash-outline" label={t(`community.menu.delete.${post.kind}`)} isBusy={isLoading} onPress={() => void deleteWithUndo()} />;
+  return (
+    <Button
+      variant="dangerSoft"
+      icon="trash-outline"
+      label={t(`community.menu.delete.${post.kind}`)}
+      isBusy={isLoading}
+      onPress={() => void deleteWithUndo()}
+    />
+  );
 }
 
 function ReaderActions({ post }: SheetProps['postMenu']): ReactNode {
@@ -47,9 +56,22 @@ function ReaderActions({ post }: SheetProps['postMenu']): ReactNode {
 
   return (
     <>
-      <Button variant="neutral" icon="flag-outline" label={t('community.report.title')} onPress={openReport} />
-      <Button variant="dangerSoft" icon="ban-outline" label={t('community.blocks.block', { name })} isBusy={isLoading} onPress={() => void blockWithUndo()} />
-      <Typography variant="caption" color="muted" isCentered>{t('community.blocks.explanation')}</Typography>
+      <Button
+        variant="neutral"
+        icon="flag-outline"
+        label={t('community.report.title')}
+        onPress={openReport}
+      />
+      <Button
+        variant="dangerSoft"
+        icon="ban-outline"
+        label={t('community.blocks.block', { name })}
+        isBusy={isLoading}
+        onPress={() => void blockWithUndo()}
+      />
+      <Typography variant="caption" color="muted" isCentered>
+        {t('community.blocks.explanation')}
+      </Typography>
     </>
   );
 }

@@ -19,7 +19,14 @@ export function PostText({ post: { id, kind, text } }: { post: Post }): ReactNod
       <Typography variant={kind === 'question' ? 'strong' : 'body'} selectable>
         {isTruncated ? `${excerpt.trimEnd()}…` : text}
       </Typography>
-      {isTruncated && <Button variant="plain" label={t('community.readMore')} onPress={() => setIsExpanded(true)} isCompact />}
+      {isTruncated && (
+        <Button
+          variant="plain"
+          label={t('community.readMore')}
+          onPress={() => setIsExpanded(true)}
+          isCompact
+        />
+      )}
     </>
   );
 }

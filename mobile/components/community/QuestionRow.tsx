@@ -18,18 +18,30 @@ export function QuestionRow({ question }: { question: Post }): ReactNode {
   const navigation = useAppNavigation();
   const now = useCurrentMinute();
   const { id, text, answerCount, newAnswerIds } = question;
-  const answersLabel = answerCount > 0 ? t('community.answers.count', { count: answerCount }) : t('community.answers.emptyTitle');
-  const newLabel = newAnswerIds.length > 0 && t('community.questions.newCount', { count: newAnswerIds.length });
+  const answersLabel =
+    answerCount > 0
+      ? t('community.answers.count', { count: answerCount })
+      : t('community.answers.emptyTitle');
+  const newLabel =
+    newAnswerIds.length > 0 && t('community.questions.newCount', { count: newAnswerIds.length });
   const solvedLabel = question.acceptedAnswerId !== null && t('community.questions.solved');
   const reviewLabel = question.hidden && t('community.underReview');
 
   return (
-    <Touchable label={joinDetails([text, answersLabel, newLabel, solvedLabel, reviewLabel])} onPress={() => navigation.navigate('Question', { questionId: id })}>
+    <Touchable
+      label={joinDetails([text, answersLabel, newLabel, solvedLabel, reviewLabel])}
+      onPress={() => navigation.navigate('Question', { questionId: id })}
+    >
       <Card>
         <Row gap={ROW_GAP} align="flex-start">
-          <IconBadge icon={solvedLabel ? 'comment-check' : 'comment-question'} tone={solvedLabel ? 'brand' : 'food'} />
+          <IconBadge
+            icon={solvedLabel ? 'comment-check' : 'comment-question'}
+            tone={solvedLabel ? 'brand' : 'food'}
+          />
           <Column gap={SPACING.xs} isFlexible>
-            <Typography variant="strong" numberOfLines={3}>{text}</Typography>
+            <Typography variant="strong" numberOfLines={3}>
+              {text}
+            </Typography>
             <Typography variant="caption" color="muted" numberOfLines={2}>
               {joinDetails([formatMemberName(question.authorName), formatPostAge(question.createdAt, now)])}
             </Typography>

@@ -26,15 +26,29 @@ export function QuestionThread({ question }: { question: Post }): ReactNode {
           <Column gap={SPACING.md} style={styles.header}>
             <PostCard post={question} />
             <Section title={t('community.answers.title')}>
-              <Typography variant="caption" color="muted">{t('community.vetNote')}</Typography>
+              <Typography variant="caption" color="muted">
+                {t('community.vetNote')}
+              </Typography>
             </Section>
           </Column>
         }
-        renderItem={(answer) => <AnswerCard answer={answer} question={question} isNew={newAnswerIds.includes(answer.id)} />}
-        emptyNotice={<EmptyNotice icon="comment-text-outline" title={t('community.answers.emptyTitle')} message={t('community.answers.emptyMessage')} />}
+        renderItem={(answer) => (
+          <AnswerCard answer={answer} question={question} isNew={newAnswerIds.includes(answer.id)} />
+        )}
+        emptyNotice={
+          <EmptyNotice
+            icon="comment-text-outline"
+            title={t('community.answers.emptyTitle')}
+            message={t('community.answers.emptyMessage')}
+          />
+        }
       />
       <View style={styles.footer}>
-        <Button icon="create-outline" label={t('community.composer.answer.title')} onPress={() => openComposer({ kind: 'answer', parentId: question.id })} />
+        <Button
+          icon="create-outline"
+          label={t('community.composer.answer.title')}
+          onPress={() => openComposer({ kind: 'answer', parentId: question.id })}
+        />
       </View>
     </>
   );

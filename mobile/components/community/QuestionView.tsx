@@ -18,13 +18,23 @@ export function QuestionView({ route }: ScreenProps<'Question'>): ReactNode {
   const isUnavailable = request.error?.code === 'not_found' || request.error?.code === 'invalid';
 
   return (
-    <StackPage title={t('community.questions.detailTitle')} actions={<RoundButton variant="hero" icon="refresh" label={t('community.refresh')} onPress={refreshAll} />}>
+    <StackPage
+      title={t('community.questions.detailTitle')}
+      actions={
+        <RoundButton variant="hero" icon="refresh" label={t('community.refresh')} onPress={refreshAll} />
+      }
+    >
       {request.currentData && !isUnavailable ? (
         <QuestionThread question={request.currentData} />
       ) : (
         <PageScroll>
           {isUnavailable ? (
-            <EmptyNotice icon="comment-off-outline" title={t('community.questions.unavailableTitle')} message={t('community.questions.unavailableMessage')} action={{ label: t('community.questions.goBack'), onPress: () => navigation.goBack() }} />
+            <EmptyNotice
+              icon="comment-off-outline"
+              title={t('community.questions.unavailableTitle')}
+              message={t('community.questions.unavailableMessage')}
+              action={{ label: t('community.questions.goBack'), onPress: () => navigation.goBack() }}
+            />
           ) : (
             <RequestNotice request={request} />
           )}

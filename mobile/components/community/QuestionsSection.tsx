@@ -36,7 +36,11 @@ export function QuestionsSection({ newAnswerCount }: { newAnswerCount: number })
   return (
     <>
       <Column gap={SPACING.xs} style={styles.filters}>
-        <SearchInput label={t('community.questions.search')} value={searchText} onChange={(text) => setSearchText(cleanText(text.slice(0, LIMITS.nameLength)))} />
+        <SearchInput
+          label={t('community.questions.search')}
+          value={searchText}
+          onChange={(text) => setSearchText(cleanText(text.slice(0, LIMITS.nameLength)))}
+        />
         <ChipFilter
           label={t('community.questions.filter')}
           options={POST_FILTERS.map((value) => ({ value, label: t(`community.questions.filters.${value}`) }))}
@@ -44,7 +48,11 @@ export function QuestionsSection({ newAnswerCount }: { newAnswerCount: number })
           onChange={setFilter}
         />
         {newAnswerCount > 0 && filter !== 'mine' && !query && (
-          <Banner tone="measure" message={t('community.questions.newAnswerNotice', { count: newAnswerCount })} action={{ label: t('community.questions.show'), onPress: () => setFilter('mine') }} />
+          <Banner
+            tone="measure"
+            message={t('community.questions.newAnswerNotice', { count: newAnswerCount })}
+            action={{ label: t('community.questions.show'), onPress: () => setFilter('mine') }}
+          />
         )}
       </Column>
       <PostList
@@ -53,10 +61,19 @@ export function QuestionsSection({ newAnswerCount }: { newAnswerCount: number })
         selection={{ kind: 'question', filter, q: query }}
         renderItem={(question) => <QuestionRow question={question} />}
         emptyNotice={
-          <EmptyNotice icon="comment-question-outline" title={t(`community.questions.empty.${emptyReason}`)} message={t('community.questions.emptyMessage')} />
+          <EmptyNotice
+            icon="comment-question-outline"
+            title={t(`community.questions.empty.${emptyReason}`)}
+            message={t('community.questions.emptyMessage')}
+          />
         }
       />
-      <RoundButton variant="floating" icon="add" label={t('community.composer.question.title')} onPress={() => openComposer({ kind: 'question', onPublished: showNewestQuestion })} />
+      <RoundButton
+        variant="floating"
+        icon="add"
+        label={t('community.composer.question.title')}
+        onPress={() => openComposer({ kind: 'question', onPublished: showNewestQuestion })}
+      />
     </>
   );
 }

@@ -22,7 +22,14 @@ export interface RemoteListProps<Item> extends Pick<FlashListProps<Item>, 'keyEx
 }
 
 /** A list from the server, with pull to refresh and its loading, offline and empty states. */
-export function RemoteList<Item>({ items, request, renderItem, header, emptyNotice, ...listProps }: RemoteListProps<Item>): ReactNode {
+export function RemoteList<Item>({
+  items,
+  request,
+  renderItem,
+  header,
+  emptyNotice,
+  ...listProps
+}: RemoteListProps<Item>): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { accent } = useTheme().colors;
@@ -36,7 +43,7 @@ export function RemoteList<Item>({ items, request, renderItem, header, emptyNoti
   }
 
   return (
-    <>
+    <View style={styles.frame}>
       {items && request.error && (
         <View style={styles.banner}>
           <StaleContentBanner request={request} />
@@ -48,18 +55,26 @@ export function RemoteList<Item>({ items, request, renderItem, header, emptyNoti
         renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshItems} tintColor={accent} colors={[accent]} />}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refreshItems}
+            tintColor={accent}
+            colors={[accent]}
+          />
+        }
         ListHeaderComponent={header}
         ListEmptyComponent={items ? emptyNotice : <RequestNotice request={request} />}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
       />
       {isSlow && <ActivityIndicator aria-label={t('labels.loading')} color={accent} style={styles.spinner} />}
-    </>
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
+  frame: { flex: 1 },
   banner: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
   content: { ...PAGE_LIST_PADDING, paddingTop: SPACING.sm },
   item: { paddingBottom: ROW_GAP },

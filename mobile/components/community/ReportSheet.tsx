@@ -28,9 +28,26 @@ export function ReportSheet({ post: { id } }: SheetProps['postReport']): ReactNo
     },
   });
   return (
-    <FormSheet form={form} icon="flag" title={t('community.report.title')} submitLabel={t('community.report.submit')}>
-      <ChipField control={form.control} name="category" label={t('community.report.category')} selection="optional" options={CATEGORIES.map((value) => ({ value, label: t(`community.report.categories.${value}`) }))} />
-      <TextField control={form.control} name="reason" label={t('community.report.details')} hint={t('community.report.hint')} multiline />
+    <FormSheet
+      form={form}
+      icon="flag"
+      title={t('community.report.title')}
+      submitLabel={t('community.report.submit')}
+    >
+      <ChipField
+        control={form.control}
+        name="category"
+        label={t('community.report.category')}
+        selection="optional"
+        options={CATEGORIES.map((value) => ({ value, label: t(`community.report.categories.${value}`) }))}
+      />
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('community.report.details')}
+        hint={t('community.report.hint')}
+        multiline
+      />
     </FormSheet>
   );
 }

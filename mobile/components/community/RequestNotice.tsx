@@ -13,7 +13,11 @@ export interface RequestState {
 }
 
 /** Shown in place of content that has not arrived: progress, or the failure with a retry. */
-export function RequestNotice({ request: { isFetching, error, refetch } }: { request: RequestState }): ReactNode {
+export function RequestNotice({
+  request: { isFetching, error, refetch },
+}: {
+  request: RequestState;
+}): ReactNode {
   const { t } = useTranslation();
   if (isFetching || !error) return <LoadingRows />;
   const isOffline = error.code === 'offline';

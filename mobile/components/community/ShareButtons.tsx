@@ -14,7 +14,14 @@ export function PostPhotoButton({ mediaKey }: SlotProps['photoActions']): ReactN
   const { t } = useTranslation();
   const openComposer = useOpenComposer();
   if (isPostMediaKey(mediaKey)) return null;
-  return <RoundButton variant="hero" icon="people" label={t('community.postPhoto')} onPress={() => openComposer({ kind: 'post', photo: { key: mediaKey } })} />;
+  return (
+    <RoundButton
+      variant="hero"
+      icon="people"
+      label={t('community.postPhoto')}
+      onPress={() => openComposer({ kind: 'post', photo: { key: mediaKey } })}
+    />
+  );
 }
 
 export function PostCardButton({ captureImage }: SlotProps['cardActions']): ReactNode {
@@ -35,5 +42,14 @@ export function PostCardButton({ captureImage }: SlotProps['cardActions']): Reac
     setIsCapturing(false);
   }
 
-  return <Button variant="secondary" icon="people-outline" label={t('community.postCard')} onPress={() => void composeCardPost()} isBusy={isCapturing} isFlexible />;
+  return (
+    <Button
+      variant="secondary"
+      icon="people-outline"
+      label={t('community.postCard')}
+      onPress={() => void composeCardPost()}
+      isBusy={isCapturing}
+      isFlexible
+    />
+  );
 }

@@ -48,10 +48,19 @@ export const communityFeature: Feature = {
     guidelines: createLazyComponent(async () => (await importConnected()).ConnectedGuidelinesSheet),
   },
   slots: {
-    photoActions: [{ order: 10, component: createLazyComponent(async () => (await importShareButtons()).PostPhotoButton) }],
-    cardActions: [{ order: 10, component: createLazyComponent(async () => (await importShareButtons()).PostCardButton) }],
+    photoActions: [
+      { order: 10, component: createLazyComponent(async () => (await importShareButtons()).PostPhotoButton) },
+    ],
+    cardActions: [
+      { order: 10, component: createLazyComponent(async () => (await importShareButtons()).PostCardButton) },
+    ],
     profileSections: [
-      { order: 20, component: createLazyComponent(async () => (await import('./CommunityProfileSection')).CommunityProfileSection) },
+      {
+        order: 20,
+        component: createLazyComponent(
+          async () => (await import('./CommunityProfileSection')).CommunityProfileSection,
+        ),
+      },
     ],
   },
 };

@@ -8,7 +8,10 @@ import { useSession } from '../useSession';
 export function useCommunityRefresh(): () => void {
   const { store } = useSession();
   const wasFocusedBefore = useRef(false);
-  const refreshAll = useCallback(() => void store.dispatch(communityApi.util.invalidateTags([...COMMUNITY_TAGS])), [store]);
+  const refreshAll = useCallback(
+    () => void store.dispatch(communityApi.util.invalidateTags([...COMMUNITY_TAGS])),
+    [store],
+  );
 
   useFocusEffect(
     useCallback(() => {

@@ -9,7 +9,9 @@ export function useNewAnswerIds({ id: questionId, newAnswerIds }: Post): readonl
 
   useEffect(() => {
     if (newAnswerIds.length === 0) return;
-    void markAnswersSeen({ questionId, answerIds: newAnswerIds }).then(() => setSeenIds((ids) => [...ids, ...newAnswerIds]));
+    void markAnswersSeen({ questionId, answerIds: newAnswerIds }).then(() =>
+      setSeenIds((ids) => [...ids, ...newAnswerIds]),
+    );
   }, [markAnswersSeen, questionId, newAnswerIds]);
 
   return [...seenIds, ...newAnswerIds];

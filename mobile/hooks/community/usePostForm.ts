@@ -1,4 +1,4 @@
-import { newPostSchema, type NewPost } from '@pawmanac/core/community/schemas';
+import { newPostSchema } from '@pawmanac/core/community/schemas';
 import type { Attachment } from '@pawmanac/core/media/keys';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,12 +19,14 @@ interface PostValues {
 
 type PostForm = ValidatedForm<PostValues> & SheetSubmission;
 
-export function usePostForm({ kind, parentId, photo, onPublished }: SheetProps['composer']): { form: PostForm; uploadedFraction: number } {
+export function usePostForm({ kind, parentId, photo, onPublished }: SheetProps['composer']): {
+  form: PostForm;
+  uploadedFraction: number;
+} {
   const { t } = useTranslation();
   const session = useSession();
   const { showToast } = useOverlays();
-  const [publishPost] = communityApi.usePublishPostMutation();
-  const [deletePost] = communityApi.useDeletePostMutation();
+  const [publishPost, publication] = communityApi.usePublishPostMutation();
   const [uploadedFraction, setUploadedFraction] = useState(0);
   const uploadedKeys = useRef(new Set<string>());
 
@@ -32,19 +34,11 @@ export function usePostForm({ kind, parentId, photo, onPublished }: SheetProps['
     setUploadedFraction(0);
     for (const [index, attachment] of photos.entries()) {
       if (uploadedKeys.current.has(attachment.key)) continue;
-      await uploadPhoto(session, attachment, (fraction) => setUploadedFraction((index + fraction) / photos.length));
+      await uploadPhoto(session, attachment, (fraction) =>
+        setUploadedFraction((index + fraction) / photos.length),
+      );
       uploadedKeys.current.add(attachment.key);
     }
-  }
-
-  async function sendPost(post: NewPost, id: string, keepId: (id: string) => void): Promise<void> {
-    keepId(id);
-    const { error } = await publishPost({ ...post, id });
-    if (!error) return;
-    if (error.code !== 'conflict') throw error;
-    // An earlier attempt arrived although its reply did not, and the draft has been edited since.
-    await deletePost(id).unwrap();
-    await sendPost(post, session.createId(), keepId);
   }
 
   // A card's image gets a new key on each capture, so all cards share one draft.
@@ -54,13 +48,21 @@ export function usePostForm({ kind, parentId, photo, onPublished }: SheetProps['
     defaultValues: { id: '', text: '', photos: photo ? [photo] : [] },
     definition: { schema: newPostSchema },
     toInput: ({ text, photos }) => ({ kind, parentId, text, mediaKeys: photos.map(({ key }) => key) }),
-    async onSubmit(post, { id, photos }) {
-      await uploadPhotos(photos);
-      await sendPost(post, id || session.createId(), (attemptedId) => form.setValue('id', attemptedId));
+    async onSubmit(post, values) {
+      const id = values.id || session.createId();
+      form.setValue('id', id);
+      publication.reset();
+      await uploadPhotos(values.photos);
+      const { error } = await publishPost({ ...post, id });
+      // An earlier attempt arrived although its reply did not, and the draft has been edited since.
+      if (error?.code === 'conflict') form.setValue('id', '');
+      if (error) throw error;
       showToast({ message: t('community.composer.published') });
       onPublished?.();
     },
   });
 
-  return { form, uploadedFraction };
+  const submitError =
+    publication.error?.code === 'conflict' ? t('community.composer.alreadyPosted') : form.submitError;
+  return { form: { ...form, submitError }, uploadedFraction };
 }

@@ -19,6 +19,8 @@ const queryApi = createApi({
   baseQuery: sendRequest,
   tagTypes: COMMUNITY_TAGS,
   refetchOnMountOrArgChange: true,
+  // By default, one slow request would hold up every refresh.
+  invalidationBehavior: 'immediately',
   endpoints: (build) => ({
     listPosts: build.infiniteQuery<PostPage, PostSelection, string>({
       infiniteQueryOptions: { initialPageParam: '', getNextPageParam: ({ next }) => next },
@@ -50,7 +52,9 @@ type CacheUpdate = ThunkAction<void, CacheState, unknown, UnknownAction>;
 function updateCachedPages(updatePage: (page: PostPage) => void): CacheUpdate {
   return (dispatch, getState) => {
     for (const selection of queryApi.util.selectCachedArgsForQuery(getState(), 'listPosts'))
-      dispatch(queryApi.util.updateQueryData('listPosts', selection, ({ pages }) => pages.forEach(updatePage)));
+      dispatch(
+        queryApi.util.updateQueryData('listPosts', selection, ({ pages }) => pages.forEach(updatePage)),
+      );
   };
 }
 
@@ -72,7 +76,11 @@ function removeCachedPosts(request: Promise<unknown>, isRemoved: (post: Post) =>
     page.items = page.items.filter((post) => !isRemoved(post));
   });
   // The mutation's caller reports a failure.
-  return (dispatch) => request.then(() => dispatch(removePosts), () => undefined);
+  return (dispatch) =>
+    request.then(
+      () => dispatch(removePosts),
+      () => undefined,
+    );
 }
 
 export const communityApi = queryApi.injectEndpoints({
@@ -83,7 +91,8 @@ export const communityApi = queryApi.injectEndpoints({
     }),
     deletePost: build.mutation<unknown, string>({
       query: (id) => ({ method: 'delete', url: `/posts/${id}` }),
-      onQueryStarted: (id, { dispatch, queryFulfilled }) => dispatch(removeCachedPosts(queryFulfilled, (post) => post.id === id)),
+      onQueryStarted: (id, { dispatch, queryFulfilled }) =>
+        dispatch(removeCachedPosts(queryFulfilled, (post) => post.id === id)),
       invalidatesTags: ['posts', 'status'],
     }),
     restorePost: build.mutation<unknown, string>({
@@ -99,21 +108,31 @@ export const communityApi = queryApi.injectEndpoints({
       },
     }),
     acceptAnswer: build.mutation<unknown, { questionId: string; answerId: string | null }>({
-      query: ({ questionId, ...data }) => ({ method: 'put', url: `/posts/${questionId}/accepted-answer`, data }),
+      query: ({ questionId, ...data }) => ({
+        method: 'put',
+        url: `/posts/${questionId}/accepted-answer`,
+        data,
+      }),
       invalidatesTags: ['posts'],
     }),
     markAnswersSeen: build.mutation<unknown, { questionId: string; answerIds: string[] }>({
-      query: ({ questionId, ...data }) => ({ method: 'post', url: `/posts/${questionId}/seen-answers`, data }),
+      query: ({ questionId, ...data }) => ({
+        method: 'post',
+        url: `/posts/${questionId}/seen-answers`,
+        data,
+      }),
       invalidatesTags: (_result, error) => (error ? [] : ['posts', 'status']),
     }),
     reportPost: build.mutation<unknown, { id: string; reason: string }>({
       query: ({ id, ...data }) => ({ method: 'post', url: `/posts/${id}/report`, data }),
-      onQueryStarted: ({ id }, { dispatch, queryFulfilled }) => dispatch(removeCachedPosts(queryFulfilled, (post) => post.id === id)),
+      onQueryStarted: ({ id }, { dispatch, queryFulfilled }) =>
+        dispatch(removeCachedPosts(queryFulfilled, (post) => post.id === id)),
       invalidatesTags: ['posts', 'status'],
     }),
     blockUser: build.mutation<unknown, string>({
       query: (userId) => ({ method: 'post', url: '/blocks', data: { userId } }),
-      onQueryStarted: (userId, { dispatch, queryFulfilled }) => dispatch(removeCachedPosts(queryFulfilled, (post) => post.authorId === userId)),
+      onQueryStarted: (userId, { dispatch, queryFulfilled }) =>
+        dispatch(removeCachedPosts(queryFulfilled, (post) => post.authorId === userId)),
       invalidatesTags: ['posts', 'status', 'blocks'],
     }),
     unblockUser: build.mutation<unknown, string>({

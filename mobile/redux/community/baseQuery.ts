@@ -6,7 +6,10 @@ import type { ThunkExtra } from '../store';
 type QueryError = Pick<RequestError, 'code' | 'message'>;
 
 /** Sends a request with the session's axios client. */
-export const sendRequest: BaseQueryFn<AxiosRequestConfig, unknown, QueryError> = async (config, { extra, signal }) => {
+export const sendRequest: BaseQueryFn<AxiosRequestConfig, unknown, QueryError> = async (
+  config,
+  { extra, signal },
+) => {
   try {
     const { data } = await (extra as ThunkExtra).client.request<unknown>({ ...config, signal });
     return { data };

@@ -12,13 +12,15 @@ export type Problems = Record<string, string>;
 type ParsedItem = { ok: true; data: ItemData } | { ok: false; problems: Problems };
 
 function describeIssue(issue: z.core.$ZodIssue, field: Field | undefined, text: string | undefined): string {
-  if (issue.code === 'custom') return issue.message;
+  if (issue.code === 'custom') return `This ${issue.message}.`;
   if (!text) return field?.options ? 'Choose an option.' : 'Fill this in.';
   if (field?.options) return `Choose from: ${field.options.join(', ')}.`;
   if (field?.kind === 'flag') return 'Enter yes or no.';
   if (field?.kind === 'date') return 'Enter a date as YYYY-MM-DD.';
   if (field?.kind === 'number' && issue.code === 'invalid_type') return 'Enter a number, like 4.25.';
-  return issue.message;
+  if (issue.code === 'too_big' && issue.origin === 'string')
+    return `Use at most ${issue.maximum} characters.`;
+  return `${issue.message}.`;
 }
 
 /** A field without a cell keeps its value in `existing`; an empty cell gets the schema's default. */

@@ -50,7 +50,9 @@ body {
   background: var(--page);
   color: var(--text);
   font:
-    0.9375rem/1.45 system-ui,
+    0.9375rem/1.45 -apple-system,
+    'Segoe UI',
+    Roboto,
     sans-serif;
   overflow-wrap: break-word;
 }
@@ -221,6 +223,7 @@ th {
 }
 table {
   width: 100%;
+  min-width: 560px;
   border-collapse: collapse;
 }
 th,
@@ -332,6 +335,19 @@ textarea {
   color: inherit;
   font: inherit;
   font-size: 1rem;
+}
+::file-selector-button {
+  margin-right: 12px;
+  padding: 6px 12px;
+  border: 0;
+  border-radius: 8px;
+  background: var(--tint);
+  color: var(--accent);
+  font: inherit;
+  font-weight: 700;
+}
+.field > .choice {
+  margin-top: 23px;
 }
 textarea {
   resize: vertical;

@@ -28,7 +28,12 @@ export const community = {
       search: 'Search questions',
       filter: 'Which questions',
       filters: { all: 'All', unanswered: 'Unanswered', mine: 'Mine' },
-      empty: { all: 'No questions yet', unanswered: 'No question is waiting', mine: 'You haven’t asked anything', search: 'No question matches' },
+      empty: {
+        all: 'No questions yet',
+        unanswered: 'No question is waiting',
+        mine: 'You haven’t asked anything',
+        search: 'No question matches',
+      },
       emptyMessage: 'Tap + to ask other owners.',
       solved: 'Solved',
       newCount: '{{count}} new',
@@ -52,12 +57,17 @@ export const community = {
     },
     composer: {
       post: { title: 'New post', label: 'Your post', placeholder: 'What’s your pet up to?' },
-      question: { title: 'Ask a question', label: 'Your question', placeholder: 'Include your pet’s species and age, and what you’ve tried.' },
+      question: {
+        title: 'Ask a question',
+        label: 'Your question',
+        placeholder: 'Include your pet’s species and age, and what you’ve tried.',
+      },
       answer: { title: 'Write an answer', label: 'Your answer', placeholder: 'What worked for you?' },
       photos: 'Photos',
       audience: 'Everyone in the community will see this with your display name. Your diary stays private.',
       submit: 'Post',
       uploading: 'Sending photos… {{percent}}%',
+      alreadyPosted: 'Your earlier version was posted after all. Tap Post again to post this one too.',
       published: 'Posted',
     },
     menu: {
@@ -68,7 +78,13 @@ export const community = {
     report: {
       title: 'Report',
       category: 'Reason (optional)',
-      categories: { spam: 'Spam', abuse: 'Abuse or hate', cruelty: 'Animal cruelty', dangerous: 'Dangerous advice', explicit: 'Explicit content' },
+      categories: {
+        spam: 'Spam',
+        abuse: 'Abuse or hate',
+        cruelty: 'Animal cruelty',
+        dangerous: 'Dangerous advice',
+        explicit: 'Explicit content',
+      },
       details: 'Details (optional)',
       hint: 'You won’t see this post again. Its author isn’t told who reported it.',
       submit: 'Send report',
@@ -78,7 +94,8 @@ export const community = {
       title: 'Blocked people',
       block: 'Block {{name}}',
       blocked: '{{name}} is blocked',
-      explanation: 'After a block, neither of you sees the other’s posts or answers. You can unblock in Profile.',
+      explanation:
+        'After a block, neither of you sees the other’s posts or answers. You can unblock in Profile.',
       unblock: 'Unblock',
       unblockNamed: 'Unblock {{name}}',
       unblocked: '{{name}} is unblocked',
@@ -89,9 +106,16 @@ export const community = {
       title: 'Community guidelines',
       respect: { title: 'Be kind', text: 'No harassment, hate, threats or sexual content.' },
       welfare: { title: 'Put animals first', text: 'No cruelty, and no selling of animals or medicines.' },
-      advice: { title: 'Leave doses to the vet', text: 'Share your experience, but don’t diagnose or prescribe.' },
-      privacy: { title: 'Post only what’s yours', text: 'No spam, adverts or other people’s photos and details.' },
-      enforcement: 'Objectionable content and abuse aren’t tolerated. Moderators remove such posts and can suspend their authors. You can report or block from any post’s menu.',
+      advice: {
+        title: 'Leave doses to the vet',
+        text: 'Share your experience, but don’t diagnose or prescribe.',
+      },
+      privacy: {
+        title: 'Post only what’s yours',
+        text: 'No spam, adverts or other people’s photos and details.',
+      },
+      enforcement:
+        'Objectionable content and abuse aren’t tolerated. Moderators remove such posts and can suspend their authors. You can report or block from any post’s menu.',
       accept: 'I agree',
     },
     coupons: {
