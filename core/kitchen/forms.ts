@@ -124,7 +124,7 @@ function createEnergyField(basisGrams: number): z.ZodType<number, number> {
   const basisMultiple = basisGrams / 100;
   return z
     .number()
-    .positive()
+    .min(1)
     .max(KITCHEN_LIMITS.kcalPer100g * basisMultiple)
     .transform((kcal) => kcal / basisMultiple);
 }

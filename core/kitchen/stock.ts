@@ -70,17 +70,11 @@ export function listRequirements(lines: readonly RecipeLine[], stock: Stock): Re
   });
 }
 
-export function listShortages(lines: readonly RecipeLine[], stock: Stock): Requirement[] {
-  return listRequirements(lines, stock).filter(({ shortGrams }) => shortGrams > 0);
-}
-
 /** What is short for one batch of each recipe on the shopping list. */
 export function listShoppingItems(
   recipes: readonly Pick<EntityData<'recipe'>, 'lines' | 'isOnShoppingList'>[],
   stock: Stock,
 ): Requirement[] {
-  return listShortages(
-    recipes.flatMap(({ lines, isOnShoppingList }) => (isOnShoppingList ? lines : [])),
-    stock,
-  );
+  const lines = recipes.flatMap((recipe) => (recipe.isOnShoppingList ? recipe.lines : []));
+  return listRequirements(lines, stock).filter(({ shortGrams }) => shortGrams > 0);
 }

@@ -44,7 +44,9 @@ function listPhrases(taboo: Taboo): Phrase[] {
     const stems = splitTokens(name).map(toStem);
     const [firstStem = '', ...otherStems] = stems;
     const phrases: Phrase[] = [{ taboo, stems }];
-    if (QUALIFIERS.includes(firstStem)) phrases.push({ taboo, stems: otherStems, qualifier: firstStem });
+    // A single character such as 鱼 ends too many unrelated names to match apart from its qualifier.
+    const isSeparable = QUALIFIERS.includes(firstStem) && otherStems.join('').length > 1;
+    if (isSeparable) phrases.push({ taboo, stems: otherStems, qualifier: firstStem });
     return phrases;
   });
 }
@@ -53,22 +55,23 @@ function occursAt(tokens: readonly string[], sequence: readonly string[], start:
   return sequence.every((token, offset) => tokens[start + offset] === token);
 }
 
-/** Exceptions are compared unstemmed, so that "grape tomato" never hides "grapes tomato". */
-function overlapsException(tokens: readonly string[], { start, end }: Span, taboo: Taboo): boolean {
-  return taboo.exceptions
-    .map(splitTokens)
-    .some((exception) =>
-      tokens.some(
-        (_token, index) =>
-          Math.max(index, start) < Math.min(index + exception.length, end) &&
-          occursAt(tokens, exception, index),
-      ),
-    );
-}
-
 function isStrictlyInside(inner: Span, outer: Span): boolean {
   return (
     outer.start <= inner.start && inner.end <= outer.end && outer.end - outer.start > inner.end - inner.start
+  );
+}
+
+/** Exceptions are compared unstemmed, so that "grape tomato" never hides "grapes tomato". */
+function overlapsException(tokens: readonly string[], match: Span, taboo: Taboo): boolean {
+  const exceptionSpans = taboo.exceptions
+    .map(splitTokens)
+    .flatMap((exception) =>
+      tokens.flatMap((_token, start) =>
+        occursAt(tokens, exception, start) ? [{ start, end: start + exception.length }] : [],
+      ),
+    );
+  return exceptionSpans.some(
+    (span) => span.start < match.end && match.start < span.end && !isStrictlyInside(span, match),
   );
 }
 
@@ -90,11 +93,13 @@ function findNamedTaboos(name: string, phrasesByFirstStem: Map<string | undefine
     .map(({ taboo }) => taboo);
 }
 
+function getSeverityRank({ severity, appliesWhen }: Taboo): number {
+  if (severity === 'mild') return 2;
+  return appliesWhen === 'excess' ? 1 : 0;
+}
+
 export function sortToxicFirst(taboos: readonly Taboo[]): Taboo[] {
-  return [
-    ...taboos.filter(({ severity }) => severity === 'toxic'),
-    ...taboos.filter(({ severity }) => severity !== 'toxic'),
-  ];
+  return [...taboos].sort((left, right) => getSeverityRank(left) - getSeverityRank(right));
 }
 
 /** With `species` undefined, the taboos of every species apply. */

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MIN_TOUCH_SIZE, RADIUS, ROW_GAP, SPACING } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCatalog } from '@/hooks/useCatalog';
 import { useEntities } from '@/hooks/useEntities';
 import { useOverlays } from '@/hooks/useOverlays';
 import { createStyles } from '@/hooks/useTheme';
@@ -56,6 +57,7 @@ export function KitchenView(): ReactNode {
   const navigation = useAppNavigation();
   const { openSheet } = useOverlays();
   const recipes = useEntities('recipe');
+  const taboos = useCatalog('taboos');
   return (
     <TabPage title={t('kitchen.title')}>
       <PageScroll>
@@ -92,7 +94,7 @@ export function KitchenView(): ReactNode {
         >
           {recipes.length === 0 && <NoRecipesNotice />}
           {recipes.slice(0, MAX_LISTED_RECIPES).map((recipe) => (
-            <RecipeRow key={recipe.id} recipe={recipe} />
+            <RecipeRow key={recipe.id} recipe={recipe} taboos={taboos} />
           ))}
           {recipes.length > MAX_LISTED_RECIPES && (
             <Button
@@ -116,5 +118,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   searchLabel: { flexShrink: 1 },
   // Tiles wrap in pairs, so that a narrow screen gets two rows of two.
-  toolPair: { flexGrow: 1, flexBasis: 160 },
+  toolPair: { flexGrow: 1, flexBasis: 166 },
 }));

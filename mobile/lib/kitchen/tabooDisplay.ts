@@ -5,6 +5,11 @@ import { i18n } from '../i18n';
 
 export const SEVERITY_TONES: Record<Taboo['severity'], Tone> = { toxic: 'danger', mild: 'warning' };
 
+/** A food that harms only in quantity, such as salt, is flagged as a caution rather than an alarm. */
+export function getFlagTone({ severity, appliesWhen }: Taboo): Tone {
+  return appliesWhen === 'excess' ? 'warning' : SEVERITY_TONES[severity];
+}
+
 export function describeCondition({ appliesWhen }: Taboo): string | undefined {
   return appliesWhen === 'any' ? undefined : i18n.t(`kitchen.taboos.conditions.${appliesWhen}`);
 }

@@ -17,7 +17,7 @@ import type { ScreenProps } from '@/lib/features';
 import { joinDetails } from '@/lib/format';
 import { GROUP_BADGES } from '@/lib/kitchen/display';
 import { describeFood, listFoodChoices, type IngredientChoice } from '@/lib/kitchen/foodChoices';
-import { describeHarm, SEVERITY_TONES } from '@/lib/kitchen/tabooDisplay';
+import { describeHarm, getFlagTone } from '@/lib/kitchen/tabooDisplay';
 import { ChipFilter } from '../../ui/Chip';
 import { SearchInput } from '../../ui/Input';
 import { ListRow } from '../../ui/ListRow';
@@ -35,7 +35,7 @@ interface FoodRowProps {
 
 function FoodRow({ ingredient, taboo, species, onPress }: FoodRowProps): ReactNode {
   const badge = taboo
-    ? ({ icon: 'alert', tone: SEVERITY_TONES[taboo.severity] } as const)
+    ? ({ icon: 'alert', tone: getFlagTone(taboo) } as const)
     : GROUP_BADGES[ingredient.group];
   return (
     <ListRow

@@ -9,12 +9,15 @@ import { useTranslation } from 'react-i18next';
 import { useResolvedLines } from '@/hooks/kitchen/useIngredients';
 import { usePetEnergyNeeds, type PetEnergyNeed } from '@/hooks/kitchen/usePetEnergyNeeds';
 import { useServingsInput } from '@/hooks/kitchen/useServingsInput';
+import { useOverlays } from '@/hooks/useOverlays';
 import type { SheetProps } from '@/lib/features';
+import { joinDetails } from '@/lib/format';
 import { formatKcal, formatPortion, joinNames } from '@/lib/kitchen/display';
 import { toPetOption } from '@/lib/pets/display';
 import { Field } from '../../sheets/Field';
 import { Sheet } from '../../sheets/Sheet';
 import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { Section } from '../../ui/Section';
 import { FigureRow } from '../FigureRow';
@@ -31,14 +34,24 @@ function PortionRow({
   kcalPer100g: number;
 }): ReactNode {
   const { t } = useTranslation();
-  if (!result.ok)
+  const { openSheet } = useOverlays();
+  if (!result.ok) {
     return (
       <FigureRow
-        label={pet.name}
+        label={joinDetails([pet.name, t('kitchen.plan.notCounted')])}
         caption={t(`kitchen.calculator.problems.${result.problem}`)}
-        value={t('kitchen.plan.notCounted')}
-      />
+      >
+        {result.problem === 'noWeight' && (
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('kitchen.plan.addWeight')}
+            onPress={() => openSheet('measurement', { petId: pet.id })}
+          />
+        )}
+      </FigureRow>
     );
+  }
   const { dailyKcal } = result.need;
   return (
     <FigureRow

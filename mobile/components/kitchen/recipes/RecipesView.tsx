@@ -3,6 +3,7 @@ import { searchItems } from '@pawmanac/core/text/search';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getNormalizedName } from '@/hooks/kitchen/useIngredients';
+import { useCatalog } from '@/hooks/useCatalog';
 import { useEntities } from '@/hooks/useEntities';
 import { useOverlays } from '@/hooks/useOverlays';
 import { listKindOptions } from '@/lib/kitchen/display';
@@ -18,6 +19,7 @@ export function RecipesView(): ReactNode {
   const { t } = useTranslation();
   const { openSheet } = useOverlays();
   const recipes = useEntities('recipe');
+  const taboos = useCatalog('taboos');
   const [query, setQuery] = useState('');
   const [kind, setKind] = useState<RecipeKind>();
   const results = useMemo(
@@ -34,7 +36,7 @@ export function RecipesView(): ReactNode {
     <StackPage title={t('kitchen.recipes.title')}>
       <KitchenList
         items={results}
-        renderRow={(recipe) => <RecipeRow recipe={recipe} />}
+        renderRow={(recipe) => <RecipeRow recipe={recipe} taboos={taboos} />}
         scrollResetKey={`${kind}/${query}`}
         controls={
           hasRecipes && (

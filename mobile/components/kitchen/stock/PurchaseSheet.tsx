@@ -17,7 +17,6 @@ import { formatNumberField, parseNumberField } from '@/lib/forms/numberField';
 import { toPetOption } from '@/lib/pets/display';
 import { ChipField, SegmentField } from '../../sheets/ChoiceFields';
 import { DateField } from '../../sheets/DateField';
-import { FieldPair } from '../../sheets/Field';
 import { FormSheet } from '../../sheets/FormSheet';
 import { SwitchField } from '../../sheets/SwitchField';
 import { NumberField } from '../../sheets/TextField';
@@ -77,22 +76,25 @@ export function PurchaseSheet({ ingredient, grams }: SheetProps['purchase']): Re
     },
   });
   const { control } = form;
-  const addsExpense = useWatch({ control, name: 'addsExpense' });
+  const [unit, addsExpense] = useWatch({ control, name: ['unit', 'addsExpense'] });
 
   return (
     <FormSheet form={form} icon="cart" title={t('kitchen.purchase.title')}>
       <Typography variant="heading" color="heading">
         {ingredient.name}
       </Typography>
-      <FieldPair>
-        <NumberField control={control} name="grams" label={t('kitchen.purchase.weight')} />
-        <SegmentField
-          control={control}
-          name="unit"
-          label={t('kitchen.purchase.unit')}
-          options={WEIGHT_UNITS.map((value) => ({ value, label: t(`kitchen.units.${value}`) }))}
-        />
-      </FieldPair>
+      <NumberField
+        control={control}
+        name="grams"
+        label={t('kitchen.purchase.weight')}
+        unit={t(`kitchen.units.${unit}`)}
+      />
+      <SegmentField
+        control={control}
+        name="unit"
+        label={t('kitchen.purchase.unit')}
+        options={WEIGHT_UNITS.map((value) => ({ value, label: t(`kitchen.units.${value}`) }))}
+      />
       <NumberField
         control={control}
         name="amount"

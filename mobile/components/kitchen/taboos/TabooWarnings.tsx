@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTabooMatcher } from '@/hooks/kitchen/useTabooMatcher';
 import { chooseCatalogText } from '@/lib/kitchen/display';
-import { describeHarm, SEVERITY_TONES } from '@/lib/kitchen/tabooDisplay';
+import { describeHarm, getFlagTone } from '@/lib/kitchen/tabooDisplay';
 import { Banner } from '../../ui/Banner';
 
 interface TabooWarningsProps {
@@ -27,7 +27,7 @@ export function TabooWarnings({ foods, species }: TabooWarningsProps): ReactNode
           harm: describeHarm(taboo, species),
           reason: chooseCatalogText(taboo.reason, taboo.reasonZh),
         });
-        return [message, SEVERITY_TONES[taboo.severity]] as const;
+        return [message, getFlagTone(taboo)] as const;
       }),
     ),
   );

@@ -14,7 +14,7 @@ export const kitchen = {
     notDownloadedTitle: 'Not downloaded yet',
     notDownloadedMessage: 'Connect once to get this list. After that it works offline.',
     units: { g: 'g', kg: 'kg', lb: 'lb', jin: '斤' },
-    tools: { calculator: 'Portions', ingredients: 'Pantry', shopping: 'Shopping', batches: 'Batches' },
+    tools: { calculator: 'Calculator', ingredients: 'Pantry', shopping: 'Shopping', batches: 'Batches' },
     rules: {
       figureTooLarge: 'That’s more than this much food can hold.',
       targetSum: 'The four shares must add up to 100%.',
@@ -178,6 +178,7 @@ export const kitchen = {
       title: 'Fit the batch to your pets',
       days: 'Days',
       portions: 'Daily portions',
+      addWeight: 'Add weight',
       notCounted: 'Not counted',
       noPets: 'Add a cat or a dog on Home to work out portions.',
       noEnergy: 'Portions need an ingredient with an energy figure.',

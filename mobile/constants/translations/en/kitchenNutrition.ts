@@ -23,7 +23,7 @@ export const nutrition = {
     'This recipe has bone whose calcium wasn’t measured. Don’t add calcium on these figures alone.',
   noEnergy: 'Nothing can be assessed until an ingredient has an energy figure. Tap one to copy in its label.',
   noSpecies: 'Choose who this recipe is for to assess it.',
-  vetAdvice: 'Have a vet check any diet that you feed long term.',
+  vetAdvice: 'Ask a vet to check a long-term diet.',
   perEnergy: 'Per 1,000 kcal',
   source:
     'Compared with the AAFCO 2014 nutrient profile: {{audience}}. Energy is the figure for people, and cooking losses aren’t counted.',

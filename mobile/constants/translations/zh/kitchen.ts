@@ -175,6 +175,7 @@ export const kitchen: typeof english = {
       title: '按宠物配一批',
       days: '天数',
       portions: '每日份量',
+      addWeight: '记录体重',
       notCounted: '未计入',
       noPets: '先在首页添加猫或狗，才能计算份量。',
       noEnergy: '至少要有一种食材填了热量，才能计算份量。',
