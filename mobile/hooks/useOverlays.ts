@@ -1,10 +1,11 @@
 import { createContext, useContext } from 'react';
 import type { SheetProps } from '@/lib/features';
-import type { SubjectIconName } from '@/lib/icons';
+import type { ControlIconName, SubjectIconName } from '@/lib/icons';
 
 export interface Toast {
   message: string;
   isError?: boolean;
+  icon?: ControlIconName;
   action?: { label: string; onPress: () => void };
 }
 

@@ -16,7 +16,7 @@ const LONG_DURATION_MS = 8 * SECOND_MS;
 export function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { message, isError, action } = toast;
+  const { message, isError, action, icon = isError ? 'alert-circle' : 'checkmark-circle' } = toast;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -33,11 +33,7 @@ export function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () =>
     // Without an action, taps pass through to the header underneath.
     <View style={[styles.anchor, action ? styles.interactive : styles.passive, { top }]}>
       <Row role="status" style={styles.card}>
-        <ControlIcon
-          name={isError ? 'alert-circle' : 'checkmark-circle'}
-          tone={isError ? 'danger' : 'brand'}
-          size={22}
-        />
+        <ControlIcon name={icon} tone={isError ? 'danger' : 'brand'} size={22} />
         <Column isFlexible>
           <Typography variant="strong">{message}</Typography>
         </Column>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, ROW_GAP, SPACING } from '@/constants/tokens';
 import { createStyles } from '@/hooks/useTheme';
+import { Decoration } from './Decoration';
 import { Gradient, type GradientProps } from './Gradient';
 import { SubjectIcon } from './Icon';
 import { Typography } from './Typography';
@@ -10,9 +11,11 @@ export function HeroCard({ children, style, gradient, ...viewProps }: GradientPr
   const styles = useStyles();
   return (
     <Gradient {...viewProps} gradient={gradient} style={[styles.card, style]}>
-      <View style={styles.watermark}>
-        <SubjectIcon name="paw" size={132} color="heroDecoration" />
-      </View>
+      <Decoration>
+        <View style={styles.watermark}>
+          <SubjectIcon name="paw" size={132} color="heroDecoration" />
+        </View>
+      </Decoration>
       {gradient !== 'memorial' && <View style={styles.trim} />}
       {children}
     </Gradient>

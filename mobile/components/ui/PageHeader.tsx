@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, RADIUS, ROW_GAP, SPACING } from '@/constants/tokens';
 import { createStyles } from '@/hooks/useTheme';
+import { Decoration } from './Decoration';
 import { Gradient } from './Gradient';
 import { Column, Row } from './Layout';
 import { Typography } from './Typography';
@@ -20,8 +21,10 @@ export function PageHeader({ title, leading, details, actions }: PageHeaderProps
   const { top } = useSafeAreaInsets();
   return (
     <Gradient style={[styles.header, { paddingTop: top }]}>
-      <View style={[styles.circle, styles.largeCircle]} />
-      <View style={[styles.circle, styles.smallCircle]} />
+      <Decoration>
+        <View style={[styles.circle, styles.largeCircle]} />
+        <View style={[styles.circle, styles.smallCircle]} />
+      </Decoration>
       <Row style={styles.content}>
         {leading}
         <Column gap={SPACING.xxs} isFlexible>
