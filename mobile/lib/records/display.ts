@@ -1,4 +1,4 @@
-import type { Entity } from '@pawmanac/core/entities/entity';
+import type { EntityData } from '@pawmanac/core/entities/schemas';
 import { formatNumber, joinDetails } from '../format';
 import { i18n } from '../i18n';
 import type { RecordTypeOption } from './recordTypes';
@@ -7,7 +7,7 @@ const READING_FRACTION_DIGITS = 6;
 
 /** The record's reading or observations, such as "120/80 mmHg"; empty if it has none. */
 export function formatRecordValue(
-  { value, diastolic, unit, excretion }: Entity<'record'>,
+  { value, diastolic, unit, excretion }: EntityData<'record'>,
   type: RecordTypeOption,
 ): string {
   if (excretion)
