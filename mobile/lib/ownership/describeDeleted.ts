@@ -31,6 +31,7 @@ export interface DeletedDescription extends Appearance {
 interface DisplayContext {
   getRecordType: (typeId: string) => RecordTypeOption;
   findPetName: (spaceId: string) => string | undefined;
+  findIngredientName: (ingredientId: string) => string | undefined;
   units: UnitPreferences;
   currency: string;
 }
@@ -64,7 +65,7 @@ function formatGrams(value: number): string {
 /** What the user entered; empty if the entity has nothing to show besides its type and date. */
 function describeContent(
   entity: RestorableEntity,
-  { getRecordType, units, currency }: DisplayContext,
+  { getRecordType, findIngredientName, units, currency }: DisplayContext,
 ): string {
   switch (entity.type) {
     case 'record':
@@ -74,7 +75,7 @@ function describeContent(
     case 'feedLog':
       return joinDetails([entity.food, formatGrams(entity.grams)]);
     case 'stockMovement':
-      return formatGrams(entity.grams);
+      return joinDetails([findIngredientName(entity.ingredientId), formatGrams(entity.grams)]);
     case 'expense':
       return joinDetails([
         formatMoney(toHundredths(entity.amount), entity.currency ?? currency),

@@ -20,7 +20,7 @@ export const account = {
     displayName: 'Display name',
     displayNameHint: 'Co-carers and the community see this name, never your e-mail address.',
     language: 'Language',
-    deviceLanguage: 'Automatic',
+    deviceLanguage: 'Device',
     theme: 'Appearance',
     themes: { device: 'Device', light: 'Light', dark: 'Dark' },
     signOut: 'Sign out',

@@ -58,7 +58,7 @@ export const ownership = {
     emptyTitle: 'Nothing to restore',
     daysLeft_one: '{{count}} day left',
     daysLeft_other: '{{count}} days left',
-    erasedSoon: 'About to be erased',
+    erasedSoon: 'Erased soon',
     restore: 'Restore',
     restoreNamed: 'Restore {{name}}',
     restored: 'Restored: {{name}}',
