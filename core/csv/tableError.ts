@@ -5,6 +5,7 @@ const MESSAGES = {
   tooManyRows: `The file has more than ${LIMITS.importRows} rows.`,
   notUtf8: 'The file is not UTF-8 text. Save it as "CSV UTF-8".',
   empty: 'The file has no rows.',
+  noHeader: 'The file has no row of column names.',
   unbalancedQuote: 'A cell starts with a quotation mark and does not end with one.',
 };
 

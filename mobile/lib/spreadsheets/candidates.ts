@@ -1,0 +1,32 @@
+import { BUILT_IN_CATEGORIES, isBuiltInCategory } from '@pawmanac/core/expenses/categories';
+import type { ImportContext } from '@pawmanac/core/spreadsheets/model';
+import { expenses as englishExpenses } from '@/constants/translations/en/expenses';
+import { records as englishRecords } from '@/constants/translations/en/records';
+import { expenses as chineseExpenses } from '@/constants/translations/zh/expenses';
+import { records as chineseRecords } from '@/constants/translations/zh/records';
+import type { RecordTypeOption } from '../records/recordTypes';
+
+/** A file need not be in the app's current language. `key` matches in the singular and the plural. */
+function listBuiltInNames<Key extends string>(key: Key, translations: Record<Key, string>[]): string[] {
+  const singular = key.replace(/s$/, '');
+  return [singular, `${singular}s`, ...translations.map((names) => names[key])];
+}
+
+/** The user's own `categories` come last, so that they win a name shared with a built-in one. */
+export function listCategoryCandidates(categories: readonly string[]): ImportContext['categories'] {
+  const translations = [englishExpenses, chineseExpenses].map(({ expenses }) => expenses.categories);
+  return [
+    ...BUILT_IN_CATEGORIES.map((value) => ({ value, names: listBuiltInNames(value, translations) })),
+    ...categories.filter((category) => !isBuiltInCategory(category)).map((value) => ({ value, names: [value] })),
+  ];
+}
+
+/** Archived `types` come first, so that a current type wins a shared name. */
+export function listRecordTypeCandidates(types: readonly RecordTypeOption[]): ImportContext['recordTypes'] {
+  const translations = [englishRecords, chineseRecords].map(({ records }) => records.types);
+  return [...types.filter(({ isArchived }) => isArchived), ...types.filter(({ isArchived }) => !isArchived)].map(({ id, name, builtInKey, units }) => ({
+    value: id,
+    names: builtInKey ? listBuiltInNames(builtInKey, translations) : [name],
+    units,
+  }));
+}
