@@ -18,7 +18,7 @@ export interface NameMatch {
 }
 
 function normalizeName(name: string): string {
-  return normalizeText(name).replace(/[\s_-]+/g, '');
+  return normalizeText(name).replace(/[\s._-]+/g, '');
 }
 
 /** Resolves names, ignoring case, accents and spaces, and records each distinct one for the user to review. */

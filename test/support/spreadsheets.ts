@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import path from 'node:path';
 import { BUILT_IN_TYPES } from '@pawmanac/core/records/builtInTypes';
 import { inferListType, matchColumns } from '@pawmanac/core/spreadsheets/columns';
 import { planImport } from '@pawmanac/core/spreadsheets/planImport';
@@ -6,6 +7,7 @@ import { readSpreadsheet } from '@pawmanac/core/spreadsheets/readSpreadsheet';
 import { getRegionUnits } from '@pawmanac/core/units/preferences';
 import { listCategoryCandidates, listRecordTypeCandidates } from '@/lib/spreadsheets/candidates';
 
+export const SAMPLE_DIRECTORY = path.join(import.meta.dirname, '../fixtures/spreadsheets');
 export const USER_ID = 'aaaaaaaa-0000-4000-8000-000000000000';
 export const CAT = { id: 'cccccccc-0000-4000-8000-000000000000', name: 'Miso', species: 'cat', createdAt: 1 };
 export const DOG = { id: 'dddddddd-0000-4000-8000-000000000000', name: 'Biscuit', species: 'dog', createdAt: 2 };

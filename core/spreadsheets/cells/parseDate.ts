@@ -17,7 +17,7 @@ export interface ParsedTime {
 
 const MONTH_NAMES = 'january february march april may june july august september october november december'.split(' ');
 /** Groups: Chinese half of the day, hours, minutes, `a` or `p`, UTC offset. */
-const TIME_PATTERN = /t?(上午|下午)?\s*(\d{1,2}):(\d\d)(?::\d\d(?:\.\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(z|utc|[+-]\d\d:?\d\d)?$/;
+const TIME_PATTERN = /t?(上午|下午)?\s*(\d+):(\d\d)(?::\d\d(?:\.\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(z|utc|[+-]\d\d:?\d\d)?$/;
 const WEEKDAYS_AND_FILLER_WORDS = /\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\b(?:of|at)\b|(?:星期|周)./g;
 const ORDINAL_NUMBER = /(\d)(?:st|nd|rd|th)\b/g;
 const DATE_SEPARATORS = /[\s.,/\-–'()年月日号]+/;
@@ -27,6 +27,13 @@ const SERIAL_DATE = /^[3-5]\d{4}$/;
 const SPREADSHEET_EPOCH = '1899-12-30';
 /** Two-digit years from this one on are in the 1900s, as in POSIX. */
 const CENTURY_PIVOT = 69;
+
+/** No date is longer, and the bound limits the patterns' backtracking. */
+const MAX_CELL_LENGTH = 64;
+
+function normalizeCell(cell: string): string {
+  return cell.length > MAX_CELL_LENGTH ? '' : normalizeText(cell);
+}
 
 function parseYear(text: string): number {
   if (/^\d\d$/.test(text)) return Number(text) + (Number(text) < CENTURY_PIVOT ? 2000 : 1900);
@@ -49,7 +56,7 @@ function findMonthNumber(word: string): number {
 
 /** Reads the date in `cell`, ignoring a weekday and a trailing time. */
 export function parseDate(cell: string): DateReadings {
-  const text = normalizeText(cell).replace(TIME_PATTERN, '').replace(WEEKDAYS_AND_FILLER_WORDS, '').replace(ORDINAL_NUMBER, '$1').trim();
+  const text = normalizeCell(cell).replace(TIME_PATTERN, '').replace(WEEKDAYS_AND_FILLER_WORDS, '').replace(ORDINAL_NUMBER, '$1').trim();
   if (SERIAL_DATE.test(text)) return createUnambiguousReadings(addCalendarDays(SPREADSHEET_EPOCH, Number(text)));
 
   const parts = text.replace(COMPACT_DATE, '$1-$2-$3').split(DATE_SEPARATORS).filter(Boolean);
@@ -72,7 +79,7 @@ export function parseDate(cell: string): DateReadings {
 
 /** Reads the time at the end of `cell`, dropping its seconds. Undefined if there is no valid one. */
 export function parseTime(cell: string): ParsedTime | undefined {
-  const [, chineseHalf, hourText, minutes, englishHalf, offset] = TIME_PATTERN.exec(normalizeText(cell)) ?? [];
+  const [, chineseHalf, hourText, minutes, englishHalf, offset] = TIME_PATTERN.exec(normalizeCell(cell)) ?? [];
   if (!hourText || Number(minutes) > 59) return undefined;
   const half = chineseHalf ?? englishHalf;
   if (Number(hourText) > (half ? 12 : 23)) return undefined;

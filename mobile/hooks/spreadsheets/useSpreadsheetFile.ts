@@ -46,7 +46,7 @@ export function useSpreadsheetFile(): SpreadsheetFileState {
     setIsReading(true);
     const table = readSpreadsheet(await deviceFiles.readBytes(document.uri));
     const listType = inferListType(table.header);
-    setFile({ name: document.name, table, options: { listType, columns: matchColumns(table.header, listType), currency, units } });
+    setFile({ name: document.name, table, options: { listType, columns: matchColumns(table.header, listType), currency, units, corrections: [] } });
   }
 
   function chooseFile(): void {
