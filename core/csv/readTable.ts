@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { LIMITS } from '../limits';
 import { unescapeFormula } from './formulas';
-import { TableError } from './tableError';
+import { MAX_COLUMN_COUNT, TableError } from './tableError';
 
 export interface TableRow {
   /** The 1-based line of the file on which the row starts. */
@@ -17,6 +17,11 @@ export interface Table {
 
 type ColumnNamePredicate = (name: string) => boolean;
 
+interface ParsedRows {
+  rows: TableRow[];
+  quoteErrorLineNumber?: number;
+}
+
 interface HeaderCandidate {
   separator: string;
   row: TableRow;
@@ -27,6 +32,8 @@ interface HeaderCandidate {
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 50;
+/** Bounds the time spent on empty rows. A full Excel sheet has 1,048,576. */
+const MAX_LINE_COUNT = 2_000_000;
 
 function decodeText(bytes: Uint8Array): string {
   try {
@@ -36,19 +43,40 @@ function decodeText(bytes: Uint8Array): string {
   }
 }
 
-function toTableRows(parsedRows: readonly string[][]): TableRow[] {
-  let nextLineNumber = 1;
-  return parsedRows.map((rawCells) => {
-    const lineNumber = nextLineNumber;
-    nextLineNumber += rawCells.join('').split('\n').length;
-    const cells = rawCells.map((cell) => unescapeFormula(cell.trim()));
-    while (cells.at(-1) === '') cells.pop();
-    return { lineNumber, cells };
+function countLineBreaks(cells: readonly string[]): number {
+  return cells.reduce((count, cell) => count + (cell.match(/\n/g)?.length ?? 0), 0);
+}
+
+/** Stops after `maxRowCount` non-empty rows, or at the first unbalanced quote. */
+function parseRows(text: string, separator: string, maxRowCount: number): ParsedRows {
+  const parsed: ParsedRows = { rows: [] };
+  let lineNumber = 1;
+  Papa.parse<string[]>(text, {
+    delimiter: separator,
+    newline: '\n',
+    // Fast mode splits the whole text before the first step.
+    fastMode: false,
+    step({ data: rawCells, errors }, parser) {
+      if (lineNumber > MAX_LINE_COUNT) throw new TableError('tooManyRows');
+      const cells = rawCells.map((cell) => unescapeFormula(cell.trim()));
+      while (cells.at(-1) === '') cells.pop();
+      if (cells.length > 0) parsed.rows.push({ lineNumber, cells });
+      if (errors.length > 0) parsed.quoteErrorLineNumber = lineNumber;
+      if (errors.length > 0 || parsed.rows.length >= maxRowCount) parser.abort();
+      lineNumber += 1 + countLineBreaks(rawCells);
+    },
   });
+  return parsed;
 }
 
 function countFilledCells({ cells }: TableRow): number {
   return cells.filter(Boolean).length;
+}
+
+/** A single known name counts as none, because a data row can hold one, such as `Total`. */
+function countKnownNames({ cells }: TableRow, isKnownName: ColumnNamePredicate): number {
+  const count = cells.slice(0, MAX_COLUMN_COUNT).filter(isKnownName).length;
+  return count > 1 ? count : 0;
 }
 
 function listHeaderCandidates(
@@ -56,18 +84,12 @@ function listHeaderCandidates(
   separator: string,
   isKnownName: ColumnNamePredicate,
 ): HeaderCandidate[] {
-  const { data } = Papa.parse<string[]>(text, {
-    delimiter: separator,
-    newline: '\n',
-    preview: HEADER_SEARCH_ROW_COUNT,
-    fastMode: false,
-  });
-  const rows = toTableRows(data).filter(({ cells }) => cells.length > 0);
-  const splitCellCount = rows.flatMap(({ cells }) => (cells.length > 1 ? cells : [])).length;
+  const { rows } = parseRows(text, separator, HEADER_SEARCH_ROW_COUNT);
+  const splitCellCount = rows.reduce((count, { cells }) => count + (cells.length > 1 ? cells.length : 0), 0);
   return rows.map((row) => ({
     separator,
     row,
-    knownNameCount: row.cells.filter(isKnownName).length,
+    knownNameCount: countKnownNames(row, isKnownName),
     splitCellCount,
   }));
 }
@@ -94,14 +116,10 @@ export function readTable(bytes: Uint8Array, isKnownName: ColumnNamePredicate): 
   const header = findHeader(text, isKnownName);
   if (!header) throw new TableError('empty');
 
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter: header.separator, newline: '\n' });
-  const allRows = toTableRows(data);
-  const [quoteError] = errors;
-  if (quoteError) throw new TableError('unbalancedQuote', allRows[quoteError.row ?? 0]?.lineNumber);
-
-  const rows = allRows.filter(
-    ({ lineNumber, cells }) => lineNumber > header.row.lineNumber && cells.length > 0,
-  );
+  const parsed = parseRows(text, header.separator, HEADER_SEARCH_ROW_COUNT + LIMITS.importRows + 1);
+  if (parsed.quoteErrorLineNumber) throw new TableError('unbalancedQuote', parsed.quoteErrorLineNumber);
+  if (header.row.cells.length > MAX_COLUMN_COUNT) throw new TableError('tooManyColumns');
+  const rows = parsed.rows.filter(({ lineNumber }) => lineNumber > header.row.lineNumber);
   if (rows.length > LIMITS.importRows) throw new TableError('tooManyRows');
   return { header: header.row.cells, rows };
 }

@@ -35,6 +35,14 @@ test('bytes that are not UTF-8 are rejected', () => {
   expect(() => readTable(Uint8Array.of(0x50, 0xe2, 0x74, 0xe9), isKnownName)).toThrow('CSV UTF-8');
 });
 
+test('a data row with one known name is not taken for the header', () => {
+  expect(readText('Name,Menge\nfood,1').header).toEqual(['Name', 'Menge']);
+});
+
+test('a file past the column limit is rejected', () => {
+  expect(() => readText('a,'.repeat(201))).toThrow('200 columns');
+});
+
 test('an empty file is rejected', () => {
   expect(() => readText('\n\n')).toThrow('no rows');
 });

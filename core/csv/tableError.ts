@@ -1,6 +1,9 @@
 import { LIMITS, MEGABYTE } from '../limits';
 
+export const MAX_COLUMN_COUNT = 200;
+
 const MESSAGES = {
+  tooManyColumns: `The file has more than ${MAX_COLUMN_COUNT} columns.`,
   tooLarge: `The file is larger than ${LIMITS.importBytes / MEGABYTE} MB.`,
   tooManyRows: `The file has more than ${LIMITS.importRows} rows.`,
   notUtf8: 'The file is not UTF-8 text. Save it as "CSV UTF-8".',
