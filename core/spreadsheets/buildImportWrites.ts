@@ -10,12 +10,17 @@ function buildRecordTypeWrites({ newRows, newTypeNameById }: ImportPlan, userId:
     const name = newTypeNameById.get(id);
     if (!name) return [];
     const recordWithValue = typeRecords.find(({ value }) => value !== null);
-    return buildCreate({ type: 'recordType', space: userId, id }, { name, hasValue: recordWithValue !== undefined, unit: recordWithValue?.unit ?? null });
+    return buildCreate(
+      { type: 'recordType', space: userId, id },
+      { name, hasValue: recordWithValue !== undefined, unit: recordWithValue?.unit ?? null },
+    );
   });
 }
 
 /** New record types come first, because the server refuses a record of an unknown type. */
 export function buildImportWrites(plan: ImportPlan, userId: string): Write[] {
-  const entryWrites = plan.newRows.map(({ id, entry: { type, space, data } }) => buildCreate({ type, space, id }, data));
+  const entryWrites = plan.newRows.map(({ id, entry: { type, space, data } }) =>
+    buildCreate({ type, space, id }, data),
+  );
   return buildRecordTypeWrites(plan, userId).concat(entryWrites);
 }

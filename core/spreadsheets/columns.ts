@@ -11,7 +11,8 @@ const HEADER_NAMES = {
   time: 'time timeofday 时间 uhrzeit zeit hora heure',
   pet: 'pet pets petname animal cat dog 宠物 宠物名 宠物名称 tier haustier mascota name 名字',
   note: 'note notes text description details comment comments memo remarks item 备注 说明 内容 notiz beschreibung nota',
-  amount: 'amount total cost totalcost amountpaid spent paid sum price 金额 支出 花费 费用 价格 betrag preis importe montant',
+  amount:
+    'amount total cost totalcost amountpaid spent paid sum price 金额 支出 花费 费用 价格 betrag preis importe montant',
   currency: 'currency 货币 币种 wahrung moneda devise',
   category: 'category expensetype type 分类 类别 类型 kategorie categoria categorie',
   weight: 'weight bodyweight kg lb lbs grams 体重 重量 gewicht peso poids',
@@ -33,7 +34,19 @@ export type ColumnIndexes = Partial<Record<ColumnField, number>>;
 export const FIELDS_BY_LIST_TYPE: Record<ListType, readonly ColumnField[]> = {
   expense: ['date', 'amount', 'currency', 'category', 'pet', 'note'],
   measurement: ['date', 'time', 'pet', 'weight', 'unit', 'length', 'width', 'shoulder'],
-  record: ['date', 'time', 'pet', 'recordType', 'note', 'value', 'diastolic', 'unit', 'excretionKind', 'consistency', 'color'],
+  record: [
+    'date',
+    'time',
+    'pet',
+    'recordType',
+    'note',
+    'value',
+    'diastolic',
+    'unit',
+    'excretionKind',
+    'consistency',
+    'color',
+  ],
 };
 
 export const LENGTH_FIELDS: readonly ColumnField[] = ['length', 'width', 'shoulder'];
@@ -49,15 +62,24 @@ export function splitHeader(header: string): { name: string; qualifier: string }
   if (name && qualifier) return { name, qualifier: qualifier.trim() };
   const words = text.replace(/([a-z])([A-Z])/g, '$1 $2').split(/ in |[\s_,/-]+/);
   const lastWord = words.pop() ?? '';
-  return isKnownUnit(lastWord) ? { name: words.join(' ') || text, qualifier: lastWord } : { name: text, qualifier: '' };
+  return isKnownUnit(lastWord)
+    ? { name: words.join(' ') || text, qualifier: lastWord }
+    : { name: text, qualifier: '' };
 }
 
 function findFieldColumn(header: readonly string[], field: ColumnField): number | undefined {
   // An unknown qualifier, as in `Amount (cents)`, may change the scale, so the user maps such a column.
   const names = header
     .map(splitHeader)
-    .map(({ name, qualifier }) => (NUMBER_FIELDS.includes(field) && field !== 'value' && qualifier && !isKnownUnit(qualifier) ? '' : normalizeHeader(name)));
-  return HEADER_NAMES[field].split(' ').map((name) => names.indexOf(name)).find((index) => index >= 0);
+    .map(({ name, qualifier }) =>
+      NUMBER_FIELDS.includes(field) && field !== 'value' && qualifier && !isKnownUnit(qualifier)
+        ? ''
+        : normalizeHeader(name),
+    );
+  return HEADER_NAMES[field]
+    .split(' ')
+    .map((name) => names.indexOf(name))
+    .find((index) => index >= 0);
 }
 
 const knownNames = new Set(Object.values(HEADER_NAMES).flatMap((names) => names.split(' ')));
@@ -67,13 +89,19 @@ export function isKnownColumnName(header: string): boolean {
 }
 
 export function matchColumns(header: readonly string[], listType: ListType): ColumnIndexes {
-  const columns: ColumnIndexes = Object.fromEntries(FIELDS_BY_LIST_TYPE[listType].map((field) => [field, findFieldColumn(header, field)]));
-  return columns.date === undefined ? { ...columns, date: findFieldColumn(header, 'time'), time: undefined } : columns;
+  const columns: ColumnIndexes = Object.fromEntries(
+    FIELDS_BY_LIST_TYPE[listType].map((field) => [field, findFieldColumn(header, field)]),
+  );
+  return columns.date === undefined
+    ? { ...columns, date: findFieldColumn(header, 'time'), time: undefined }
+    : columns;
 }
 
 export function inferListType(header: readonly string[]): ListType {
   if (findFieldColumn(header, 'amount') !== undefined) return 'expense';
-  return MEASURE_FIELDS.some((field) => findFieldColumn(header, field) !== undefined) ? 'measurement' : 'record';
+  return MEASURE_FIELDS.some((field) => findFieldColumn(header, field) !== undefined)
+    ? 'measurement'
+    : 'record';
 }
 
 /** Besides the date, a list needs at least one of these columns. */

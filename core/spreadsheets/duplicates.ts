@@ -11,12 +11,33 @@ const MEASURE_DIGITS = 6;
 function listIdentifyingValues({ type, data }: ImportEntry, defaultCurrency: string): unknown[] {
   switch (type) {
     case 'expense':
-      return [data.date, data.amount, data.currency ?? defaultCurrency, normalizeCategory(data.category), [...data.petIds].sort(), data.note.split(/\s+/)];
+      return [
+        data.date,
+        data.amount,
+        data.currency ?? defaultCurrency,
+        normalizeCategory(data.category),
+        [...data.petIds].sort(),
+        data.note.split(/\s+/),
+      ];
     case 'measurement':
-      return [data.date, data.time, [data.weightKg, data.lengthCm, data.widthCm, data.shoulderCm].map((value) => value?.toPrecision(MEASURE_DIGITS))];
+      return [
+        data.date,
+        data.time,
+        [data.weightKg, data.lengthCm, data.widthCm, data.shoulderCm].map((value) =>
+          value?.toPrecision(MEASURE_DIGITS),
+        ),
+      ];
     case 'record': {
       const { kind, consistency, color } = data.excretion ?? {};
-      return [data.typeId, toCalendarDate(data.at), toWallTime(data.at), data.value, data.diastolic, [kind, consistency, color], data.text.split(/\s+/)];
+      return [
+        data.typeId,
+        toCalendarDate(data.at),
+        toWallTime(data.at),
+        data.value,
+        data.diastolic,
+        [kind, consistency, color],
+        data.text.split(/\s+/),
+      ];
     }
   }
 }
@@ -37,7 +58,11 @@ export class DuplicateIndex {
   }
 
   addExistingEntity(entity: Entity<ListType>): void {
-    const fingerprint = this.createFingerprint({ type: entity.type, space: entity.space, data: entity } as ImportEntry);
+    const fingerprint = this.createFingerprint({
+      type: entity.type,
+      space: entity.space,
+      data: entity,
+    } as ImportEntry);
     const ids = this.unpairedIdsByFingerprint.get(fingerprint) ?? new Set();
     this.unpairedIdsByFingerprint.set(fingerprint, ids.add(entity.id));
   }

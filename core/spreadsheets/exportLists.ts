@@ -27,8 +27,15 @@ function toNumberCell(value: number | null): CellValue {
   return !parsed.ok && parsed.reason === 'ambiguous' ? `${value}0` : value;
 }
 
-function writeRows(fields: readonly ColumnField[], rows: readonly ExportRow[], getColumnName: ExportContext['getColumnName']): string {
-  return writeTable(fields.map(getColumnName), rows.map((row) => fields.map((field) => row[field])));
+function writeRows(
+  fields: readonly ColumnField[],
+  rows: readonly ExportRow[],
+  getColumnName: ExportContext['getColumnName'],
+): string {
+  return writeTable(
+    fields.map(getColumnName),
+    rows.map((row) => fields.map((field) => row[field])),
+  );
 }
 
 export function exportExpenses(expenses: readonly Entity<'expense'>[], context: ExportContext): string {
@@ -43,9 +50,13 @@ export function exportExpenses(expenses: readonly Entity<'expense'>[], context: 
   return writeRows(FIELDS_BY_LIST_TYPE.expense, rows, context.getColumnName);
 }
 
-export function exportMeasurements(measurements: readonly Entity<'measurement'>[], context: ExportContext): string {
+export function exportMeasurements(
+  measurements: readonly Entity<'measurement'>[],
+  context: ExportContext,
+): string {
   const { weightUnit, lengthUnit } = context.units;
-  const toLengthCell = (valueCm: number | null): CellValue => toNumberCell(valueCm && convertLength(valueCm, 'cm', lengthUnit));
+  const toLengthCell = (valueCm: number | null): CellValue =>
+    toNumberCell(valueCm && convertLength(valueCm, 'cm', lengthUnit));
 
   function getColumnNameWithUnit(field: ColumnField): string {
     const name = context.getColumnName(field);
@@ -62,7 +73,11 @@ export function exportMeasurements(measurements: readonly Entity<'measurement'>[
     width: toLengthCell(widthCm),
     shoulder: toLengthCell(shoulderCm),
   }));
-  return writeRows(FIELDS_BY_LIST_TYPE.measurement.filter((field) => field !== 'unit'), rows, getColumnNameWithUnit);
+  return writeRows(
+    FIELDS_BY_LIST_TYPE.measurement.filter((field) => field !== 'unit'),
+    rows,
+    getColumnNameWithUnit,
+  );
 }
 
 export function exportRecords(records: readonly Entity<'record'>[], context: ExportContext): string {

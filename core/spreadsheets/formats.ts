@@ -35,7 +35,10 @@ function listDistinctCells(rows: readonly TableRow[], columnIndex: number | unde
   return columnIndex === undefined ? [] : listUnique(rows.map(({ cells }) => cells[columnIndex] ?? ''));
 }
 
-function findAmbiguousDate(readingsByCell: DateFormat['readingsByCell'], orders: readonly DateOrder[]): AmbiguousDate | undefined {
+function findAmbiguousDate(
+  readingsByCell: DateFormat['readingsByCell'],
+  orders: readonly DateOrder[],
+): AmbiguousDate | undefined {
   for (const [cell, readings] of readingsByCell) {
     const choices = orders.flatMap((order) => (readings[order] ? [{ order, date: readings[order] }] : []));
     if (choices.some(({ date }) => date !== choices[0]?.date)) return { cell, choices };
@@ -45,8 +48,14 @@ function findAmbiguousDate(readingsByCell: DateFormat['readingsByCell'], orders:
 
 async function inferDateFormat(cells: readonly string[], signal?: AbortSignal): Promise<DateFormat> {
   const readingsByCell = new Map<string, DateReadings>();
-  await processInChunks(cells, (chunk) => chunk.forEach((cell) => readingsByCell.set(cell, parseDate(cell))), signal);
-  const validReadings = [...readingsByCell.values()].filter((readings) => DATE_ORDERS.some((order) => readings[order]));
+  await processInChunks(
+    cells,
+    (chunk) => chunk.forEach((cell) => readingsByCell.set(cell, parseDate(cell))),
+    signal,
+  );
+  const validReadings = [...readingsByCell.values()].filter((readings) =>
+    DATE_ORDERS.some((order) => readings[order]),
+  );
   const consistentOrders = DATE_ORDERS.filter((order) => validReadings.every((readings) => readings[order]));
   const orders = consistentOrders.length > 0 ? consistentOrders : DATE_ORDERS;
   return { readingsByCell, orders, ambiguousDate: findAmbiguousDate(readingsByCell, orders) };
@@ -78,9 +87,14 @@ async function inferNumberFormat(cells: readonly string[], signal?: AbortSignal)
 }
 
 /** Infers the date order and each number column's decimal mark from all of the column's cells. */
-export async function inferFormats(rows: readonly TableRow[], columns: ColumnIndexes, signal?: AbortSignal): Promise<ColumnFormats> {
+export async function inferFormats(
+  rows: readonly TableRow[],
+  columns: ColumnIndexes,
+  signal?: AbortSignal,
+): Promise<ColumnFormats> {
   const date = await inferDateFormat(listDistinctCells(rows, columns.date), signal);
   const numbers = new Map<ColumnField, NumberFormat>();
-  for (const field of NUMBER_FIELDS) numbers.set(field, await inferNumberFormat(listDistinctCells(rows, columns[field]), signal));
+  for (const field of NUMBER_FIELDS)
+    numbers.set(field, await inferNumberFormat(listDistinctCells(rows, columns[field]), signal));
   return { date, numbers };
 }

@@ -43,4 +43,6 @@ export interface ImportContext {
   createId: () => string;
 }
 
-export type ImportEntry = { [Type in ListType]: { type: Type; space: string; data: EntityData<Type> } }[ListType];
+export type ImportEntry = {
+  [Type in ListType]: { type: Type; space: string; data: EntityData<Type> };
+}[ListType];

@@ -29,7 +29,9 @@ export class NameMatcher {
 
   /** A later candidate wins a shared name. `createValue` supplies the value of an unknown name. */
   constructor(candidates: readonly NameCandidate[], createValue?: (name: string) => string) {
-    this.valueByKey = new Map(candidates.flatMap(({ value, names }) => names.map((name) => [normalizeName(name), value])));
+    this.valueByKey = new Map(
+      candidates.flatMap(({ value, names }) => names.map((name) => [normalizeName(name), value])),
+    );
     this.createValue = createValue;
   }
 
@@ -39,7 +41,10 @@ export class NameMatcher {
 
   matchName(name: string): string | undefined {
     const key = normalizeName(name);
-    const match = this.matchByKey.get(key) ?? { name, value: this.valueByKey.get(key) ?? this.createValue?.(name) };
+    const match = this.matchByKey.get(key) ?? {
+      name,
+      value: this.valueByKey.get(key) ?? this.createValue?.(name),
+    };
     this.matchByKey.set(key, match);
     return match.value;
   }
@@ -57,23 +62,44 @@ export function mapPetLabels(pets: readonly Entity<'pet'>[]): Map<string, string
     .sort((left, right) => left.createdAt - right.createdAt)
     .map(({ id, name }) => ({ id, label: name.replaceAll(PET_SEPARATOR, ',') }));
   const groups = [...groupBy(labelledPets, ({ label }) => normalizeName(label)).values()];
-  return new Map(groups.flatMap((group) => group.map(({ id, label }, index) => [id, group.length > 1 ? `${label} (${index + 1})` : label])));
+  return new Map(
+    groups.flatMap((group) =>
+      group.map(({ id, label }, index) => [id, group.length > 1 ? `${label} (${index + 1})` : label]),
+    ),
+  );
 }
 
 function listPetCandidates({ listType }: ImportOptions, { pets }: ImportContext): NameCandidate[] {
-  const petCandidates = [...mapPetLabels(pets)].map(([value, label]) => ({ value, names: pets.length === 1 ? [label, ''] : [label] }));
-  return listType === 'measurement' ? petCandidates : [{ value: ALL_PETS, names: ALL_PETS_NAMES }, ...petCandidates];
+  const petCandidates = [...mapPetLabels(pets)].map(([value, label]) => ({
+    value,
+    names: pets.length === 1 ? [label, ''] : [label],
+  }));
+  return listType === 'measurement'
+    ? petCandidates
+    : [{ value: ALL_PETS, names: ALL_PETS_NAMES }, ...petCandidates];
 }
 
 /** An unknown category or record type becomes a new one; an unknown pet stays unmatched. */
 export function createNameMatchers(options: ImportOptions, context: ImportContext): NameMatchers {
   function listCorrections(field: NameField): NameCandidate[] {
-    return options.corrections.filter((correction) => correction.field === field).map(({ name, value }) => ({ value, names: [name] }));
+    return options.corrections
+      .filter((correction) => correction.field === field)
+      .map(({ name, value }) => ({ value, names: [name] }));
   }
 
   return {
     pet: new NameMatcher([...listPetCandidates(options, context), ...listCorrections('pet')]),
-    category: new NameMatcher([{ value: 'other', names: [''] }, ...context.categories, ...listCorrections('category')], (name) => name),
-    recordType: new NameMatcher([{ value: BUILT_IN_TYPE_IDS.note, names: [''] }, ...context.recordTypes, ...listCorrections('recordType')], () => context.createId()),
+    category: new NameMatcher(
+      [{ value: 'other', names: [''] }, ...context.categories, ...listCorrections('category')],
+      (name) => name,
+    ),
+    recordType: new NameMatcher(
+      [
+        { value: BUILT_IN_TYPE_IDS.note, names: [''] },
+        ...context.recordTypes,
+        ...listCorrections('recordType'),
+      ],
+      () => context.createId(),
+    ),
   };
 }

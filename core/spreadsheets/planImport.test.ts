@@ -9,20 +9,50 @@ import { buildImportWrites } from './buildImportWrites';
 const readSample = (fileName) => readFileSync(path.join(SAMPLE_DIRECTORY, fileName));
 
 /** Plans `content` for a diary with only the cat, so that no pet column is needed. */
-const planForCat = (content, options = {}, context = {}) => planFile(content, options, { pets: [CAT], ...context });
+const planForCat = (content, options = {}, context = {}) =>
+  planFile(content, options, { pets: [CAT], ...context });
 const listData = (plan) => plan.newRows.map(({ entry }) => entry.data);
 const listProblemCodes = (plan) => plan.skippedRows.map(({ problem }) => problem.code);
-const toEntities = (plan) => plan.newRows.map(({ id, entry: { type, space, data } }) => ({ id, type, space, ...data }));
+const toEntities = (plan) =>
+  plan.newRows.map(({ id, entry: { type, space, data } }) => ({ id, type, space, ...data }));
 
 describe('sample files', () => {
   const expenseSamples = readdirSync(SAMPLE_DIRECTORY).filter((fileName) => fileName.startsWith('expenses'));
 
   test.each(expenseSamples)('%s gives the same four expenses', async (fileName) => {
     expect(listData(await planFile(readSample(fileName)))).toMatchObject([
-      { date: '2026-03-01', amount: '110.70', currency: 'EUR', category: 'vet', petIds: [CAT.id], note: 'Blood test' },
-      { date: '2026-03-14', amount: '1234.50', currency: 'EUR', category: 'surgery', petIds: [DOG.id], note: 'Knee, left' },
-      { date: '2026-04-02', amount: '30.00', currency: 'EUR', category: 'food', petIds: [CAT.id, DOG.id], note: '猫饭 and pâté' },
-      { date: '2026-04-25', amount: '8.25', currency: 'EUR', category: 'Cat tree', petIds: [CAT.id], note: '' },
+      {
+        date: '2026-03-01',
+        amount: '110.70',
+        currency: 'EUR',
+        category: 'vet',
+        petIds: [CAT.id],
+        note: 'Blood test',
+      },
+      {
+        date: '2026-03-14',
+        amount: '1234.50',
+        currency: 'EUR',
+        category: 'surgery',
+        petIds: [DOG.id],
+        note: 'Knee, left',
+      },
+      {
+        date: '2026-04-02',
+        amount: '30.00',
+        currency: 'EUR',
+        category: 'food',
+        petIds: [CAT.id, DOG.id],
+        note: '猫饭 and pâté',
+      },
+      {
+        date: '2026-04-25',
+        amount: '8.25',
+        currency: 'EUR',
+        category: 'Cat tree',
+        petIds: [CAT.id],
+        note: '',
+      },
     ]);
   });
 
@@ -38,17 +68,28 @@ describe('sample files', () => {
     const writes = buildImportWrites(await planFile(readSample('records.csv')), USER_ID);
     expect(writes).toMatchObject([
       { space: USER_ID, set: { name: 'Ear drops', hasValue: true, unit: 'drops' } },
-      { space: CAT.id, set: { typeId: BUILT_IN_TYPE_IDS.bloodGlucose, at: '2026-03-01T16:30:00.000Z', value: 5.5, unit: 'mmol/L' } },
+      {
+        space: CAT.id,
+        set: {
+          typeId: BUILT_IN_TYPE_IDS.bloodGlucose,
+          at: '2026-03-01T16:30:00.000Z',
+          value: 5.5,
+          unit: 'mmol/L',
+        },
+      },
       { space: DOG.id, set: { typeId: BUILT_IN_TYPE_IDS.vaccine, text: 'Rabies, 3 years', value: null } },
       { space: CAT.id, set: { typeId: writes[0].row, value: 2 } },
     ]);
   });
 
-  test.each(['expenses.csv', 'weights.csv', 'records.csv'])('the server’s checks accept the writes of %s', async (fileName) => {
-    for (const { type, set } of buildImportWrites(await planFile(readSample(fileName)), USER_ID)) {
-      expect(validateFields(type, set, { isCreate: true, today: '2027-01-08' })).toMatchObject(set);
-    }
-  });
+  test.each(['expenses.csv', 'weights.csv', 'records.csv'])(
+    'the server’s checks accept the writes of %s',
+    async (fileName) => {
+      for (const { type, set } of buildImportWrites(await planFile(readSample(fileName)), USER_ID)) {
+        expect(validateFields(type, set, { isCreate: true, today: '2027-01-08' })).toMatchObject(set);
+      }
+    },
+  );
 });
 
 describe('dates and numbers', () => {
@@ -59,7 +100,9 @@ describe('dates and numbers', () => {
   });
 
   test('the chosen date order applies', async () => {
-    expect(listData(await planForCat('Date,Amount\n01/03/2026,5', { dateOrder: 'monthFirst' }))).toMatchObject([{ date: '2026-01-03' }]);
+    expect(
+      listData(await planForCat('Date,Amount\n01/03/2026,5', { dateOrder: 'monthFirst' })),
+    ).toMatchObject([{ date: '2026-01-03' }]);
   });
 
   test('rows that contradict each other do not determine the date order', async () => {
@@ -68,7 +111,10 @@ describe('dates and numbers', () => {
   });
 
   test('the decimal mark is asked for when no row determines it', async () => {
-    expect(await planForCat('Date;Amount\n2026-03-01;1,234\n2026-03-02;12')).toMatchObject({ ambiguousNumber: '1,234', skippedRows: [{ lineNumber: 2 }] });
+    expect(await planForCat('Date;Amount\n2026-03-01;1,234\n2026-03-02;12')).toMatchObject({
+      ambiguousNumber: '1,234',
+      skippedRows: [{ lineNumber: 2 }],
+    });
   });
 
   test.each([
@@ -91,7 +137,9 @@ describe('units', () => {
   });
 
   test('a column with an unknown unit is not mapped', async () => {
-    expect((await planForCat('Date,Weight (st),Body length\n2026-03-01,1,40')).newRows[0].entry.data.weightKg).toBeNull();
+    expect(
+      (await planForCat('Date,Weight (st),Body length\n2026-03-01,1,40')).newRows[0].entry.data.weightKg,
+    ).toBeNull();
   });
 
   test.each([
@@ -105,7 +153,9 @@ describe('units', () => {
   });
 
   test('a blood pressure cell holds both readings', async () => {
-    expect(listData(await planForCat('Date,Type,Value\n2026-03-01,血压,120/80'))).toMatchObject([{ value: 120, diastolic: 80, unit: 'mmHg' }]);
+    expect(listData(await planForCat('Date,Type,Value\n2026-03-01,血压,120/80'))).toMatchObject([
+      { value: 120, diastolic: 80, unit: 'mmHg' },
+    ]);
   });
 });
 
@@ -145,12 +195,16 @@ describe('skipped rows', () => {
 describe('names', () => {
   test('a correction maps an unknown pet', async () => {
     const corrections = [{ field: 'pet', name: 'Bisky', value: DOG.id }];
-    expect(listData(await planFile('Date,Amount,Pet\n2026-03-01,5,BISKY', { corrections }))).toMatchObject([{ petIds: [DOG.id] }]);
+    expect(listData(await planFile('Date,Amount,Pet\n2026-03-01,5,BISKY', { corrections }))).toMatchObject([
+      { petIds: [DOG.id] },
+    ]);
   });
 
   test('a name that two pets share matches neither', async () => {
     const pets = [CAT, { ...DOG, name: CAT.name }];
-    expect(listProblemCodes(await planFile('Date,Amount,Pet\n2026-03-01,5,Miso', {}, { pets }))).toEqual(['unknownPet']);
+    expect(listProblemCodes(await planFile('Date,Amount,Pet\n2026-03-01,5,Miso', {}, { pets }))).toEqual([
+      'unknownPet',
+    ]);
   });
 
   test('with several pets, a row without one is not assigned', async () => {

@@ -34,16 +34,27 @@ export interface ImportPlan {
 
 function mapNewTypeNames(matches: readonly NameMatch[], { recordTypes }: ImportContext): Map<string, string> {
   const existingIds = new Set(recordTypes.map(({ value }) => value));
-  return new Map(matches.flatMap(({ name, value }) => (value && !existingIds.has(value) ? [[value, name]] : [])));
+  return new Map(
+    matches.flatMap(({ name, value }) => (value && !existingIds.has(value) ? [[value, name]] : [])),
+  );
 }
 
-export async function planImport(table: Table, options: ImportOptions, context: ImportContext, signal?: AbortSignal): Promise<ImportPlan> {
+export async function planImport(
+  table: Table,
+  options: ImportOptions,
+  context: ImportContext,
+  signal?: AbortSignal,
+): Promise<ImportPlan> {
   const formats = await inferFormats(table.rows, options.columns, signal);
   const matchers = createNameMatchers(options, context);
   const headerQualifiers = table.header.map((header) => splitHeader(header).qualifier);
   const scope = { options, context, formats, matchers, headerQualifiers };
   const duplicates = new DuplicateIndex(context, options.currency);
-  const rows: Pick<ImportPlan, 'newRows' | 'duplicateRows' | 'skippedRows'> = { newRows: [], duplicateRows: [], skippedRows: [] };
+  const rows: Pick<ImportPlan, 'newRows' | 'duplicateRows' | 'skippedRows'> = {
+    newRows: [],
+    duplicateRows: [],
+    skippedRows: [],
+  };
 
   function planRow({ lineNumber, cells }: TableRow): void {
     try {
@@ -58,15 +69,24 @@ export async function planImport(table: Table, options: ImportOptions, context: 
     }
   }
 
-  await processInChunks(context.existingEntities, (chunk) => chunk.forEach((entity) => duplicates.addExistingEntity(entity)), signal);
+  await processInChunks(
+    context.existingEntities,
+    (chunk) => chunk.forEach((entity) => duplicates.addExistingEntity(entity)),
+    signal,
+  );
   await processInChunks(table.rows, (chunk) => chunk.forEach(planRow), signal);
-  const nameMatches = { pet: matchers.pet.listMatches(), category: matchers.category.listMatches(), recordType: matchers.recordType.listMatches() };
+  const nameMatches = {
+    pet: matchers.pet.listMatches(),
+    category: matchers.category.listMatches(),
+    recordType: matchers.recordType.listMatches(),
+  };
   return {
     ...rows,
     nameMatches,
     newTypeNameById: mapNewTypeNames(nameMatches.recordType, context),
     ambiguousDate: formats.date.ambiguousDate,
-    ambiguousNumber: [...formats.numbers.values()].find(({ ambiguousNumber }) => ambiguousNumber)?.ambiguousNumber,
+    ambiguousNumber: [...formats.numbers.values()].find(({ ambiguousNumber }) => ambiguousNumber)
+      ?.ambiguousNumber,
   };
 }
 

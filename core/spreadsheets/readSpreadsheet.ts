@@ -17,7 +17,9 @@ function mergeUnitsRow(table: Table): Table {
   const units = table.rows[0]?.cells.map(removeBrackets) ?? [];
   if (!units.some(isKnownUnit) || units.some((unit) => /\d/.test(unit))) return table;
   return {
-    header: table.header.map((header, index) => (units[index] ? `${splitHeader(header).name.trim()} (${units[index]})` : header)),
+    header: table.header.map((header, index) =>
+      units[index] ? `${splitHeader(header).name.trim()} (${units[index]})` : header,
+    ),
     rows: table.rows.slice(1),
   };
 }

@@ -3,17 +3,30 @@ import path from 'node:path';
 import { LIMITS } from '@pawmanac/core/limits';
 import type { Page } from '@playwright/test';
 import { createAccount, type TestAccount } from '../support/account';
-import { chooseFiles, chooseOption, disconnectApi, getButton, getSheet, listAxeViolations, reconnectApi } from './support/actions';
+import {
+  chooseFiles,
+  chooseOption,
+  disconnectApi,
+  getButton,
+  getSheet,
+  listAxeViolations,
+  reconnectApi,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 
-const getSamplePath = (fileName: string) => path.join(import.meta.dirname, '../fixtures/spreadsheets', fileName);
+const getSamplePath = (fileName: string) =>
+  path.join(import.meta.dirname, '../fixtures/spreadsheets', fileName);
 
 async function createPets(account: TestAccount) {
   return [await account.createPet(), await account.createPet({ name: 'Biscuit', species: 'dog' })];
 }
 
 function chooseContent(page: Page, content: string | Buffer) {
-  return chooseFiles(page, 'Choose a file', { name: 'diary.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+  return chooseFiles(page, 'Choose a file', {
+    name: 'diary.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(content),
+  });
 }
 
 async function confirmImport(page: Page, entries: string) {
@@ -64,7 +77,9 @@ test('an ambiguous file is imported only after its questions are answered', asyn
   await expect(getButton(page, 'Import')).toBeDisabled();
   await chooseOption(page, 'Thousands');
   await confirmImport(page, '2 entries');
-  await expect.poll(() => account.listItems('/expenses')).toContainEqual(expect.objectContaining({ date: '2026-01-03', amount: '1234.00' }));
+  await expect
+    .poll(() => account.listItems('/expenses'))
+    .toContainEqual(expect.objectContaining({ date: '2026-01-03', amount: '1234.00' }));
 });
 
 test('the list, a column, a pet and a unit can be corrected', async ({ account, openApp }) => {
@@ -72,15 +87,24 @@ test('the list, a column, a pet and a unit can be corrected', async ({ account, 
   const page = await openApp(account, 'import');
   await chooseContent(page, 'Date,Pet,Scale\n2026-03-01,Bisky,10');
   await chooseOption(page, 'Weights');
-  for (const [rowName, choice] of [['Weight · Choose', 'Scale'], ['Bisky · Choose', 'Biscuit'], ['Weights in · kg', 'lb']]) {
+  for (const [rowName, choice] of [
+    ['Weight · Choose', 'Scale'],
+    ['Bisky · Choose', 'Biscuit'],
+    ['Weights in · kg', 'lb'],
+  ]) {
     await getButton(page, rowName).click();
     await chooseOption(getSheet(page), choice);
   }
   await confirmImport(page, '1 entry');
-  await expect.poll(() => account.listItems('/measurements')).toMatchObject([{ petId: dog.id, weightKg: 4.5359237 }]);
+  await expect
+    .poll(() => account.listItems('/measurements'))
+    .toMatchObject([{ petId: dog.id, weightKg: 4.5359237 }]);
 });
 
-test('the preview names the line and the cause of an unreadable row, accessibly', async ({ account, openApp }) => {
+test('the preview names the line and the cause of an unreadable row, accessibly', async ({
+  account,
+  openApp,
+}) => {
   await account.createPet();
   const page = await openApp(account, 'import');
   await chooseContent(page, 'Date,Amount\n2026-03-01,5\n\n2026-02-30,6');
@@ -102,10 +126,16 @@ test('a file past the size limit is refused', async ({ account, openApp }) => {
 
 test('exported expenses import into a new account unchanged', async ({ server, account, openApp }) => {
   const fields = { amount: '30.05', currency: 'CNY', date: '2026-03-01', category: '猫饭', note: '=1+1' };
-  await account.createResource('/expenses', { ...fields, petIds: (await createPets(account)).map(({ id }) => id) });
+  await account.createResource('/expenses', {
+    ...fields,
+    petIds: (await createPets(account)).map(({ id }) => id),
+  });
   const page = await openApp(account, 'profile');
   await getButton(page, /^Export as CSV/).click();
-  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Export Expenses').click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Export Expenses').click(),
+  ]);
 
   const newAccount = await createAccount(server);
   const petIds = (await createPets(newAccount)).map(({ id }) => id);

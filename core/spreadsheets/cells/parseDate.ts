@@ -15,9 +15,11 @@ export interface ParsedTime {
   utcOffset: string | undefined;
 }
 
-const MONTH_NAMES = 'january february march april may june july august september october november december'.split(' ');
+const MONTH_NAMES =
+  'january february march april may june july august september october november december'.split(' ');
 /** Groups: Chinese half of the day, hours, minutes, `a` or `p`, UTC offset. */
-const TIME_PATTERN = /t?(上午|下午)?\s*(\d+):(\d\d)(?::\d\d(?:\.\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(z|utc|[+-]\d\d:?\d\d)?$/;
+const TIME_PATTERN =
+  /t?(上午|下午)?\s*(\d+):(\d\d)(?::\d\d(?:\.\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(z|utc|[+-]\d\d:?\d\d)?$/;
 const WEEKDAYS_AND_FILLER_WORDS = /\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\b(?:of|at)\b|(?:星期|周)./g;
 const ORDINAL_NUMBER = /(\d)(?:st|nd|rd|th)\b/g;
 const DATE_SEPARATORS = /[\s.,/\-–'()年月日号]+/;
@@ -56,8 +58,13 @@ function findMonthNumber(word: string): number {
 
 /** Reads the date in `cell`, ignoring a weekday and a trailing time. */
 export function parseDate(cell: string): DateReadings {
-  const text = normalizeCell(cell).replace(TIME_PATTERN, '').replace(WEEKDAYS_AND_FILLER_WORDS, '').replace(ORDINAL_NUMBER, '$1').trim();
-  if (SERIAL_DATE.test(text)) return createUnambiguousReadings(addCalendarDays(SPREADSHEET_EPOCH, Number(text)));
+  const text = normalizeCell(cell)
+    .replace(TIME_PATTERN, '')
+    .replace(WEEKDAYS_AND_FILLER_WORDS, '')
+    .replace(ORDINAL_NUMBER, '$1')
+    .trim();
+  if (SERIAL_DATE.test(text))
+    return createUnambiguousReadings(addCalendarDays(SPREADSHEET_EPOCH, Number(text)));
 
   const parts = text.replace(COMPACT_DATE, '$1-$2-$3').split(DATE_SEPARATORS).filter(Boolean);
   if (parts.length !== 3) return createUnambiguousReadings(undefined);
@@ -67,7 +74,9 @@ export function parseDate(cell: string): DateReadings {
 
   if (monthName) {
     const month = findMonthNumber(monthName);
-    return createUnambiguousReadings(startsWithYear ? buildDate(first, month, second) : buildDate(second, month, first));
+    return createUnambiguousReadings(
+      startsWithYear ? buildDate(first, month, second) : buildDate(second, month, first),
+    );
   }
   if (startsWithYear) return createUnambiguousReadings(buildDate(first, second, third));
   return {
@@ -79,7 +88,8 @@ export function parseDate(cell: string): DateReadings {
 
 /** Reads the time at the end of `cell`, dropping its seconds. Undefined if there is no valid one. */
 export function parseTime(cell: string): ParsedTime | undefined {
-  const [, chineseHalf, hourText, minutes, englishHalf, offset] = TIME_PATTERN.exec(normalizeCell(cell)) ?? [];
+  const [, chineseHalf, hourText, minutes, englishHalf, offset] =
+    TIME_PATTERN.exec(normalizeCell(cell)) ?? [];
   if (!hourText || Number(minutes) > 59) return undefined;
   const half = chineseHalf ?? englishHalf;
   if (Number(hourText) > (half ? 12 : 23)) return undefined;

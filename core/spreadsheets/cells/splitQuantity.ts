@@ -14,7 +14,11 @@ const ACCOUNTING_NEGATIVE = /^\((.*)\)$/;
 const MAX_CELL_LENGTH = 64;
 
 export function splitQuantity(cell: string): QuantityParts {
-  const text = cell.normalize('NFKC').replace('−', '-').replace('。', '.').replace(ACCOUNTING_NEGATIVE, '-$1');
+  const text = cell
+    .normalize('NFKC')
+    .replace('−', '-')
+    .replace('。', '.')
+    .replace(ACCOUNTING_NEGATIVE, '-$1');
   const match = text.length <= MAX_CELL_LENGTH ? QUANTITY_PATTERN.exec(text) : null;
   const [, sign = '', prefix = '', digits = '', suffix = ''] = match ?? [];
   return { prefix, numberText: sign + digits, suffix: suffix.trim() };

@@ -3,7 +3,9 @@ import { convertLength, convertWeight } from '../../units/convert';
 
 /** Each entry pairs space-separated spellings with their value. */
 function mapSpellings<Value>(entries: [string, Value][]): Map<string, Value> {
-  return new Map(entries.flatMap(([spellings, value]) => spellings.split(' ').map((spelling) => [spelling, value])));
+  return new Map(
+    entries.flatMap(([spellings, value]) => spellings.split(' ').map((spelling) => [spelling, value])),
+  );
 }
 
 const KILOGRAMS_BY_UNIT = mapSpellings([
@@ -45,7 +47,10 @@ const CURRENCIES_BY_SIGN = mapSpellings([
 ]);
 
 function normalizeUnit(unit: string): string {
-  return unit.normalize('NFKC').toLowerCase().replace(/[\s.°]/g, '');
+  return unit
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s.°]/g, '');
 }
 
 export function findKilogramsPerUnit(unit: string): number | undefined {
@@ -59,7 +64,9 @@ export function findCentimetersPerUnit(unit: string): number | undefined {
 /** Undefined for an unknown `sign`, and for one that several currencies share unless `defaultCurrency` is one of them. */
 export function findCurrency(sign: string, defaultCurrency: string | undefined): string | undefined {
   const currencies = CURRENCIES_BY_SIGN.get(normalizeUnit(sign)) ?? [];
-  return currencies.length === 1 ? currencies[0] : currencies.find((currency) => currency === defaultCurrency);
+  return currencies.length === 1
+    ? currencies[0]
+    : currencies.find((currency) => currency === defaultCurrency);
 }
 
 /** The one of `units` that `text` spells, ignoring case, spaces and the degree sign. */
@@ -68,5 +75,7 @@ export function findUnit(text: string, units: readonly string[]): string | undef
 }
 
 export function isKnownUnit(unit: string): boolean {
-  return [KILOGRAMS_BY_UNIT, CENTIMETERS_BY_UNIT, CURRENCIES_BY_SIGN].some((units) => units.has(normalizeUnit(unit)));
+  return [KILOGRAMS_BY_UNIT, CENTIMETERS_BY_UNIT, CURRENCIES_BY_SIGN].some((units) =>
+    units.has(normalizeUnit(unit)),
+  );
 }

@@ -32,5 +32,11 @@ export function readExpense(row: RowReader, scope: ImportScope): ImportEntry[] {
   if (!amount) throw new RowError('invalidAmount', 'amount', row.getCell('amount'));
   const currency = resolveCurrency(quantity.unit, readRowCurrency(row, scope.options.currency));
   const note = row.readText('note', LIMITS.textLength);
-  return [{ type: 'expense', space: scope.context.userId, data: { amount, currency, date, category, note, ...toPetFields(pets) } }];
+  return [
+    {
+      type: 'expense',
+      space: scope.context.userId,
+      data: { amount, currency, date, category, note, ...toPetFields(pets) },
+    },
+  ];
 }

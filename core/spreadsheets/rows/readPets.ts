@@ -22,7 +22,11 @@ export function readPets(row: RowReader, scope: ImportScope): Entity<'pet'>[] {
   const values = names.map((name) => scope.matchers.pet.matchName(name));
   const unknownName = names[values.indexOf(undefined)];
   if (unknownName) throw new RowError('unknownPet', 'pet', unknownName);
-  const pets = values.flatMap((value) => scope.context.pets.filter(({ id, status }) => (value === ALL_PETS ? status !== 'deceased' : id === value)));
+  const pets = values.flatMap((value) =>
+    scope.context.pets.filter(({ id, status }) =>
+      value === ALL_PETS ? status !== 'deceased' : id === value,
+    ),
+  );
   if (pets.length === 0) throw new RowError('missingPet', 'pet', cell);
   return listUnique(pets);
 }

@@ -20,7 +20,9 @@ const DEFAULT_TIME = { wallTime: '12:00', utcOffset: undefined };
 function readInstant(row: RowReader): string {
   const date = row.readDate();
   const { wallTime, utcOffset } = row.readTime() ?? DEFAULT_TIME;
-  const instant = instantField.safeParse(utcOffset ? `${date}T${wallTime}:00${utcOffset}` : toInstant(date, wallTime)).data;
+  const instant = instantField.safeParse(
+    utcOffset ? `${date}T${wallTime}:00${utcOffset}` : toInstant(date, wallTime),
+  ).data;
   if (!instant) throw new RowError('invalidDate', 'date', row.getCell('date'));
   return instant;
 }
@@ -35,19 +37,33 @@ function resolveUnit(text: string, typeId: string, { options, context }: ImportS
   return unit ?? text;
 }
 
-function readValueFields(row: RowReader, typeId: string, scope: ImportScope): Pick<RecordData, 'value' | 'unit' | 'diastolic'> {
+function readValueFields(
+  row: RowReader,
+  typeId: string,
+  scope: ImportScope,
+): Pick<RecordData, 'value' | 'unit' | 'diastolic'> {
   const cell = row.getCell('value');
   const pressureMatch = typeId === BUILT_IN_TYPE_IDS.bloodPressure ? /^(\d+)\s*\/\s*(.+)$/.exec(cell) : null;
   const quantity = row.readQuantity('value', pressureMatch?.[1]);
   const diastolic = row.readQuantity('diastolic', pressureMatch?.[2]);
   if (!quantity && diastolic) throw new RowError('emptyCell', 'value', cell);
   if (!quantity) return { value: null, unit: null, diastolic: null };
-  if (![quantity.value, diastolic?.value].every((value) => valueField.safeParse(value).success)) throw new RowError('invalidValue', 'value', cell);
-  const unitText = quantity.unit || diastolic?.unit || row.readText('unit', LIMITS.nameLength) || row.getHeaderUnit('value');
-  return { value: quantity.value, unit: resolveUnit(unitText, typeId, scope), diastolic: diastolic?.value ?? null };
+  if (![quantity.value, diastolic?.value].every((value) => valueField.safeParse(value).success))
+    throw new RowError('invalidValue', 'value', cell);
+  const unitText =
+    quantity.unit || diastolic?.unit || row.readText('unit', LIMITS.nameLength) || row.getHeaderUnit('value');
+  return {
+    value: quantity.value,
+    unit: resolveUnit(unitText, typeId, scope),
+    diastolic: diastolic?.value ?? null,
+  };
 }
 
-function readChoice<Choice extends string>(row: RowReader, field: ColumnField, choices: readonly Choice[]): Choice | null {
+function readChoice<Choice extends string>(
+  row: RowReader,
+  field: ColumnField,
+  choices: readonly Choice[],
+): Choice | null {
   const cell = row.getCell(field);
   const choice = choices.find((candidate) => candidate === cell.toLowerCase());
   if (cell && !choice) throw new RowError('invalidValue', field, cell);
@@ -64,7 +80,9 @@ function readExcretion(row: RowReader): RecordData['excretion'] {
 
 /** One record for each pet that the row names. */
 export function readRecords(row: RowReader, scope: ImportScope): ImportEntry[] {
-  const typeId = scope.matchers.recordType.matchName(row.readText('recordType', LIMITS.nameLength)) ?? BUILT_IN_TYPE_IDS.note;
+  const typeId =
+    scope.matchers.recordType.matchName(row.readText('recordType', LIMITS.nameLength)) ??
+    BUILT_IN_TYPE_IDS.note;
   const pets = readPets(row, scope);
   const data = {
     typeId,

@@ -15,7 +15,11 @@ const READERS: Record<ListType, (row: RowReader, scope: ImportScope) => ImportEn
 const TOTAL_LABEL = /\b(sub|grand )?(totals?|sum|average|summe|gesamt)\b:?|合计|总计|小计|平均/i;
 
 /** A row without a date counts if it mentions a total; a dated row only if a bare label is its only text. */
-function findTotalLabel(cells: readonly string[], row: RowReader, { formats }: ImportScope): string | undefined {
+function findTotalLabel(
+  cells: readonly string[],
+  row: RowReader,
+  { formats }: ImportScope,
+): string | undefined {
   const label = cells.find((cell) => TOTAL_LABEL.test(cell));
   if (!label) return undefined;
   const hasDate = Object.values(formats.date.readingsByCell.get(row.getCell('date')) ?? {}).some(Boolean);
@@ -28,6 +32,7 @@ export function readRow(cells: readonly string[], scope: ImportScope): ImportEnt
   const row = new RowReader(cells, scope);
   const totalLabel = findTotalLabel(cells, row, scope);
   if (totalLabel) throw new RowError('totalsRow', 'date', totalLabel);
-  if (cells.length > scope.headerQualifiers.length) throw new RowError('extraCells', 'note', cells.at(-1) ?? '');
+  if (cells.length > scope.headerQualifiers.length)
+    throw new RowError('extraCells', 'note', cells.at(-1) ?? '');
   return READERS[scope.options.listType](row, scope);
 }

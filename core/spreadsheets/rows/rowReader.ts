@@ -61,7 +61,8 @@ export class RowReader {
     if (!cell) throw new RowError('emptyCell', 'date', cell);
     const { options, formats } = this.scope;
     const readings = formats.date.readingsByCell.get(cell);
-    const orders = options.dateOrder && formats.date.ambiguousDate ? [options.dateOrder] : formats.date.orders;
+    const orders =
+      options.dateOrder && formats.date.ambiguousDate ? [options.dateOrder] : formats.date.orders;
     const [date, otherDate] = listUnique(orders.flatMap((order) => readings?.[order] ?? []));
     if (!date) throw new RowError('invalidDate', 'date', cell);
     if (otherDate) throw new RowError('ambiguousDate', 'date', cell);
@@ -85,7 +86,8 @@ export class RowReader {
     const { prefix, numberText, suffix } = splitQuantity(cell);
     const { options, formats } = this.scope;
     const parsed = parseNumber(numberText, formats.numbers.get(field)?.decimalMark ?? options.decimalMark);
-    if (!parsed.ok) throw new RowError(parsed.reason === 'ambiguous' ? 'ambiguousNumber' : 'invalidNumber', field, cell);
+    if (!parsed.ok)
+      throw new RowError(parsed.reason === 'ambiguous' ? 'ambiguousNumber' : 'invalidNumber', field, cell);
     if (prefix && field !== 'amount') throw new RowError('invalidNumber', field, cell);
     return { value: parsed.value, unit: suffix || prefix };
   }
@@ -95,7 +97,8 @@ export class RowReader {
     const nextIndex = this.getColumnIndex(field) + 1;
     const joinedCells = `${this.getCell(field)},${this.cells[nextIndex] ?? ''}`;
     const isNextColumnText = TEXT_FIELDS.some((textField) => this.getColumnIndex(textField) === nextIndex);
-    if (isNextColumnText && /^\D*\d+,\d{1,3}(\.\d+)?$/.test(joinedCells)) throw new RowError('splitNumber', field, joinedCells);
+    if (isNextColumnText && /^\D*\d+,\d{1,3}(\.\d+)?$/.test(joinedCells))
+      throw new RowError('splitNumber', field, joinedCells);
   }
 
   private getColumnIndex(field: ColumnField): number {

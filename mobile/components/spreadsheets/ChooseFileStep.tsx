@@ -23,17 +23,32 @@ export function ChooseFileStep({ error, isReading, onChooseFile }: ChooseFileSte
   return (
     <PageScroll>
       <HeroCard>
-        <Typography role="heading" variant="title" color="onHero">{t('spreadsheets.import.introTitle')}</Typography>
+        <Typography role="heading" variant="title" color="onHero">
+          {t('spreadsheets.import.introTitle')}
+        </Typography>
         <Typography color="onHero">{t('spreadsheets.import.introMessage')}</Typography>
       </HeroCard>
       {error ? <Banner tone="danger" message={error} /> : null}
-      <Button icon="document-text-outline" label={t('spreadsheets.import.chooseFile')} onPress={onChooseFile} isBusy={isReading} />
+      <Button
+        icon="document-text-outline"
+        label={t('spreadsheets.import.chooseFile')}
+        onPress={onChooseFile}
+        isBusy={isReading}
+      />
       <Section title={t('spreadsheets.import.expectedColumnsTitle')}>
         {LIST_TYPES.map((listType) => (
-          <ListRow key={listType} {...LIST_APPEARANCES[listType]} title={t(`spreadsheets.lists.${listType}`)} caption={t(`spreadsheets.import.expectedColumns.${listType}`)} />
+          <ListRow
+            key={listType}
+            {...LIST_APPEARANCES[listType]}
+            title={t(`spreadsheets.lists.${listType}`)}
+            caption={t(`spreadsheets.import.expectedColumns.${listType}`)}
+          />
         ))}
         <Typography variant="caption" color="muted">
-          {t('spreadsheets.import.limits', { megabytes: LIMITS.importBytes / MEGABYTE, rowCount: formatNumber(LIMITS.importRows) })}
+          {t('spreadsheets.import.limits', {
+            megabytes: LIMITS.importBytes / MEGABYTE,
+            rowCount: formatNumber(LIMITS.importRows),
+          })}
         </Typography>
       </Section>
     </PageScroll>

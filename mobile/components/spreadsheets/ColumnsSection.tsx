@@ -1,4 +1,9 @@
-import { FIELDS_BY_LIST_TYPE, findMissingField, listUnusedColumnNames, type ColumnField } from '@pawmanac/core/spreadsheets/columns';
+import {
+  FIELDS_BY_LIST_TYPE,
+  findMissingField,
+  listUnusedColumnNames,
+  type ColumnField,
+} from '@pawmanac/core/spreadsheets/columns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '@/hooks/useOverlays';
@@ -10,19 +15,29 @@ import type { OptionsSectionProps } from './sectionProps';
 
 const NO_COLUMN = 'none';
 
-export function ColumnsSection({ header, options: { listType, columns }, onChange }: OptionsSectionProps & { header: readonly string[] }): ReactNode {
+export function ColumnsSection({
+  header,
+  options: { listType, columns },
+  onChange,
+}: OptionsSectionProps & { header: readonly string[] }): ReactNode {
   const { t } = useTranslation();
   const { openSheet } = useOverlays();
   const missingField = findMissingField(columns, listType);
-  const columnNames = header.map((name, index) => truncateCell(name) || t('spreadsheets.columns.unnamed', { number: index + 1 }));
+  const columnNames = header.map(
+    (name, index) => truncateCell(name) || t('spreadsheets.columns.unnamed', { number: index + 1 }),
+  );
   const unusedNames = listUnusedColumnNames(header, columns).map(truncateCell);
 
   function chooseColumn(field: ColumnField): void {
     openSheet('importChoice', {
       title: t('spreadsheets.columns.choose', { field: t(`spreadsheets.fields.${field}`) }),
-      options: [...columnNames.map((label, index) => ({ value: String(index), label })), { value: NO_COLUMN, label: t('spreadsheets.columns.none') }],
+      options: [
+        ...columnNames.map((label, index) => ({ value: String(index), label })),
+        { value: NO_COLUMN, label: t('spreadsheets.columns.none') },
+      ],
       selected: String(columns[field] ?? NO_COLUMN),
-      onSelect: (value) => onChange({ columns: { ...columns, [field]: value === NO_COLUMN ? undefined : Number(value) } }),
+      onSelect: (value) =>
+        onChange({ columns: { ...columns, [field]: value === NO_COLUMN ? undefined : Number(value) } }),
     });
   }
 
@@ -30,14 +45,22 @@ export function ColumnsSection({ header, options: { listType, columns }, onChang
     const rowProps = { name: t(`spreadsheets.fields.${field}`), onPress: () => chooseColumn(field) };
     const columnName = columnNames[columns[field] ?? -1];
     if (columnName) return <MappingRow key={field} {...rowProps} value={columnName} />;
-    if (field === missingField) return <MappingRow key={field} {...rowProps} value={t('spreadsheets.review.choose')} valueColor="error" />;
+    if (field === missingField)
+      return (
+        <MappingRow key={field} {...rowProps} value={t('spreadsheets.review.choose')} valueColor="error" />
+      );
     return <MappingRow key={field} {...rowProps} value={t('spreadsheets.columns.none')} valueColor="muted" />;
   }
 
   return (
     <Section title={t('spreadsheets.columns.title')}>
       <MappingCard>{FIELDS_BY_LIST_TYPE[listType].map(renderField)}</MappingCard>
-      {unusedNames.length > 0 && <Banner tone="warning" message={t('spreadsheets.columns.unused', { names: unusedNames.join(t('expenses.nameSeparator')) })} />}
+      {unusedNames.length > 0 && (
+        <Banner
+          tone="warning"
+          message={t('spreadsheets.columns.unused', { names: unusedNames.join(t('expenses.nameSeparator')) })}
+        />
+      )}
     </Section>
   );
 }

@@ -43,7 +43,9 @@ export function ExportSheet(): ReactNode {
           <ExportRow key={listType} listType={listType} />
         ))}
       </Column>
-      <Typography variant="caption" color="muted">{t('spreadsheets.export.hint')}</Typography>
+      <Typography variant="caption" color="muted">
+        {t('spreadsheets.export.hint')}
+      </Typography>
     </Sheet>
   );
 }

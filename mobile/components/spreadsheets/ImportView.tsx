@@ -18,9 +18,24 @@ function ImportSteps(): ReactNode {
   }
 
   if (!file) return <ChooseFileStep error={error} isReading={isReading} onChooseFile={chooseFile} />;
-  if (!run) return <ReviewStep file={file} onChooseFile={chooseFile} onChangeOptions={changeOptions} onImport={(plan) => void startImport(plan)} />;
+  if (!run)
+    return (
+      <ReviewStep
+        file={file}
+        onChooseFile={chooseFile}
+        onChangeOptions={changeOptions}
+        onImport={(plan) => void startImport(plan)}
+      />
+    );
   if (run.status !== 'finished') return <ProgressStep {...run} />;
-  return <ResultStep finished={run} onUndo={() => void undoImport(run)} onRetry={clearRun} onRestart={restartImport} />;
+  return (
+    <ResultStep
+      finished={run}
+      onUndo={() => void undoImport(run)}
+      onRetry={clearRun}
+      onRestart={restartImport}
+    />
+  );
 }
 
 export function ImportView(): ReactNode {

@@ -19,8 +19,12 @@ interface MappingRowProps {
 export function MappingRow({ name, value, valueColor = 'accent', onPress }: MappingRowProps): ReactNode {
   return (
     <Touchable label={joinDetails([name, value])} onPress={onPress} style={styles.row}>
-      <Typography numberOfLines={2} style={styles.name}>{name}</Typography>
-      <Typography variant="strong" color={valueColor} numberOfLines={2} style={styles.value}>{value}</Typography>
+      <Typography numberOfLines={2} style={styles.name}>
+        {name}
+      </Typography>
+      <Typography variant="strong" color={valueColor} numberOfLines={2} style={styles.value}>
+        {value}
+      </Typography>
       <ControlIcon name="chevron-forward" color="muted" size={16} />
     </Touchable>
   );
@@ -32,7 +36,13 @@ export function MappingCard({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACING.xs },
-  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.xs },
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
   name: { flex: 1 },
   value: { flex: 1, textAlign: 'right' },
 });

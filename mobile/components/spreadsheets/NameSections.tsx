@@ -43,7 +43,8 @@ function NamesSection({ field, choices, plan, options, onChange, children }: Nam
             title: t('spreadsheets.names.choose', { name: displayName }),
             options: choices,
             selected: value,
-            onSelect: (selected) => onChange({ corrections: [...options.corrections, { field, name, value: selected }] }),
+            onSelect: (selected) =>
+              onChange({ corrections: [...options.corrections, { field, name, value: selected }] }),
           })
         }
       />
@@ -66,9 +67,17 @@ export function PetNamesSection(props: PlanSectionProps): ReactNode {
   const petChoices = usePets().map(toPetOption);
   const allowsAllPets = props.options.listType !== 'measurement' && petChoices.length > 1;
   return (
-    <NamesSection {...props} field="pet" choices={allowsAllPets ? [...petChoices, { value: ALL_PETS, label: t('labels.allPets') }] : petChoices}>
+    <NamesSection
+      {...props}
+      field="pet"
+      choices={allowsAllPets ? [...petChoices, { value: ALL_PETS, label: t('labels.allPets') }] : petChoices}
+    >
       {props.plan.nameMatches.pet.some(({ value }) => !value) && (
-        <Banner tone="warning" message={t('spreadsheets.names.unmatchedPets')} action={{ label: t('pets.add'), onPress: addPet }} />
+        <Banner
+          tone="warning"
+          message={t('spreadsheets.names.unmatchedPets')}
+          action={{ label: t('pets.add'), onPress: addPet }}
+        />
       )}
     </NamesSection>
   );
@@ -76,11 +85,20 @@ export function PetNamesSection(props: PlanSectionProps): ReactNode {
 
 export function CategoryNamesSection(props: PlanSectionProps): ReactNode {
   const { t } = useTranslation();
-  const choices = useCategories().map((value) => ({ value, label: getCategoryName(t, value), ...getCategoryAppearance(value) }));
+  const choices = useCategories().map((value) => ({
+    value,
+    label: getCategoryName(t, value),
+    ...getCategoryAppearance(value),
+  }));
   return <NamesSection {...props} field="category" choices={choices} />;
 }
 
 export function RecordTypeNamesSection(props: PlanSectionProps): ReactNode {
-  const choices = useRecordTypes().options.map(({ id, name, icon, tone }) => ({ value: id, label: name, icon, tone }));
+  const choices = useRecordTypes().options.map(({ id, name, icon, tone }) => ({
+    value: id,
+    label: name,
+    icon,
+    tone,
+  }));
   return <NamesSection {...props} field="recordType" choices={choices} />;
 }

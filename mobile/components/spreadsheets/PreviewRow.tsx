@@ -34,7 +34,11 @@ export function PreviewRow({ row: { entry }, newTypeNameById }: PreviewRowProps)
         <ListRow
           {...getCategoryAppearance(data.category)}
           title={getCategoryName(t, data.category)}
-          caption={joinDetails([formatCalendarDate(data.date), Object.values(data.petNames).join(t('expenses.nameSeparator')), data.note])}
+          caption={joinDetails([
+            formatCalendarDate(data.date),
+            Object.values(data.petNames).join(t('expenses.nameSeparator')),
+            data.note,
+          ])}
           value={formatMoney(toHundredths(data.amount), data.currency ?? currency)}
         />
       );
@@ -52,7 +56,10 @@ export function PreviewRow({ row: { entry }, newTypeNameById }: PreviewRowProps)
         <ListRow
           icon={recordType.icon}
           tone={recordType.tone}
-          title={joinDetails([newTypeNameById.get(data.typeId) ?? recordType.name, formatRecordValue(data, recordType)])}
+          title={joinDetails([
+            newTypeNameById.get(data.typeId) ?? recordType.name,
+            formatRecordValue(data, recordType),
+          ])}
           caption={joinDetails([formatInstant(data.at, 'dateTime'), pet?.name, data.text])}
         />
       );

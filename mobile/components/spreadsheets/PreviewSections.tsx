@@ -17,7 +17,12 @@ export function ReadableRowsSection({ title, rows, plan }: ReadableRowsSectionPr
   if (rows.length === 0) return null;
   return (
     <Section title={title}>
-      <ExpandableList items={rows} renderItem={(row, index) => <PreviewRow key={index} row={row} newTypeNameById={plan.newTypeNameById} />} />
+      <ExpandableList
+        items={rows}
+        renderItem={(row, index) => (
+          <PreviewRow key={index} row={row} newTypeNameById={plan.newTypeNameById} />
+        )}
+      />
     </Section>
   );
 }
@@ -33,7 +38,10 @@ export function SkippedRowsSection({ rows }: { rows: readonly SkippedRow[] }): R
           <Banner
             key={lineNumber}
             tone={problem.code === 'totalsRow' ? 'neutral' : 'warning'}
-            message={t('spreadsheets.preview.lineProblem', { lineNumber, problem: describeRowProblem(problem) })}
+            message={t('spreadsheets.preview.lineProblem', {
+              lineNumber,
+              problem: describeRowProblem(problem),
+            })}
           />
         )}
       />

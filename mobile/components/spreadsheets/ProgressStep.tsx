@@ -6,15 +6,25 @@ import { Card } from '../ui/Card';
 import { PageScroll } from '../ui/Page';
 import { Typography } from '../ui/Typography';
 
-export function ProgressStep({ status, fraction }: { status: 'importing' | 'undoing'; fraction: number }): ReactNode {
+export function ProgressStep({
+  status,
+  fraction,
+}: {
+  status: 'importing' | 'undoing';
+  fraction: number;
+}): ReactNode {
   const { t } = useTranslation();
   const title = t(`spreadsheets.progress.${status}`);
   return (
     <PageScroll>
       <Card>
-        <Typography role="heading" variant="heading" color="heading">{title}</Typography>
+        <Typography role="heading" variant="heading" color="heading">
+          {title}
+        </Typography>
         <ProgressBar label={title} fraction={fraction} />
-        <Typography variant="caption" color="muted">{t('spreadsheets.progress.caption', { percent: formatPercent(fraction) })}</Typography>
+        <Typography variant="caption" color="muted">
+          {t('spreadsheets.progress.caption', { percent: formatPercent(fraction) })}
+        </Typography>
       </Card>
     </PageScroll>
   );

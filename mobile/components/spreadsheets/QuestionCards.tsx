@@ -9,19 +9,37 @@ import { Column, Row } from '../ui/Layout';
 import { Typography } from '../ui/Typography';
 import type { PlanSectionProps } from './sectionProps';
 
-function QuestionCard<Value>({ label, options, value, onChange }: SelectorProps<Value | undefined>): ReactNode {
+function QuestionCard<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SelectorProps<Value | undefined>): ReactNode {
   const isAnswered = value !== undefined;
   return (
     <Card>
       <Row>
-        <IconBadge icon={isAnswered ? 'check-bold' : 'help'} tone={isAnswered ? 'brand' : 'warning'} size={32} isRound />
+        <IconBadge
+          icon={isAnswered ? 'check-bold' : 'help'}
+          tone={isAnswered ? 'brand' : 'warning'}
+          size={32}
+          isRound
+        />
         <Column isFlexible>
-          <Typography role="heading" variant="strong">{label}</Typography>
+          <Typography role="heading" variant="strong">
+            {label}
+          </Typography>
         </Column>
       </Row>
       <ChipGroup role="radiogroup" label={label}>
         {options.map((option) => (
-          <Chip key={String(option.value)} role="radio" label={option.label} isSelected={option.value === value} onPress={() => onChange(option.value)} />
+          <Chip
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
         ))}
       </ChipGroup>
     </Card>
@@ -29,7 +47,11 @@ function QuestionCard<Value>({ label, options, value, onChange }: SelectorProps<
 }
 
 /** Asks for the date order and the decimal mark where the file does not determine them. */
-export function QuestionCards({ plan: { ambiguousDate, ambiguousNumber }, options, onChange }: PlanSectionProps): ReactNode {
+export function QuestionCards({
+  plan: { ambiguousDate, ambiguousNumber },
+  options,
+  onChange,
+}: PlanSectionProps): ReactNode {
   const { t } = useTranslation();
   const [writtenMark, otherMark]: DecimalMark[] = ambiguousNumber?.includes(',') ? [',', '.'] : ['.', ','];
   return (
@@ -37,7 +59,10 @@ export function QuestionCards({ plan: { ambiguousDate, ambiguousNumber }, option
       {ambiguousDate && (
         <QuestionCard
           label={t('spreadsheets.questions.dateOrder', { cell: ambiguousDate.cell })}
-          options={ambiguousDate.choices.map(({ order, date }) => ({ value: order, label: t(`spreadsheets.questions.${order}`, { date: formatCalendarDate(date) }) }))}
+          options={ambiguousDate.choices.map(({ order, date }) => ({
+            value: order,
+            label: t(`spreadsheets.questions.${order}`, { date: formatCalendarDate(date) }),
+          }))}
           value={options.dateOrder}
           onChange={(dateOrder) => onChange({ dateOrder })}
         />

@@ -15,7 +15,12 @@ interface ResultStepProps {
   onRestart: () => void;
 }
 
-export function ResultStep({ finished: { plan, savedWrites, error }, onUndo, onRetry, onRestart }: ResultStepProps): ReactNode {
+export function ResultStep({
+  finished: { plan, savedWrites, error },
+  onUndo,
+  onRetry,
+  onRestart,
+}: ResultStepProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -23,12 +28,27 @@ export function ResultStep({ finished: { plan, savedWrites, error }, onUndo, onR
       {error ? (
         <EmptyNotice icon="alert" title={t('spreadsheets.result.stopped')} message={error} />
       ) : (
-        <EmptyNotice icon="check-bold" title={t('spreadsheets.result.title', { count: plan.newRows.length })} message={t('spreadsheets.result.message')} />
+        <EmptyNotice
+          icon="check-bold"
+          title={t('spreadsheets.result.title', { count: plan.newRows.length })}
+          message={t('spreadsheets.result.message')}
+        />
       )}
       <Column>
-        {error ? <Button label={t('actions.retry')} onPress={onRetry} /> : <Button label={t('actions.done')} onPress={() => navigation.goBack()} />}
+        {error ? (
+          <Button label={t('actions.retry')} onPress={onRetry} />
+        ) : (
+          <Button label={t('actions.done')} onPress={() => navigation.goBack()} />
+        )}
         <Button variant="secondary" label={t('spreadsheets.result.restart')} onPress={onRestart} />
-        {savedWrites.length > 0 && <Button variant="dangerSoft" icon="arrow-undo" label={t('spreadsheets.result.undo')} onPress={onUndo} />}
+        {savedWrites.length > 0 && (
+          <Button
+            variant="dangerSoft"
+            icon="arrow-undo"
+            label={t('spreadsheets.result.undo')}
+            onPress={onUndo}
+          />
+        )}
       </Column>
       <SkippedRowsSection rows={plan.skippedRows} />
     </PageScroll>

@@ -34,20 +34,34 @@ export function ReviewStep({ file, onChooseFile, onChangeOptions, onImport }: Re
   const styles = useStyles();
   const { plan, isPlanning } = useImportPlan(file);
   const sectionProps = { options, onChange: onChangeOptions };
-  const isBlocked = !plan || hasUnansweredQuestion(plan, options) || Boolean(findMissingField(options.columns, options.listType));
+  const isBlocked =
+    !plan ||
+    hasUnansweredQuestion(plan, options) ||
+    Boolean(findMissingField(options.columns, options.listType));
   const importCount = isBlocked ? 0 : plan.newRows.length;
 
   return (
     <>
       <PageScroll>
-        <ListRow icon="file-delimited" title={file.name} caption={t('spreadsheets.rowCount', { count: table.rows.length })}>
-          <Button variant="secondary" label={t('spreadsheets.review.changeFile')} onPress={onChooseFile} isCompact />
+        <ListRow
+          icon="file-delimited"
+          title={file.name}
+          caption={t('spreadsheets.rowCount', { count: table.rows.length })}
+        >
+          <Button
+            variant="secondary"
+            label={t('spreadsheets.review.changeFile')}
+            onPress={onChooseFile}
+            isCompact
+          />
         </ListRow>
         <Segments
           label={t('spreadsheets.review.listType')}
           options={LIST_TYPES.map((value) => ({ value, label: t(`spreadsheets.lists.${value}`) }))}
           value={options.listType}
-          onChange={(listType) => onChangeOptions({ listType, columns: matchColumns(table.header, listType), corrections: [] })}
+          onChange={(listType) =>
+            onChangeOptions({ listType, columns: matchColumns(table.header, listType), corrections: [] })
+          }
         />
         {plan ? (
           <>
@@ -55,7 +69,11 @@ export function ReviewStep({ file, onChooseFile, onChangeOptions, onImport }: Re
             <PetNamesSection plan={plan} {...sectionProps} />
             <ReadableRowsSection title={t('spreadsheets.preview.newRows')} rows={plan.newRows} plan={plan} />
             <SkippedRowsSection rows={plan.skippedRows} />
-            <ReadableRowsSection title={t('spreadsheets.preview.duplicateRows')} rows={plan.duplicateRows} plan={plan} />
+            <ReadableRowsSection
+              title={t('spreadsheets.preview.duplicateRows')}
+              rows={plan.duplicateRows}
+              plan={plan}
+            />
             <ColumnsSection header={table.header} {...sectionProps} />
             <UnitsSection plan={plan} {...sectionProps} />
             <CategoryNamesSection plan={plan} {...sectionProps} />
@@ -67,10 +85,16 @@ export function ReviewStep({ file, onChooseFile, onChangeOptions, onImport }: Re
       </PageScroll>
       <Column gap={SPACING.sm} style={styles.footer}>
         <Typography testID="import-summary" aria-live="polite" variant="caption" color="muted" isCentered>
-          {plan && !isPlanning ? describePlan(plan, options, table.header) : t('spreadsheets.review.checking')}
+          {plan && !isPlanning
+            ? describePlan(plan, options, table.header)
+            : t('spreadsheets.review.checking')}
         </Typography>
         <Button
-          label={importCount > 0 ? t('spreadsheets.review.importCount', { count: importCount }) : t('spreadsheets.review.import')}
+          label={
+            importCount > 0
+              ? t('spreadsheets.review.importCount', { count: importCount })
+              : t('spreadsheets.review.import')
+          }
           onPress={() => plan && onImport(plan)}
           isBusy={isPlanning}
           isDisabled={isPlanning || importCount === 0}
@@ -81,5 +105,10 @@ export function ReviewStep({ file, onChooseFile, onChangeOptions, onImport }: Re
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  footer: { paddingHorizontal: SPACING.md, paddingVertical: ROW_GAP, borderTopWidth: 1, borderTopColor: colors.border },
+  footer: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: ROW_GAP,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

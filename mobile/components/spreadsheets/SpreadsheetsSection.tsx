@@ -11,8 +11,20 @@ export function SpreadsheetsSection(): ReactNode {
   const { openSheet } = useOverlays();
   return (
     <Section title={t('spreadsheets.title')}>
-      <ListRow icon="table-arrow-left" tone="measure" title={t('spreadsheets.import.title')} caption={t('spreadsheets.import.caption')} onPress={() => navigation.navigate('Import')} />
-      <ListRow icon="table-arrow-right" tone="measure" title={t('spreadsheets.export.title')} caption={t('spreadsheets.export.caption')} onPress={() => openSheet('exportLists', {})} />
+      <ListRow
+        icon="table-arrow-left"
+        tone="measure"
+        title={t('spreadsheets.import.title')}
+        caption={t('spreadsheets.import.caption')}
+        onPress={() => navigation.navigate('Import')}
+      />
+      <ListRow
+        icon="table-arrow-right"
+        tone="measure"
+        title={t('spreadsheets.export.title')}
+        caption={t('spreadsheets.export.caption')}
+        onPress={() => openSheet('exportLists', {})}
+      />
     </Section>
   );
 }

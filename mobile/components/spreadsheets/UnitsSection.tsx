@@ -47,14 +47,26 @@ export function UnitsSection(props: PlanSectionProps): ReactNode {
           <MappingRow
             name={t('spreadsheets.units.currency')}
             value={options.currency}
-            onPress={() => openSheet('currency', { selected: options.currency, onSelect: (currency) => onChange({ currency }) })}
+            onPress={() =>
+              openSheet('currency', {
+                selected: options.currency,
+                onSelect: (currency) => onChange({ currency }),
+              })
+            }
           />
         )}
         {unitKeys.map((unitKey) => (
-          <MappingRow key={unitKey} name={t(`spreadsheets.units.${unitKey}`)} value={options.units[unitKey]} onPress={() => chooseUnit(unitKey)} />
+          <MappingRow
+            key={unitKey}
+            name={t(`spreadsheets.units.${unitKey}`)}
+            value={options.units[unitKey]}
+            onPress={() => chooseUnit(unitKey)}
+          />
         ))}
       </MappingCard>
-      <Typography variant="caption" color="muted">{t('spreadsheets.units.hint')}</Typography>
+      <Typography variant="caption" color="muted">
+        {t('spreadsheets.units.hint')}
+      </Typography>
     </Section>
   );
 }

@@ -1,5 +1,10 @@
 import type { ListType } from '@pawmanac/core/spreadsheets/columns';
-import { exportExpenses, exportMeasurements, exportRecords, type ExportContext } from '@pawmanac/core/spreadsheets/exportLists';
+import {
+  exportExpenses,
+  exportMeasurements,
+  exportRecords,
+  type ExportContext,
+} from '@pawmanac/core/spreadsheets/exportLists';
 import { mapPetLabels } from '@pawmanac/core/spreadsheets/names';
 import { useTranslation } from 'react-i18next';
 import { getCategoryName } from '@/lib/expenses/categories';
@@ -46,7 +51,10 @@ export function useExportList(): (listType: ListType) => Promise<void> {
   return async (listType) => {
     const fileName = `${t('appName')} ${t(`spreadsheets.lists.${listType}`)} ${today}.csv`;
     try {
-      await deviceFiles.shareText(writeList(store.getState(), listType, context), { fileName, mimeType: 'text/csv' });
+      await deviceFiles.shareText(writeList(store.getState(), listType, context), {
+        fileName,
+        mimeType: 'text/csv',
+      });
     } catch {
       showToast({ message: t('spreadsheets.export.failed'), isError: true });
     }

@@ -26,21 +26,23 @@ export function useImportPlan({ table, options }: SpreadsheetFile): PlanState {
   const categories = useCategories();
   const recordTypes = useRecordTypes();
   const isHistoryComplete = useIsHistoryComplete();
-  const [result, setResult] = useState<{ plan: ImportPlan; options: ImportOptions; pets: ImportContext['pets'] }>();
+  const [result, setResult] = useState<{
+    plan: ImportPlan;
+    options: ImportOptions;
+    pets: ImportContext['pets'];
+  }>();
   const [error, setError] = useState<unknown>();
 
-  const createContext = useEffectEvent(
-    (): ImportContext => ({
-      userId: store.getState().account.user.id,
-      today,
-      pets,
-      categories: listCategoryCandidates(categories),
-      recordTypes: listRecordTypeCandidates(recordTypes.options),
-      existingEntities: selectEntities(store.getState(), options.listType),
-      findRow: (space, id) => diary.replica.findRow(space, id),
-      createId,
-    }),
-  );
+  const createContext = useEffectEvent((): ImportContext => ({
+    userId: store.getState().account.user.id,
+    today,
+    pets,
+    categories: listCategoryCandidates(categories),
+    recordTypes: listRecordTypeCandidates(recordTypes.options, selectEntities(store.getState(), 'record')),
+    existingEntities: selectEntities(store.getState(), options.listType),
+    findRow: (space, id) => diary.replica.findRow(space, id),
+    createId,
+  }));
 
   useEffect(() => {
     if (!isHistoryComplete) return undefined;

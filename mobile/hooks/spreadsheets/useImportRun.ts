@@ -42,7 +42,10 @@ export function useImportRun(): ImportRunState {
     };
   }, []);
 
-  async function saveWithProgress(status: 'importing' | 'undoing', writes: readonly Write[]): Promise<{ savedCount: number; error?: string }> {
+  async function saveWithProgress(
+    status: 'importing' | 'undoing',
+    writes: readonly Write[],
+  ): Promise<{ savedCount: number; error?: string }> {
     let savedCount = 0;
     setRun({ status, fraction: 0 });
     try {
@@ -68,7 +71,12 @@ export function useImportRun(): ImportRunState {
   async function startImport(plan: ImportPlan): Promise<void> {
     const writes = buildImportWrites(plan, userId);
     const { savedCount, error } = await saveWithProgress('importing', writes);
-    const finished: FinishedImport = { status: 'finished', plan, savedWrites: writes.slice(0, savedCount), error };
+    const finished: FinishedImport = {
+      status: 'finished',
+      plan,
+      savedWrites: writes.slice(0, savedCount),
+      error,
+    };
     if (isMounted.current) return setRun(finished);
     showToast({
       message: error ?? t('spreadsheets.result.title', { count: plan.newRows.length }),

@@ -28,7 +28,14 @@ interface SpreadsheetFileState {
 }
 
 /** Android's providers report a CSV file under any of these. */
-const CSV_MIME_TYPES = ['text/csv', 'text/comma-separated-values', 'text/tab-separated-values', 'text/plain', 'application/csv', 'application/vnd.ms-excel'];
+const CSV_MIME_TYPES = [
+  'text/csv',
+  'text/comma-separated-values',
+  'text/tab-separated-values',
+  'text/plain',
+  'application/csv',
+  'application/vnd.ms-excel',
+];
 
 export function useSpreadsheetFile(): SpreadsheetFileState {
   const currency = useCurrency();
@@ -46,7 +53,11 @@ export function useSpreadsheetFile(): SpreadsheetFileState {
     setIsReading(true);
     const table = readSpreadsheet(await deviceFiles.readBytes(document.uri));
     const listType = inferListType(table.header);
-    setFile({ name: document.name, table, options: { listType, columns: matchColumns(table.header, listType), currency, units, corrections: [] } });
+    setFile({
+      name: document.name,
+      table,
+      options: { listType, columns: matchColumns(table.header, listType), currency, units, corrections: [] },
+    });
   }
 
   function chooseFile(): void {
@@ -60,7 +71,8 @@ export function useSpreadsheetFile(): SpreadsheetFileState {
     error,
     isReading,
     chooseFile,
-    changeOptions: (changes) => setFile((current) => current && { ...current, options: { ...current.options, ...changes } }),
+    changeOptions: (changes) =>
+      setFile((current) => current && { ...current, options: { ...current.options, ...changes } }),
     closeFile: () => setFile(undefined),
   };
 }

@@ -17,14 +17,23 @@ export function listCategoryCandidates(categories: readonly string[]): ImportCon
   const translations = [englishExpenses, chineseExpenses].map(({ expenses }) => expenses.categories);
   return [
     ...BUILT_IN_CATEGORIES.map((value) => ({ value, names: listBuiltInNames(value, translations) })),
-    ...categories.filter((category) => !isBuiltInCategory(category)).map((value) => ({ value, names: [value] })),
+    ...categories
+      .filter((category) => !isBuiltInCategory(category))
+      .map((value) => ({ value, names: [value] })),
   ];
 }
 
-/** Archived `types` come first, so that a current type wins a shared name. */
-export function listRecordTypeCandidates(types: readonly RecordTypeOption[]): ImportContext['recordTypes'] {
-  const translations = [englishRecords, chineseRecords].map(({ records }) => records.types);
-  return [...types.filter(({ isArchived }) => isArchived), ...types.filter(({ isArchived }) => !isArchived)].map(({ id, name, builtInKey, units }) => ({
+/** An archived type matches only while one of `records` uses it, and a current type wins a shared name. */
+export function listRecordTypeCandidates(
+  types: readonly RecordTypeOption[],
+  records: readonly { typeId: string }[],
+): ImportContext['recordTypes'] {
+  const translations = [englishRecords.records.types, chineseRecords.records.types];
+  const archivedTypes = types.filter(
+    ({ id, isArchived }) => isArchived && records.some(({ typeId }) => typeId === id),
+  );
+  const currentTypes = types.filter(({ isArchived }) => !isArchived);
+  return [...archivedTypes, ...currentTypes].map(({ id, name, builtInKey, units }) => ({
     value: id,
     names: builtInKey ? listBuiltInNames(builtInKey, translations) : [name],
     units,

@@ -1,4 +1,4 @@
-import { TableError } from '@pawmanac/core/csv/tableError';
+import { MAX_COLUMN_COUNT, TableError } from '@pawmanac/core/csv/tableError';
 import { LIMITS, MEGABYTE } from '@pawmanac/core/limits';
 import { MAX_AMOUNT } from '@pawmanac/core/money/amount';
 import { findMissingField, listUnusedColumnNames } from '@pawmanac/core/spreadsheets/columns';
@@ -19,6 +19,7 @@ export function describeFileError(error: unknown): string {
   if (!(error instanceof TableError)) return i18n.t('spreadsheets.fileErrors.unreadable');
   return i18n.t(`spreadsheets.fileErrors.${error.code}`, {
     lineNumber: error.lineNumber,
+    columnCount: MAX_COLUMN_COUNT,
     megabytes: LIMITS.importBytes / MEGABYTE,
     rowCount: formatNumber(LIMITS.importRows),
   });
@@ -35,11 +36,19 @@ export function describeRowProblem({ code, field, cell }: RowProblem): string {
 /** What still blocks the import, or else what it adds and leaves out. */
 export function describePlan(plan: ImportPlan, options: ImportOptions, header: readonly string[]): string {
   const missingField = findMissingField(options.columns, options.listType);
-  if (missingField) return i18n.t('spreadsheets.review.missingColumn', { field: i18n.t(`spreadsheets.fields.${missingField}`) });
+  if (missingField)
+    return i18n.t('spreadsheets.review.missingColumn', {
+      field: i18n.t(`spreadsheets.fields.${missingField}`),
+    });
   if (hasUnansweredQuestion(plan, options)) return i18n.t('spreadsheets.review.unansweredQuestion');
   const rowCounts = (['newRows', 'duplicateRows', 'skippedRows'] as const)
     .filter((group) => plan[group].length > 0)
-    .map((group) => i18n.t(`spreadsheets.review.counts.${group}`, { rowCount: formatNumber(plan[group].length) }));
+    .map((group) =>
+      i18n.t(`spreadsheets.review.counts.${group}`, { rowCount: formatNumber(plan[group].length) }),
+    );
   const unusedColumnCount = listUnusedColumnNames(header, options.columns).length;
-  return joinDetails([...rowCounts, unusedColumnCount > 0 && i18n.t('spreadsheets.review.unusedColumns', { count: unusedColumnCount })]);
+  return joinDetails([
+    ...rowCounts,
+    unusedColumnCount > 0 && i18n.t('spreadsheets.review.unusedColumns', { count: unusedColumnCount }),
+  ]);
 }

@@ -11,11 +11,18 @@ import { en } from '@/constants/translations/en';
 import { zh } from '@/constants/translations/zh';
 import { planFile } from '../../../test/support/spreadsheets';
 
-const pets = ['Salt & Pepper', '咪咪; 小', 'Miso', 'miso'].map((name, index) => ({ id: `pet-${index}`, name, species: 'other', createdAt: index }));
+const pets = ['Salt & Pepper', '咪咪; 小', 'Miso', 'miso'].map((name, index) => ({
+  id: `pet-${index}`,
+  name,
+  species: 'other',
+  createdAt: index,
+}));
 const petIds = pets.map(({ id }) => id);
 
 const date = fc.integer({ min: -4000, max: 0 }).map((offset) => addCalendarDays('2027-01-01', offset));
-const text = fc.string({ unit: fc.constantFrom(...`a1猫😺 ,;\t\n"'=+-@`, 'Total') }).map((value) => value.trim());
+const text = fc
+  .string({ unit: fc.constantFrom(...`a1猫😺 ,;\t\n"'=+-@`, 'Total') })
+  .map((value) => value.trim());
 const reading = fc.integer({ min: 1, max: 200_000 }).map((thousandths) => thousandths / 1000);
 
 const expense = fc.record({

@@ -5,9 +5,24 @@ export const spreadsheets = {
     rowCount_one: '{{count}} row',
     rowCount_other: '{{count, number}} rows',
     fields: {
-      date: 'Date', time: 'Time', pet: 'Pet', note: 'Note', amount: 'Amount', currency: 'Currency', category: 'Category',
-      weight: 'Weight', length: 'Body length', width: 'Body width', shoulder: 'Shoulder height', unit: 'Unit',
-      recordType: 'Type', value: 'Value', diastolic: 'Diastolic', excretionKind: 'Urine or feces', consistency: 'Consistency', color: 'Colour',
+      date: 'Date',
+      time: 'Time',
+      pet: 'Pet',
+      note: 'Note',
+      amount: 'Amount',
+      currency: 'Currency',
+      category: 'Category',
+      weight: 'Weight',
+      length: 'Body length',
+      width: 'Body width',
+      shoulder: 'Shoulder height',
+      unit: 'Unit',
+      recordType: 'Type',
+      value: 'Value',
+      diastolic: 'Diastolic',
+      excretionKind: 'Urine or feces',
+      consistency: 'Consistency',
+      color: 'Colour',
     },
     export: {
       title: 'Export as CSV',
@@ -21,7 +36,8 @@ export const spreadsheets = {
       title: 'Import from CSV',
       caption: 'Expenses, weights and records',
       introTitle: 'Bring your history along',
-      introMessage: 'Save your spreadsheet as CSV and choose it here. You’ll see what each row becomes before anything is added.',
+      introMessage:
+        'Save your spreadsheet as CSV and choose it here. You’ll see what each row becomes before anything is added.',
       chooseFile: 'Choose a file',
       expectedColumnsTitle: 'Columns we look for',
       expectedColumns: {
@@ -29,7 +45,7 @@ export const spreadsheets = {
         measurement: 'Date, Pet, Weight, Body length',
         record: 'Date, Time, Pet, Type, Note, Value',
       },
-      limits: 'Other names and orders work too. Up to {{rowCount}} rows and {{megabytes}} MB.',
+      limits: 'Other names and orders work too. Up to {{rowCount}} rows and {{megabytes}}\u00a0MB.',
     },
     review: {
       changeFile: 'Change',
@@ -90,7 +106,11 @@ export const spreadsheets = {
       lineProblem: 'Line {{lineNumber}}: {{problem}}',
       showMore: 'Show more ({{rowCount}})',
     },
-    progress: { importing: 'Importing', undoing: 'Undoing the import', caption: '{{percent}} done. Keep the app open.' },
+    progress: {
+      importing: 'Importing',
+      undoing: 'Undoing the import',
+      caption: '{{percent}} done. Keep the app open.',
+    },
     result: {
       title_one: 'Imported {{count}} entry',
       title_other: 'Imported {{count, number}} entries',
@@ -103,24 +123,31 @@ export const spreadsheets = {
     fileErrors: {
       tooLarge: 'This file is larger than {{megabytes}} MB. Split it into smaller files.',
       tooManyRows: 'This file has more than {{rowCount}} rows. Split it into smaller files.',
-      notUtf8: 'This file isn’t UTF-8 text. In Excel, choose File › Save As › “CSV UTF-8”. In Numbers or Google Sheets, export it as CSV.',
+      tooManyColumns: 'This file has more than {{columnCount}} columns. Remove the ones you don’t need.',
+      notUtf8:
+        'This file isn’t UTF-8 text. In Excel, choose File › Save As › “CSV UTF-8”. In Numbers or Google Sheets, export it as CSV.',
       empty: 'This file has no rows to import.',
       noHeader: 'This file has no column names. Add a first row such as “Date, Amount, Pet”.',
-      unbalancedQuote: 'Line {{lineNumber}}: a cell starts with a quotation mark but doesn’t end with one. Fix it and choose the file again.',
+      unbalancedQuote:
+        'Line {{lineNumber}}: a cell starts with a quotation mark but doesn’t end with one. Fix it and choose the file again.',
       unreadable: 'Couldn’t open that file. Save it on this device and try again.',
     },
     rowProblems: {
       totalsRow: '“{{cell}}” is a totals row.',
-      extraCells: 'more cells than column names, ending in “{{cell}}”. Name every column, and put quotes around text with commas.',
+      extraCells:
+        'more cells than column names, ending in “{{cell}}”. Name every column, and put quotes around text with commas.',
       emptyCell: '“{{field}}” is empty.',
       invalidDate: '“{{cell}}” isn’t a date we can read. Write it like 2025-03-31.',
       ambiguousDate: '“{{cell}}” could be more than one date. Choose the order above.',
       futureDate: '“{{cell}}” is in the future.',
       invalidNumber: '“{{cell}}” under {{field}} isn’t a number.',
       ambiguousNumber: '“{{cell}}” could have decimals or thousands. Choose above.',
-      splitNumber: '“{{cell}}” looks like one number split over two columns. Put quotes around it, or write its decimals with a point.',
-      invalidAmount: 'the amount “{{cell}}” must be above 0 and at most {{maxAmount}}, with up to two decimals.',
-      unknownCurrency: 'can’t tell which currency “{{cell}}” is. Choose it under Units, or use a code like USD.',
+      splitNumber:
+        '“{{cell}}” looks like one number split over two columns. Put quotes around it, or write its decimals with a point.',
+      invalidAmount:
+        'the amount “{{cell}}” must be above 0 and at most {{maxAmount}}, with up to two decimals.',
+      unknownCurrency:
+        'can’t tell which currency “{{cell}}” is. Choose it under Units, or use a code like USD.',
       unknownUnit: '“{{cell}}” isn’t a unit we know for {{field}}.',
       implausibleWeight: '“{{cell}}” is too heavy for this pet. Check the unit.',
       missingPet: 'no pet is named. Choose one under Pets.',
