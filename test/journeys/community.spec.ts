@@ -131,6 +131,31 @@ test("a diary photo is posted without its record's text", async ({ server, openA
   ]);
 });
 
+test("a pet's card is posted as an image", async ({ server, openApp }) => {
+  const author = await createMember(server, 'Author');
+  const page = await openApp(author, `pets/${(await author.createPet()).id}/cards`);
+  await getButton(page, 'Post card').click();
+  await saveSheet(page, 'Post');
+  const [{ mediaKeys }] = await author.listItems('/posts?filter=mine');
+  const reader = await createMember(server, 'Reader');
+  expect((await reader.request('GET', `/media/${mediaKeys[0]}`)).headers.get('content-type')).toBe('image/jpeg');
+});
+
+test('a post that arrives after its form was closed leaves no draft', async ({ server, openApp }) => {
+  const page = await openApp(await createMember(server, 'Author'), 'community');
+  const heldRoutes = [];
+  await page.route(/\/posts$/, (route) => heldRoutes.push(route));
+  await getButton(page, 'New post').click();
+  await fillField(page, 'Your post', 'Sent slowly');
+  await getButton(page, 'Post').click();
+  await expect.poll(() => heldRoutes.length).toBe(1);
+  await getButton(page, 'Close').click();
+  await heldRoutes[0].continue();
+  await expect(getPostCard(page, 'Sent slowly')).toBeVisible();
+  await getButton(page, 'New post').click();
+  await expect(page.getByLabel('Your post')).toHaveValue('');
+});
+
 test('a question gets an answer, which is marked as new and then accepted', async ({ server, openApp }) => {
   const askerPage = await openApp(await createMember(server, 'Asker'), 'community');
   await openTab(askerPage, 'Q&A');
@@ -163,7 +188,7 @@ test('questions are narrowed by search and filters', async ({ server, account, o
   await createQuestion(other, 'An unrelated question');
   const page = await openApp(account, 'community');
   const rows = getButton(page, / answers?\b/);
-  await openTab(page, 'Q&A');
+  await openTab(page, 'Q&A · 1 new');
   await page.getByRole('searchbox').fill('驱虫');
   await expect(rows).toHaveCount(2);
   await chooseOption(page, 'Unanswered');

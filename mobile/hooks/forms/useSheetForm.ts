@@ -39,6 +39,8 @@ export function useSheetForm<Values extends FieldValues, Schema extends z.ZodObj
       if (isSaved.current) return;
       await options.onSubmit(data, values);
       isSaved.current = true;
+      // A sheet that was closed during a slow save has already stored its draft.
+      drafts.delete(draftKey);
       closeSheet();
     },
   });
