@@ -39,7 +39,9 @@ const NAVIGATION = [
 ];
 
 const eta = new Eta({ views: resolveServerPath('admin/views'), cache: true });
-const stylesheet = readFileSync(resolveServerPath('admin/views/admin.css'), 'utf8');
+const stylesheet = ['theme', 'layout', 'controls']
+  .map((name) => readFileSync(resolveServerPath(`admin/views/styles/${name}.css`), 'utf8'))
+  .join('');
 
 function formatInstant(instant: Date | string): string {
   return `${new Date(instant).toISOString().slice(0, 16).replace('T', ' ')} UTC`;

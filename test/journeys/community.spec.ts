@@ -138,7 +138,9 @@ test("a pet's card is posted as an image", async ({ server, openApp }) => {
   await saveSheet(page, 'Post');
   const [{ mediaKeys }] = await author.listItems('/posts?filter=mine');
   const reader = await createMember(server, 'Reader');
-  expect((await reader.request('GET', `/media/${mediaKeys[0]}`)).headers.get('content-type')).toBe('image/jpeg');
+  expect((await reader.request('GET', `/media/${mediaKeys[0]}`)).headers.get('content-type')).toBe(
+    'image/jpeg',
+  );
 });
 
 test('a post that arrives after its form was closed leaves no draft', async ({ server, openApp }) => {
