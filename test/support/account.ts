@@ -17,7 +17,8 @@ export async function sendRequest(
   body?: unknown,
   headers = {},
 ) {
-  const isJson = body !== undefined && !(body instanceof FormData);
+  const isJson =
+    body !== undefined && ![FormData, URLSearchParams, Blob].some((bodyType) => body instanceof bodyType);
   const response = await fetch(server.url + path, {
     method,
     headers: { ...(isJson && { 'Content-Type': 'application/json' }), ...headers },
