@@ -54,6 +54,8 @@ export const ChartLine = memo(function ChartLine({ points, layout, color }: Char
         dataPointsColor={color}
         dataPointsRadius={DOT_RADIUS}
         overflowBottom={PLOT_INSET}
+        // The library runs its animation timers even for a chart that is not animated.
+        animationDuration={0}
         hideAxesAndRules
         disableScroll
       />
