@@ -120,5 +120,7 @@ export function listTimeLabels({ start, end }: TimeRange, isDayAxis = false): st
   const isOneDay = isDayAxis || toCalendarDate(start) === toCalendarDate(end);
   if (isOneDay) return instants.map((instant) => formatInstant(instant, 'time'));
   const isOneYear = new Date(start).getFullYear() === new Date(end).getFullYear();
-  return listUnique(instants.map((instant) => formatInstant(instant, isOneYear ? 'dayAndMonth' : 'date')));
+  // Three dates with their years do not fit on a small phone.
+  if (!isOneYear) return [formatInstant(start, 'date'), formatInstant(end, 'date')];
+  return listUnique(instants.map((instant) => formatInstant(instant, 'dayAndMonth')));
 }

@@ -133,7 +133,7 @@ export const health: typeof english = {
     identity: { title: '宠物身份卡', noChip: '未登记', yes: '是', no: '否' },
     signature: {
       line: '今日一句',
-      defaultLine: '有你在，又是美好的一天。',
+      defaultLine: '有你就是好天气。',
       byline: '—— {{name}}',
       changePhoto: '换一张照片',
     },
