@@ -47,6 +47,15 @@ test('a one-off reminder done on an earlier day is finished', () => {
   expect(buildAgenda(state, NOON)).toMatchObject({ current: [], finished: [reminder] });
 });
 
+test.each([
+  ['01:00', ['2027-01-07 20:00', '2027-01-08 08:00', '2027-01-08 20:00']],
+  ['07:55', ['2027-01-08 08:00', '2027-01-08 20:00']],
+])("at %s last night's dose is offered only if it is nearer than the next", (time, expected) => {
+  expect(
+    listOpenTimes([buildMedicine({ times: ['08:00', '20:00'] })], parseUtc(`2027-01-08 ${time}`)),
+  ).toEqual(expected);
+});
+
 test('the last dose of a finished course is not carried over', () => {
   expect(listOpenTimes([buildMedicine({ endDate: '2027-01-03' })], NOON)).toEqual([]);
 });

@@ -45,16 +45,28 @@ function isStillExpected({ task, schedule }: ScheduledTask, { dueAt }: Occurrenc
   return listDueTimes(schedule, day).length > 0;
 }
 
-function listCurrentOccurrences(
+/**
+ * The last occurrence before today. A dose is dropped once the next one is nearer, so that the next
+ * one is not logged against it and then given again by another carer.
+ */
+function findCarriedOverOccurrence(
   { task, schedule }: ScheduledTask,
   today: TimeRange,
   now: number,
-): Occurrence[] {
+): Occurrence | undefined {
+  const previous = findPreviousOccurrence(schedule, today.start);
+  if (!previous || task.type !== 'medicine') return previous;
+  const next = findNextOccurrence(schedule, today.start);
+  return next && next.dueAt - now < now - previous.dueAt ? undefined : previous;
+}
+
+function listCurrentOccurrences(scheduled: ScheduledTask, today: TimeRange, now: number): Occurrence[] {
+  const { task, schedule } = scheduled;
   const occurrences = listOccurrences(schedule, today);
   const elapsed = occurrences.filter(({ dueAt }) => dueAt <= now);
   const remaining = occurrences.slice(elapsed.length);
   // An earlier day's occurrence is carried over only until the next one comes due.
-  const carriedOver = elapsed.length === 0 ? findPreviousOccurrence(schedule, today.start) : undefined;
+  const carriedOver = elapsed.length === 0 ? findCarriedOverOccurrence(scheduled, today, now) : undefined;
   if (carriedOver) elapsed.push(carriedOver);
   const isHourlyReminder = task.type === 'reminder' && task.repeat === 'hourly';
   return isHourlyReminder ? [...elapsed.slice(-1), ...remaining.slice(0, 1)] : [...elapsed, ...remaining];

@@ -2,7 +2,7 @@ import { compareStrings } from '../collections';
 import type { Entity } from '../entities/entity';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../limits';
 import { findCompletions, type Completion } from './completions';
-import { listOccurrences, type Occurrence } from './occurrences';
+import { findNearest, listOccurrences, type Occurrence } from './occurrences';
 import { isInRange, type TimeRange } from './recurrence';
 import { toZonedDate } from './zonedTime';
 
@@ -81,9 +81,15 @@ export function findPossibleDoubleIds(medicine: Medicine, completions: readonly 
   return doubleIds;
 }
 
-/** An unanswered dose due before this instant is missed: a later one has come due, or a day has passed. */
+/** An unanswered dose due before this instant is missed: a later one is nearer, or a day has passed. */
 function getMissedCutoff(medicine: Medicine, now: number): number {
-  return listOccurrences(medicine, { start: now - DAY_MS, end: now + 1 }).at(-1)?.dueAt ?? now - DAY_MS;
+  const nearby = listOccurrences(medicine, { start: now - DAY_MS, end: now + DAY_MS });
+  return (
+    findNearest(
+      nearby.map(({ dueAt }) => dueAt),
+      now,
+    ) ?? now - DAY_MS
+  );
 }
 
 interface DoseQuery extends TimeRange {

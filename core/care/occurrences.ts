@@ -21,7 +21,7 @@ export interface Occurrence {
   aliases: number[];
 }
 
-function findNearest(instants: readonly number[], target: number): number | undefined {
+export function findNearest(instants: readonly number[], target: number): number | undefined {
   return [...instants].sort((left, right) => Math.abs(left - target) - Math.abs(right - target))[0];
 }
 

@@ -131,7 +131,7 @@ test.describe('reminders', () => {
   test('done for all ticks the task of each pet', async ({ account, openApp }) => {
     const otherPet = await account.createPet({ name: 'Tofu' });
     for (const { id } of [pet, otherPet]) await createReminder(account, id);
-    await getButton(await openApp(account), 'Done for all 2 · Brush').click();
+    await getButton(await openApp(account), 'Done for all 2 pets · Brush').click();
     await expect.poll(() => account.listItems('/reminders')).toMatchObject([{ done: true }, { done: true }]);
   });
 
@@ -150,9 +150,7 @@ test.describe('reminders', () => {
 
   test('a new vaccine record offers its next reminder', async ({ account, openApp }) => {
     const page = await openApp(account);
-    const intervalsLoaded = page.waitForResponse(/care-intervals/);
-    await getButton(page, 'Record').click();
-    await intervalsLoaded;
+    await Promise.all([page.waitForResponse(/care-intervals/), getButton(page, 'Record').click()]);
     await chooseOption(getSheet(page), 'Vaccine');
     await fillField(page, 'Notes', 'Rabies');
     await saveSheet(page);
@@ -175,6 +173,7 @@ test.describe('reminders', () => {
 
 test.describe('shared doses and meals', () => {
   const DONE_LABEL = 'Done: Insulin · Miso';
+  const WAITING_PULL_URL = /\/sync\?.*wait=/;
   let owner, carer, pet, medicineId;
 
   test.beforeEach(async ({ server }) => {
@@ -231,11 +230,15 @@ test.describe('shared doses and meals', () => {
     await expect(getCareRow(page, 'Insulin')).toContainText('Given');
   });
 
-  test('the check with the server finds a dose that this device has not seen', async ({ openApp }) => {
+  test('the check with the server finds a dose that this device has not seen', async ({
+    server,
+    openApp,
+  }) => {
     const page = await openApp(carer);
-    await page.route(/\/sync\?.*wait=/, () => undefined);
-    await page.reload();
-    await page.waitForRequest(/\/sync\?.*wait=/);
+    await expect(getButton(page, DONE_LABEL)).toBeVisible();
+    await page.route(WAITING_PULL_URL, () => undefined);
+    // A sync request replaces the open pull with one that the route never answers.
+    await Promise.all([page.waitForRequest(WAITING_PULL_URL), reconnectApi(server, page)]);
     await getButton(await openApp(owner), DONE_LABEL).click();
     await expect
       .poll(async () => (await owner.pullPage()).rows.map(({ type }) => type))

@@ -5,6 +5,7 @@ import axios from 'axios';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { defineBackgroundRefresh } from '@/app/defineBackgroundRefresh';
+import { openSession } from '@/redux/session';
 import { saveCredentials } from '@/services/credentials';
 import { openStorage } from '@/services/storage/openStorage';
 import { buildCareWrite, buildMedicineWrite, buildReminder } from '../support/care';
@@ -73,6 +74,26 @@ describe('requests to expo-notifications', () => {
     await renderApp(`pets/${pet.row}/members`, { writes: [pet, medicine], members });
     await waitForPendingAlerts(64);
     await pressLabel('Alert me about Miso');
+    await waitForPendingAlerts(0);
+  });
+
+  test('a sync that removes the pet cancels its alerts', async () => {
+    await renderApp('sync', { writes: [pet, medicine], members });
+    await waitForPendingAlerts(64);
+    const session = await jest.mocked(openSession).mock.results.at(-1).value;
+    const page = {
+      rows: [],
+      cursor: '',
+      more: false,
+      removed: [pet.row],
+      diverged: [],
+      suspended: [],
+      user: TEST_USER,
+      members: [],
+      serverTime: Date.now(),
+    };
+    jest.spyOn(session.api, 'get').mockResolvedValueOnce({ data: page });
+    await pressLabel('Sync now');
     await waitForPendingAlerts(0);
   });
 

@@ -62,7 +62,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   summary: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 140,
+    flexBasis: 168,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

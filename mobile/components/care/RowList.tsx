@@ -11,6 +11,7 @@ interface RowListProps<Item> {
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
   header: ReactNode;
+  footer?: ReactElement;
   emptyNotice: ReactElement;
 }
 
@@ -20,6 +21,7 @@ export function RowList<Item>({
   getKey,
   renderRow,
   header,
+  footer,
   emptyNotice,
 }: RowListProps<Item>): ReactNode {
   const { pagedItems, loadNextPage } = usePagedItems(items);
@@ -36,6 +38,7 @@ export function RowList<Item>({
           {header}
         </Column>
       }
+      ListFooterComponent={footer}
       ListEmptyComponent={emptyNotice}
       contentContainerStyle={PAGE_LIST_PADDING}
       keyboardShouldPersistTaps="handled"

@@ -1,10 +1,11 @@
 import type { Repeat } from '@pawmanac/core/care/options';
 import { useState, type ReactNode } from 'react';
-import type { Control, FieldPath } from 'react-hook-form';
+import { useWatch, type Control, type FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getDeviceTimeZone } from '@/lib/care/deviceTimeZone';
 import { formatTimeZone } from '@/lib/care/display';
 import type { ScheduleFormValues } from '@/lib/care/scheduleForm';
+import { parseNumberField } from '@/lib/forms/numberField';
 import { ChipField, SegmentField } from '../sheets/ChoiceFields';
 import { NumberField } from '../sheets/TextField';
 
@@ -20,6 +21,7 @@ export function RepeatFields<Values extends ScheduleFormValues>({
   repeats,
 }: RepeatFieldsProps<Values>): ReactNode {
   const { t } = useTranslation();
+  const interval = parseNumberField(useWatch({ control, name: 'interval' as FieldPath<Values> }));
   return (
     <>
       <ChipField
@@ -33,7 +35,7 @@ export function RepeatFields<Values extends ScheduleFormValues>({
           control={control}
           name={'interval' as FieldPath<Values>}
           label={t('schedule.interval')}
-          unit={t(`schedule.units.${repeat}`)}
+          unit={t(`schedule.units.${repeat}`, { count: interval ?? 0 })}
           inputMode="numeric"
         />
       )}

@@ -26,6 +26,7 @@ export function useAlertListener(): void {
   const onOpen = useEffectEvent(openOccurrences);
   const onShow = useEffectEvent(({ title, body, occurrences }: AlertMessage) =>
     showToast({
+      icon: 'notifications',
       message: occurrences.length === 1 ? `${title}\n${body}` : title,
       action: { label: t('alerts.open'), onPress: () => openOccurrences(occurrences) },
     }),

@@ -13,7 +13,6 @@ import { formatNumber, joinDetails } from '@/lib/format';
 import { i18n } from '@/lib/i18n';
 import { selectEntities } from '@/redux/selectors/entities';
 import { selectIsShared } from '@/redux/selectors/sharing';
-import { selectIsOffline } from '@/redux/selectors/sync';
 import type { RootState } from '@/redux/store';
 import { getAuthorName } from '../useMembers';
 import { useOverlays, type ConfirmRequest } from '../useOverlays';
@@ -80,8 +79,7 @@ export function useCompleteTasks(): TaskCompleter {
   const saveCompletions: CompleteTasks = async (targets, status) => {
     const now = getTime();
     const doses = status === 'done' ? targets.filter(({ task }) => task.type === 'medicine') : [];
-    const isChecked =
-      doses.length > 0 && !selectIsOffline(store.getState()) && (await syncNow(DOSE_CHECK_TIMEOUT_MS));
+    const isChecked = doses.length > 0 && (await syncNow(DOSE_CHECK_TIMEOUT_MS));
 
     const writes: Write[] = [];
     for (const target of targets) {

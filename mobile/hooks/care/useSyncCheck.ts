@@ -1,15 +1,22 @@
+import { MINUTE_MS } from '@pawmanac/core/limits';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDayAndTime } from '@/lib/care/display';
 import { selectIsOffline } from '@/redux/selectors/sync';
-import { useToday } from '../useClock';
+import { useCurrentMinute, useToday } from '../useClock';
 import { useSession, useStoreSelector } from '../useSession';
 
-/** While the device cannot sync, the time of its last sync: it knows nothing that others did after that. */
+/** A connected device completes a waiting pull more often than this. */
+const MAX_SYNC_AGE_MS = MINUTE_MS;
+
+/** While the device is out of sync, the time of its last sync: it knows nothing that others did after that. */
 export function useStaleSince(isCheckFailed = false): number | undefined {
-  return useStoreSelector((state) =>
-    isCheckFailed || selectIsOffline(state) ? (state.sync.lastSyncedAt ?? 0) : undefined,
-  );
+  const now = useCurrentMinute();
+  return useStoreSelector((state) => {
+    const lastSyncedAt = state.sync.lastSyncedAt ?? 0;
+    const isStale = isCheckFailed || selectIsOffline(state) || now - lastSyncedAt > MAX_SYNC_AGE_MS;
+    return isStale ? lastSyncedAt : undefined;
+  });
 }
 
 /** The sentence that replaces "not done yet" while the device cannot sync. */

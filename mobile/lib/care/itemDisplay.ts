@@ -2,7 +2,7 @@ import { getExpiryDate } from '@pawmanac/core/care/items';
 import { ITEM_CATEGORIES, type ItemCategory } from '@pawmanac/core/care/options';
 import type { Entity } from '@pawmanac/core/entities/entity';
 import type { Tone } from '@/constants/themes';
-import { formatCalendarDate } from '../format';
+import { formatCalendarDate, formatQuantity, joinDetails } from '../format';
 import { i18n } from '../i18n';
 import type { SubjectIconName } from '../icons';
 
@@ -29,6 +29,13 @@ const CATEGORY_APPEARANCE: Record<ItemCategory, Pick<CategoryOption, 'icon' | 't
   other: { icon: 'package-variant', tone: 'neutral' },
 };
 
+export const ITEM_STATUS_TONES = {
+  good: 'neutral',
+  usedUp: 'neutral',
+  dueSoon: 'warning',
+  expired: 'danger',
+} as const;
+
 export function toCategoryOption(category: string): CategoryOption {
   const builtInKey = ITEM_CATEGORIES.find((key) => key === (category || 'other'));
   return builtInKey
@@ -42,4 +49,13 @@ export function describeExpiry(item: Entity<'item'>, today: string): string | un
   return i18n.t(expiryDate < today ? 'items.expiredOn' : 'items.expiresOn', {
     date: formatCalendarDate(expiryDate),
   });
+}
+
+export function describeItem({ qty, unit, category, openedAt }: Entity<'item'>): string {
+  const quantity = formatQuantity({ value: qty, unit });
+  return joinDetails([
+    unit ? quantity : i18n.t('items.count', { quantity }),
+    toCategoryOption(category).label,
+    openedAt && i18n.t('items.openedOn', { date: formatCalendarDate(openedAt) }),
+  ]);
 }

@@ -7,6 +7,8 @@ import type { AlertService } from './contract';
 
 const CHANNEL_ID = 'reminders';
 const EXACT_ALARM_SETTINGS_ACTION = 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM';
+const ANDROID_12_API_LEVEL = 31;
+const HAS_EXACT_ALARM_SETTING = Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL;
 
 /**
  * The JSON of each alert that this process has scheduled. Android drops alarms on a force stop but
@@ -36,19 +38,10 @@ function toContent({ title, body, occurrences }: AlertMessage): Notifications.No
   return { title, body, sound: true, data: { occurrences } };
 }
 
-async function cancelAlertsExcept(alerts: readonly AlertMessage[]): Promise<void> {
-  const retainedIds = new Set(alerts.map(({ id }) => id));
-  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-    if (retainedIds.has(identifier)) continue;
-    await Notifications.cancelScheduledNotificationAsync(identifier);
-    scheduledJsonById.delete(identifier);
-  }
-}
-
 /** Replaces a pending notification with the same identifier. */
-async function scheduleAlert(alert: AlertMessage): Promise<void> {
+async function scheduleAlert(alert: AlertMessage, isPending: boolean): Promise<void> {
   const json = JSON.stringify(alert);
-  if (alert.fireAt <= Date.now() || scheduledJsonById.get(alert.id) === json) return;
+  if (alert.fireAt <= Date.now() || (isPending && scheduledJsonById.get(alert.id) === json)) return;
   await Notifications.scheduleNotificationAsync({
     identifier: alert.id,
     content: toContent(alert),
@@ -73,13 +66,19 @@ export const alertService: AlertService = {
     await Notifications.requestPermissionsAsync();
   },
   openSettings: () => Linking.openSettings(),
-  openExactAlarmSettings: Platform.select({ android: () => Linking.sendIntent(EXACT_ALARM_SETTINGS_ACTION) }),
+  openExactAlarmSettings: HAS_EXACT_ALARM_SETTING
+    ? () => Linking.sendIntent(EXACT_ALARM_SETTINGS_ACTION)
+    : undefined,
   canDeliver: async () => (await Notifications.getPermissionsAsync()).granted,
   async replaceAlerts(alerts) {
+    const pendingIds = (await Notifications.getAllScheduledNotificationsAsync()).map(
+      ({ identifier }) => identifier,
+    );
+    const obsoleteIds = pendingIds.filter((id) => !alerts.some((alert) => alert.id === id));
     // Cancelling first keeps the pending count within the iOS limit.
-    await cancelAlertsExcept(alerts);
+    for (const id of obsoleteIds) await Notifications.cancelScheduledNotificationAsync(id);
     if (alerts.length > 0) await createChannel();
-    for (const alert of alerts) await scheduleAlert(alert);
+    for (const alert of alerts) await scheduleAlert(alert, pendingIds.includes(alert.id));
   },
   async presentAlert(alert) {
     await createChannel();

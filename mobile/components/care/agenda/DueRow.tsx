@@ -5,7 +5,7 @@ import { useToday } from '@/hooks/useClock';
 import { useOverlays } from '@/hooks/useOverlays';
 import { toOccurrenceRef } from '@/lib/care/alertMessage';
 import { CARE_APPEARANCE, formatDayAndTime } from '@/lib/care/display';
-import { describeExpiry } from '@/lib/care/itemDisplay';
+import { describeItem } from '@/lib/care/itemDisplay';
 import { joinDetails } from '@/lib/format';
 import { CareRow } from '../CareRow';
 import { AnswerButtons } from './AnswerButtons';
@@ -23,7 +23,7 @@ export function DueRow({ entry, hasButtons = true, isCheckFailed }: DueRowProps)
   const { openSheet, closeAllSheets } = useOverlays();
   const details =
     task.type === 'item'
-      ? [describeExpiry(task, today)]
+      ? [describeItem(task)]
       : [formatDayAndTime(occurrence.dueAt, today), task.type === 'medicine' && task.dose, pet?.name];
 
   function openEntry(): void {

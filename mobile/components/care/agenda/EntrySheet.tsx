@@ -21,8 +21,9 @@ import { Chip, ChipGroup } from '../../ui/Chip';
 import { Column, Row } from '../../ui/Layout';
 import { Typography } from '../../ui/Typography';
 import { MuteSwitch } from '../MuteSwitch';
+import { StatusLine } from '../StatusLine';
 import { AnswerButtons } from './AnswerButtons';
-import { EntryStatus, StatusLine } from './EntryStatus';
+import { EntryStatus } from './EntryStatus';
 
 const SNOOZE_MINUTES = [15, 60, 180, 1440] as const;
 

@@ -1,10 +1,8 @@
 import { isOpen, type DueEntry } from '@pawmanac/core/care/careState';
 import type { Completion } from '@pawmanac/core/care/completions';
-import { getItemStatus } from '@pawmanac/core/care/items';
 import { HOUR_MS } from '@pawmanac/core/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Tone } from '@/constants/themes';
 import { useIsPossibleDouble } from '@/hooks/care/useDoseStatus';
 import { useStaleNotice } from '@/hooks/care/useSyncCheck';
 import { useCurrentMinute, useToday } from '@/hooks/useClock';
@@ -14,15 +12,8 @@ import { describeCompletion } from '@/lib/care/completionDisplay';
 import { formatDayAndTime } from '@/lib/care/display';
 import { joinDetails } from '@/lib/format';
 import { selectIsShared } from '@/redux/selectors/sharing';
-import { Typography } from '../../ui/Typography';
-
-export function StatusLine({ text, tone }: { text: string; tone: Tone }): ReactNode {
-  return (
-    <Typography variant="label" tone={tone}>
-      {text}
-    </Typography>
-  );
-}
+import { ItemStatusLine } from '../items/ItemStatusLine';
+import { StatusLine } from '../StatusLine';
 
 export function CompletionLine({ completion }: { completion: Completion }): ReactNode {
   const { t } = useTranslation();
@@ -58,14 +49,7 @@ export function EntryStatus({
         text={t('agenda.snoozedUntil', { time: formatDayAndTime(snoozedUntil, today) })}
       />
     );
-  if (task.type === 'item') {
-    const status = getItemStatus(task, today);
-    return (
-      status !== 'good' && (
-        <StatusLine tone={status === 'expired' ? 'danger' : 'warning'} text={t(`items.statuses.${status}`)} />
-      )
-    );
-  }
+  if (task.type === 'item') return <ItemStatusLine item={task} today={today} />;
   if (occurrence.dueAt > now) return null;
   return now - occurrence.dueAt < HOUR_MS ? (
     <StatusLine tone="warning" text={t('agenda.dueNow')} />

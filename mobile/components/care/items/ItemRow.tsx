@@ -4,13 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSaveItemQuantity } from '@/hooks/care/useSaveItemQuantity';
 import { useOverlays } from '@/hooks/useOverlays';
-import { describeExpiry, toCategoryOption } from '@/lib/care/itemDisplay';
-import { formatCalendarDate, formatQuantity, joinDetails } from '@/lib/format';
+import { describeItem, ITEM_STATUS_TONES, toCategoryOption } from '@/lib/care/itemDisplay';
+import { joinDetails } from '@/lib/format';
 import { Button } from '../../ui/Button';
-import { StatusLine } from '../agenda/EntryStatus';
 import { CareRow } from '../CareRow';
-
-const STATUS_TONES = { good: 'neutral', usedUp: 'neutral', dueSoon: 'warning', expired: 'danger' } as const;
+import { ItemStatusLine } from './ItemStatusLine';
 
 export function ItemRow({ item, today }: { item: Entity<'item'>; today: string }): ReactNode {
   const { t } = useTranslation();
@@ -18,22 +16,13 @@ export function ItemRow({ item, today }: { item: Entity<'item'>; today: string }
   const saveQuantity = useSaveItemQuantity();
   const category = toCategoryOption(item.category);
   const status = getItemStatus(item, today);
-  const statusText =
-    status === 'usedUp'
-      ? t('items.statuses.usedUp')
-      : joinDetails([status === 'dueSoon' && t('items.statuses.dueSoon'), describeExpiry(item, today)]);
-  const caption = joinDetails([
-    formatQuantity({ value: item.qty, unit: item.unit }),
-    category.label,
-    item.openedAt && t('items.openedOn', { date: formatCalendarDate(item.openedAt, 'dayAndMonth') }),
-  ]);
   return (
     <CareRow
       icon={category.icon}
-      tone={status === 'good' ? category.tone : STATUS_TONES[status]}
+      tone={status === 'good' ? category.tone : ITEM_STATUS_TONES[status]}
       title={item.name}
-      caption={caption}
-      status={statusText ? <StatusLine tone={STATUS_TONES[status]} text={statusText} /> : null}
+      caption={describeItem(item)}
+      status={<ItemStatusLine item={item} today={today} />}
       onPress={() => openSheet('item', { item })}
     >
       {status !== 'usedUp' && (

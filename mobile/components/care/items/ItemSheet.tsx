@@ -96,7 +96,7 @@ export function ItemSheet({ item, prefill }: SheetProps['item']): ReactNode {
           control={control}
           name="remindDaysBefore"
           label={t('items.remindBefore')}
-          unit={t('schedule.units.daily')}
+          unit={t('schedule.units.daily_other')}
           inputMode="numeric"
         />
       </FieldPair>
@@ -106,7 +106,7 @@ export function ItemSheet({ item, prefill }: SheetProps['item']): ReactNode {
           control={control}
           name="useWithinDays"
           label={t('items.useWithin')}
-          unit={t('schedule.units.daily')}
+          unit={t('schedule.units.daily_other')}
           inputMode="numeric"
         />
       </FieldPair>

@@ -13,8 +13,9 @@ import { CARE_APPEARANCE, describeSchedule } from '@/lib/care/display';
 import { joinDetails } from '@/lib/format';
 import { Button } from '../../ui/Button';
 import { ControlIcon } from '../../ui/Icon';
-import { CompletionLine, StatusLine } from '../agenda/EntryStatus';
+import { CompletionLine } from '../agenda/EntryStatus';
 import { CareRow } from '../CareRow';
+import { StatusLine } from '../StatusLine';
 
 interface MedicineProps {
   medicine: Entity<'medicine'>;

@@ -98,7 +98,7 @@ export function MedicineSheet({ medicine, petId, prefill }: SheetProps['medicine
           name="minGapHours"
           label={t('medicines.gapField')}
           hint={t('medicines.gapHint')}
-          unit={t('schedule.units.hourly')}
+          unit={t('schedule.units.hourly_other')}
         />
         <NumberField
           control={control}

@@ -9,7 +9,7 @@ export function AlertsBanner(): ReactNode {
   const { t } = useTranslation();
   const permission = useAlertPermission();
   const requestPermission = useRequestAlertPermission();
-  const { canAlertWhenClosed, openSettings, openExactAlarmSettings } = alertService;
+  const { canAlertWhenClosed, openSettings } = alertService;
   if (permission === undefined) return null;
 
   if (permission !== 'granted') {
@@ -27,7 +27,13 @@ export function AlertsBanner(): ReactNode {
       />
     );
   }
-  if (!canAlertWhenClosed) return <Banner message={t('alerts.browser')} />;
+  return !canAlertWhenClosed && <Banner message={t('alerts.browser')} />;
+}
+
+/** Shown wherever the setting exists, because expo-notifications cannot read its value. */
+export function ExactAlarmsBanner(): ReactNode {
+  const { t } = useTranslation();
+  const { openExactAlarmSettings } = alertService;
   return (
     openExactAlarmSettings && (
       <Banner

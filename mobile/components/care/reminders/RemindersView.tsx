@@ -22,7 +22,7 @@ import { DueRow } from '../agenda/DueRow';
 import { CareRow } from '../CareRow';
 import { MedicineRow } from '../medicines/MedicineRow';
 import { RowList } from '../RowList';
-import { AlertsBanner } from './AlertsBanner';
+import { AlertsBanner, ExactAlarmsBanner } from './AlertsBanner';
 
 function InactiveReminderRow({ reminder }: { reminder: Entity<'reminder'> }): ReactNode {
   const { openSheet } = useOverlays();
@@ -74,6 +74,7 @@ export function RemindersView(): ReactNode {
             <PetFilter petId={petId} onChange={setPetId} />
           </>
         }
+        footer={<ExactAlarmsBanner />}
         emptyNotice={
           agenda ? (
             <EmptyNotice
