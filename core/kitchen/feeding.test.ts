@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { calculateDailyGrams, calculateEnergyNeed, getFeedingProfile } from './feeding';
+import { calculateDailyGrams, calculateEnergyNeed, getFeedingProfile, isCoveredByProfile } from './feeding';
 import { energyFormDefinitions } from './forms';
 
 const NEUTERED_CAT = { species: 'cat', lifeStage: 'neutered', activity: 'normal', isPregnant: false };
@@ -50,6 +50,15 @@ test.each([
 ])('on 2027-03-01 a neutered pet born on %s has life stage %s', (birthDate, expected) => {
   const pet = { species: 'dog', neutered: true, status: 'healthy', birthDate, deathDate: null };
   expect(getFeedingProfile(pet, '2027-03-01').lifeStage).toBe(expected);
+});
+
+test.each([
+  [{}, true],
+  [{ species: 'dog' }, false],
+  [{ lifeStage: 'growth' }, false],
+  [{ isPregnant: true }, false],
+])('the adult cat profile covers a pet with %j: %s', (changes, expected) => {
+  expect(isCoveredByProfile({ ...NEUTERED_CAT, ...changes }, 'cat', 'adult')).toBe(expected);
 });
 
 test('3,800 kcal per kg is 380 kcal per 100 g', () => {

@@ -44,6 +44,16 @@ export function getFeedingProfile(
   };
 }
 
+/** False if a recipe's nutrient profile is for another species, or for adults when the pet needs more. */
+export function isCoveredByProfile(
+  pet: FeedingProfile,
+  species: Species,
+  lifeStage: EntityData<'recipe'>['lifeStage'],
+): boolean {
+  const needsGrowthProfile = pet.lifeStage === 'growth' || pet.isPregnant;
+  return pet.species === species && (lifeStage === 'growth' || !needsGrowthProfile);
+}
+
 /** False for NaN. */
 export function isFeedingWeight(weightKg: number): boolean {
   return weightKg >= KITCHEN_LIMITS.minPetKg && weightKg <= KITCHEN_LIMITS.maxPetKg;

@@ -56,3 +56,20 @@ test('the calculator has no factor for a pregnant pet', async ({ openApp, accoun
   const page = await openApp(account, 'kitchen/calculator');
   await expect(getVisibleText(page, /^There is no feeding factor for a pregnant pet/)).toBeVisible();
 });
+
+test('narrowing the food search in the frame after its rows appear raises no error', async ({
+  openApp,
+  account,
+}) => {
+  const page = await openApp(account, 'kitchen/foods');
+  await getVisibleText(page, CHICKEN_BREAST).waitFor();
+  // Typed in the page, so that each query lands between the rows' resize and their layout events.
+  await page.getByRole('searchbox').evaluate(async (input) => {
+    for (const query of ['kelp', 'ground beef', 'grass-fed', 'pork', 'pork loin', 'kelp']) {
+      Reflect.set(Object.getPrototypeOf(input), 'value', query, input);
+      input.dispatchEvent(new Event('input', { bubbles: true }));
+      await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+    }
+  });
+  await expect(getVisibleText(page, 'Kelp (raw)')).toBeVisible();
+});

@@ -3,6 +3,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ROW_GAP, SPACING } from '@/constants/tokens';
 import { usePagedItems } from '@/hooks/usePagedItems';
+import { ListCell } from '../lists/ListCell';
 import { Column } from '../ui/Layout';
 import { PAGE_LIST_PADDING } from '../ui/Page';
 
@@ -45,6 +46,7 @@ export function KitchenList<Item extends { id: string }>({
         data={pagedItems}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+        CellRendererComponent={ListCell}
         onEndReached={loadNextPage}
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={{ disabled: true }}

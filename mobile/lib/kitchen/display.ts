@@ -66,8 +66,13 @@ export function formatKcal(kcal: number): string {
   return formatQuantity({ value: kcal, unit: 'kcal' }, 0);
 }
 
-export function formatLowerBound(value: string, isLowerBound: boolean): string {
+function formatLowerBound(value: string, isLowerBound: boolean): string {
   return isLowerBound ? i18n.t('kitchen.atLeast', { value }) : value;
+}
+
+/** `text` is the formatted `amount`. A lower bound of zero says nothing, so it reads as unknown. */
+export function formatKnownAmount(text: string, amount: number, isLowerBound: boolean): string {
+  return isLowerBound && amount === 0 ? i18n.t('kitchen.unknown') : formatLowerBound(text, isLowerBound);
 }
 
 export function formatLineCost(hundredths: number | null | undefined, currency: string): string {

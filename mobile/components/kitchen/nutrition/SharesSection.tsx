@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { SPACING } from '@/constants/tokens';
 import { useOverlays } from '@/hooks/useOverlays';
 import { formatNumber } from '@/lib/format';
-import { formatGrams, formatLowerBound } from '@/lib/kitchen/display';
+import { formatGrams, formatKnownAmount } from '@/lib/kitchen/display';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -44,7 +44,7 @@ function ShareRow({ label, percent, isLowerBound = false, targetPercent }: Share
   const hasTarget = targetPercent !== undefined;
   return (
     <Column role="group" aria-label={label} gap={SPACING.xs}>
-      <FigureRow label={label} value={formatLowerBound(formatPercent(percent), isLowerBound)}>
+      <FigureRow label={label} value={formatKnownAmount(formatPercent(percent), percent, isLowerBound)}>
         {hasTarget && (
           <Tag tone="neutral" label={t('kitchen.shares.target', { percent: formatPercent(targetPercent) })} />
         )}

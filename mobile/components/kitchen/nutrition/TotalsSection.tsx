@@ -4,30 +4,24 @@ import type { ResolvedLine } from '@pawmanac/core/kitchen/recipes';
 import { listLinesLacking, sumNutrient, type NutrientTotal } from '@pawmanac/core/kitchen/totals';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { ROW_GAP } from '@/constants/tokens';
 import { formatQuantity } from '@/lib/format';
-import { formatKcal, formatLowerBound, joinNames } from '@/lib/kitchen/display';
+import { formatKcal, formatKnownAmount, joinNames } from '@/lib/kitchen/display';
 import { Card } from '../../ui/Card';
-import { Column, Row } from '../../ui/Layout';
 import { Section } from '../../ui/Section';
 import { Typography } from '../../ui/Typography';
+import { FigureRow } from '../FigureRow';
 
-function TotalTile({ field, total }: { field: MacroField; total: NutrientTotal }): ReactNode {
+function TotalRow({ field, total }: { field: MacroField; total: NutrientTotal }): ReactNode {
   const { t } = useTranslation();
   const amount =
     field === 'kcalPer100g'
       ? formatKcal(total.amount)
       : formatQuantity({ value: total.amount, unit: 'g' }, 1);
   return (
-    <Column gap={0} style={styles.tile}>
-      <Typography variant="overline" color="muted">
-        {t(`kitchen.nutrition.macros.${field}`)}
-      </Typography>
-      <Typography variant="heading">
-        {total.knownGrams === 0 ? t('kitchen.unknown') : formatLowerBound(amount, total.unknownGrams > 0)}
-      </Typography>
-    </Column>
+    <FigureRow
+      label={t(`kitchen.nutrition.macros.${field}`)}
+      value={formatKnownAmount(amount, total.amount, total.unknownGrams > 0)}
+    />
   );
 }
 
@@ -39,11 +33,9 @@ export function TotalsSection({ lines }: { lines: readonly ResolvedLine[] }): Re
   return (
     <Section title={t('kitchen.nutrition.wholeBatch')}>
       <Card>
-        <Row gap={ROW_GAP} align="flex-start" isWrapping>
-          {MACRO_FIELDS.map((field) => (
-            <TotalTile key={field} field={field} total={sumNutrient(lines, field)} />
-          ))}
-        </Row>
+        {MACRO_FIELDS.map((field) => (
+          <TotalRow key={field} field={field} total={sumNutrient(lines, field)} />
+        ))}
         {incompleteNames.length > 0 && (
           <Typography variant="caption" color="muted">
             {t('kitchen.nutrition.partialTotals', { names: joinNames(incompleteNames) })}
@@ -53,5 +45,3 @@ export function TotalsSection({ lines }: { lines: readonly ResolvedLine[] }): Re
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ tile: { flexGrow: 1, flexBasis: '40%' } });

@@ -2,7 +2,7 @@ import type { DietSpecies } from '@pawmanac/core/kitchen/options';
 import type { Taboo } from '@pawmanac/core/kitchen/tabooMatcher';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { MIN_TOUCH_SIZE, ROW_GAP, SPACING } from '@/constants/tokens';
 import { useGramsInput } from '@/hooks/kitchen/useGramsInput';
 import type { LineActions } from '@/hooks/kitchen/useLineEditor';
@@ -11,13 +11,16 @@ import { createStyles } from '@/hooks/useTheme';
 import { joinDetails } from '@/lib/format';
 import { formatLineCost } from '@/lib/kitchen/display';
 import { isSavedIngredient, type IngredientChoice } from '@/lib/kitchen/foodChoices';
-import { describeHarm } from '@/lib/kitchen/tabooDisplay';
+import { describeHarm, getFlagTone } from '@/lib/kitchen/tabooDisplay';
 import { Input } from '../../ui/Input';
 import { Row } from '../../ui/Layout';
 import { RoundButton } from '../../ui/RoundButton';
 import { Touchable } from '../../ui/Touchable';
 import { Typography } from '../../ui/Typography';
-import { TabooTag } from '../taboos/TabooTag';
+
+const GRAMS_INPUT_WIDTH = 108;
+/** The input widens with large text only so far, which leaves room for the name. */
+const MAX_WIDTH_SCALE = 1.4;
 
 interface LineRowProps {
   index: number;
@@ -47,6 +50,7 @@ export const LineRow = memo(function LineRow({
   const { error, ...inputProps } = useGramsInput(grams, (nextGrams) =>
     actions.setLineGrams(index, nextGrams),
   );
+  const { fontScale } = useWindowDimensions();
   const { name } = ingredient;
   const costText = formatLineCost(cost, currency);
   return (
@@ -61,14 +65,16 @@ export const LineRow = memo(function LineRow({
           <Typography variant="strong" numberOfLines={3}>
             {name}
           </Typography>
-          <Row gap={SPACING.xs} isWrapping>
-            <Typography variant="caption" color="muted" tone={cost === null ? 'warning' : undefined}>
-              {costText}
+          <Typography variant="caption" color="muted" tone={cost === null ? 'warning' : undefined}>
+            {costText}
+          </Typography>
+          {taboo && (
+            <Typography variant="label" tone={getFlagTone(taboo)}>
+              {describeHarm(taboo, species)}
             </Typography>
-            {taboo && <TabooTag taboo={taboo} species={species} />}
-          </Row>
+          )}
         </Touchable>
-        <View style={styles.grams}>
+        <View style={{ width: GRAMS_INPUT_WIDTH * Math.min(fontScale, MAX_WIDTH_SCALE) }}>
           <Input
             {...inputProps}
             label={t('kitchen.recipes.amountOf', { name })}
@@ -98,6 +104,5 @@ const useStyles = createStyles(({ colors }) => ({
   line: { paddingVertical: SPACING.sm, borderBottomWidth: 1, borderBottomColor: colors.border },
   controls: { marginRight: -ROW_GAP },
   ingredient: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingRight: SPACING.sm },
-  grams: { width: 104 },
   error: { textAlign: 'right' },
 }));

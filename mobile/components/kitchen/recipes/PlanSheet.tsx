@@ -1,6 +1,6 @@
 import type { Entity } from '@pawmanac/core/entities/entity';
 import { planBatchLines } from '@pawmanac/core/kitchen/batchPlan';
-import { calculateDailyGrams } from '@pawmanac/core/kitchen/feeding';
+import { calculateDailyGrams, getFeedingProfile, isCoveredByProfile } from '@pawmanac/core/kitchen/feeding';
 import { DIET_SPECIES } from '@pawmanac/core/kitchen/options';
 import { getRecipeSpecies, type ResolvedLine } from '@pawmanac/core/kitchen/recipes';
 import { calculateKcalPer100g } from '@pawmanac/core/kitchen/totals';
@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useResolvedLines } from '@/hooks/kitchen/useIngredients';
 import { usePetEnergyNeeds, type PetEnergyNeed } from '@/hooks/kitchen/usePetEnergyNeeds';
 import { useServingsInput } from '@/hooks/kitchen/useServingsInput';
+import { useToday } from '@/hooks/useClock';
 import { useOverlays } from '@/hooks/useOverlays';
 import type { SheetProps } from '@/lib/features';
 import { joinDetails } from '@/lib/format';
@@ -73,9 +74,13 @@ function SpeciesWarnings({
   pets: readonly Entity<'pet'>[];
 }): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const recipeSpecies = getRecipeSpecies(recipe);
   const otherPetNames = pets
-    .filter(({ species }) => recipeSpecies && species !== recipeSpecies)
+    .filter(
+      (pet) =>
+        recipeSpecies && !isCoveredByProfile(getFeedingProfile(pet, today), recipeSpecies, recipe.lifeStage),
+    )
     .map(({ name }) => name);
   return (
     <>

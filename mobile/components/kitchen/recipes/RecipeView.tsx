@@ -11,6 +11,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEntities } from '@/hooks/useEntities';
 import { useOverlays } from '@/hooks/useOverlays';
 import type { ScreenProps } from '@/lib/features';
+import { joinDetails } from '@/lib/format';
 import { describeAudience } from '@/lib/kitchen/display';
 import { ActionTile } from '../../ui/ActionTile';
 import { EmptyNotice } from '../../ui/EmptyNotice';
@@ -127,15 +128,11 @@ function RecipePage({ recipe }: { recipe: Entity<'recipe'> }): ReactNode {
   const { t } = useTranslation();
   const { openSheet } = useOverlays();
   const duplicateRecipe = useDuplicateRecipe(recipe);
-  const audience = describeAudience(recipe);
   return (
     <StackPage
       title={recipe.name}
       details={
-        <>
-          <Tag label={t(`kitchen.recipes.kinds.${recipe.kind}`)} />
-          {audience ? <Tag label={audience} /> : null}
-        </>
+        <Tag label={joinDetails([describeAudience(recipe), t(`kitchen.recipes.kinds.${recipe.kind}`)])} />
       }
       actions={
         <>

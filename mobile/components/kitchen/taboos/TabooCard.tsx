@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ROW_GAP, SPACING } from '@/constants/tokens';
 import { joinDetails } from '@/lib/format';
+import { getLanguage } from '@/lib/i18n';
 import { chooseCatalogText, joinNames } from '@/lib/kitchen/display';
 import { describeCondition, SEVERITY_TONES } from '@/lib/kitchen/tabooDisplay';
 import { Card } from '../../ui/Card';
@@ -14,7 +15,8 @@ import { Typography } from '../../ui/Typography';
 export function TabooCard({ taboo }: { taboo: Taboo }): ReactNode {
   const { t } = useTranslation();
   const tone = SEVERITY_TONES[taboo.severity];
-  const aliases = chooseCatalogText(joinNames(taboo.aliases), joinNames(taboo.aliasesZh));
+  const chineseAliases = taboo.aliasesZh.filter((alias) => alias !== taboo.foodZh);
+  const aliases = joinNames(getLanguage() === 'zh' ? chineseAliases : taboo.aliases);
   const speciesNames = joinNames(taboo.species.map((species) => t(`pets.species.${species}`)));
   return (
     <Card>

@@ -44,7 +44,7 @@ export const kitchen = {
       weight: 'Weight',
       weightRange: 'Enter a weight from {{min}} to {{max}}.',
       lifeStage: 'Life stage',
-      lifeStages: { neutered: 'Neutered adult', intact: 'Intact adult', growth: 'Kitten or puppy' },
+      lifeStages: { neutered: 'Neutered adult', intact: 'Intact adult', growth: 'Kitten/puppy' },
       activity: 'Activity',
       activities: { normal: 'Normal', weightLoss: 'Weight loss' },
       energy: 'Food energy',
@@ -183,7 +183,8 @@ export const kitchen = {
       noPets: 'Add a cat or a dog on Home to work out portions.',
       noEnergy: 'Portions need an ingredient with an energy figure.',
       partialEnergy: 'Some energy is unknown ({{names}}), so portions may come out too large.',
-      otherSpecies: 'This recipe’s nutrition is assessed for a different species than {{names}}.',
+      otherSpecies:
+        'This recipe’s nutrition is assessed for another species or life stage than that of {{names}}.',
     },
     bill: {
       batchCost: 'Batch cost',

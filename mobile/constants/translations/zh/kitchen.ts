@@ -180,7 +180,7 @@ export const kitchen: typeof english = {
       noPets: '先在首页添加猫或狗，才能计算份量。',
       noEnergy: '至少要有一种食材填了热量，才能计算份量。',
       partialEnergy: '部分热量未知（{{names}}），算出的份量可能偏多。',
-      otherSpecies: '这份食谱的营养不是按{{names}}的物种评估的。',
+      otherSpecies: '这份食谱的营养不是按{{names}}的物种或生命阶段评估的。',
     },
     bill: {
       batchCost: '整批成本',

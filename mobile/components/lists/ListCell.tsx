@@ -1,0 +1,22 @@
+import { useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+interface ListCellProps extends ViewProps {
+  index: number;
+  ref?: Ref<View>;
+}
+
+/**
+ * FlashList's `CellRendererComponent`. A layout event can arrive after a search has shortened the
+ * list, and FlashList 2.0 throws on the stale index, so events go to the current handler or nowhere.
+ */
+export function ListCell({ index: _index, onLayout, ...viewProps }: ListCellProps): ReactNode {
+  const currentHandler = useRef(onLayout);
+  useLayoutEffect(() => {
+    currentHandler.current = onLayout;
+    return () => {
+      currentHandler.current = undefined;
+    };
+  }, [onLayout]);
+  return <View {...viewProps} onLayout={(event) => currentHandler.current?.(event)} />;
+}
