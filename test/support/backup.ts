@@ -1,7 +1,7 @@
 import pg from 'pg';
 import type { TestServer } from './server';
 
-async function runQueries(databaseUrl: string, run: (client: pg.Client) => Promise<void>) {
+export async function runQueries(databaseUrl: string, run: (client: pg.Client) => Promise<unknown>) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
   await run(client).finally(() => client.end());
@@ -32,10 +32,12 @@ export async function backUpDiaries({ databaseUrl }: TestServer) {
   });
   return () =>
     runQueries(databaseUrl, async (client) => {
+      await client.query('begin');
       for (const table of DIARY_TABLES.toReversed()) await client.query(`delete from ${table}`);
       for (const [table, json] of jsonByTable)
         await client.query(`insert into ${table} select * from json_populate_recordset(null::${table}, $1)`, [
           json,
         ]);
+      await client.query('commit');
     });
 }

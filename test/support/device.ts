@@ -13,7 +13,8 @@ import { runUploadRound } from '@/redux/sync/uploads';
 import { enqueueWrites } from '@/redux/sync/writeQueue';
 import { createApiClient } from '@/services/api/client';
 import { openMediaFiles } from '@/services/media/openMediaFiles.web';
-import { openStorage } from '@/services/storage/openStorage.web';
+import type { OpenStorage } from '@/services/storage/contract';
+import { openStorage as openBrowserStorage } from '@/services/storage/openStorage.web';
 
 export const PHOTO_PATH = path.join(import.meta.dirname, '../fixtures/cat.jpg');
 
@@ -21,6 +22,7 @@ interface DeviceOptions {
   deviceId?: string;
   clockErrorMs?: number;
   pageSize?: number;
+  openStorage?: OpenStorage;
 }
 
 /** The app's real queue, storage and sync code without a UI. A test decides when it syncs. */
@@ -29,7 +31,7 @@ export async function openDevice(
   { user, token }: Credentials,
   options: DeviceOptions = {},
 ) {
-  const { deviceId = randomUUID(), clockErrorMs = 0, pageSize } = options;
+  const { deviceId = randomUUID(), clockErrorMs = 0, pageSize, openStorage = openBrowserStorage } = options;
   const store = createStore(user);
   const storage = await openStorage(deviceId);
   const api = createApiClient({ apiUrl: server.url, token });

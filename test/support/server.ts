@@ -15,6 +15,7 @@ import { createDevApp } from '../../dev/server/devApp';
 import { createDirectoryBlobStore } from '../../dev/server/directoryBlobStore';
 import { startMailCatcher } from '../../dev/server/mailCatcher';
 import { createMemoryDatabase } from '../memory/database';
+import { runQueries } from './backup';
 import { createTemporaryDatabase } from './database';
 import { createFaultInjector, type FaultSelector } from './faults';
 
@@ -24,7 +25,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 const logger = pino({ level: 'error' });
 
-async function openBackend(backend: Backend) {
+async function openBackend(backend: Backend, databaseDump?: string) {
   if (backend === 'memory') {
     const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'pawmanac-media-'));
     return {
@@ -34,6 +35,7 @@ async function openBackend(backend: Backend) {
     };
   }
   const { url, drop } = await createTemporaryDatabase();
+  if (databaseDump) await runQueries(url, (client) => client.query(databaseDump));
   const database = await openPostgres(url, logger);
   return {
     database,
@@ -44,8 +46,12 @@ async function openBackend(backend: Backend) {
 }
 
 /** The real routes on a loopback port, over PostgreSQL or over in-memory stores. */
-export async function startTestServer(backend: Backend, options: ServerContext['options'] = {}) {
-  const { database, databaseUrl, blobs, close: closeBackend } = await openBackend(backend);
+export async function startTestServer(
+  backend: Backend,
+  options: ServerContext['options'] = {},
+  databaseDump?: string,
+) {
+  const { database, databaseUrl, blobs, close: closeBackend } = await openBackend(backend, databaseDump);
   const mail = await startMailCatcher();
   let clockOffsetMs = 0;
   let selectFault: FaultSelector | undefined;
