@@ -4,6 +4,16 @@ import { configs as typescriptConfigs } from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'bench/**'];
 
+const HERMES_MESSAGE = 'Hermes, the JavaScript engine on phones, does not implement it.';
+const PROPERTIES_MISSING_IN_HERMES = [
+  { property: 'toSorted', message: HERMES_MESSAGE },
+  {
+    object: 'Intl',
+    allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'],
+    message: HERMES_MESSAGE,
+  },
+];
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/test-results/']),
   expoConfig,
@@ -35,6 +45,11 @@ export default defineConfig(
         { allowedNames: ['createStore', 'createStores', 'createInstantColumn'] },
       ],
     },
+  },
+  {
+    files: ['{core,mobile}/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, '**/*.web.{ts,tsx}'],
+    rules: { 'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES] },
   },
   {
     files: ['mobile/{app,components,hooks}/**'],
