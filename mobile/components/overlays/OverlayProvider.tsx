@@ -7,6 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import { Keyboard } from 'react-native';
 import { useFeatures } from '@/hooks/useFeatures';
 import { CloseSheetContext, OverlaysContext, type Overlays, type Toast } from '@/hooks/useOverlays';
 import type { Feature, SheetProps } from '@/lib/features';
@@ -42,6 +43,8 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
   const overlays = useMemo<Overlays>(
     () => ({
       openSheet(name, props) {
+        // A covered field would keep the focus and go on receiving keystrokes.
+        Keyboard.dismiss();
         const element = createElement(getSheetComponent(features, name), props);
         // A double tap opens one sheet.
         setSheets((open) =>
@@ -52,6 +55,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
       showToast: setToast,
       requestConfirmation: (request) =>
         new Promise((resolve) => {
+          Keyboard.dismiss();
           setConfirmation({
             ...request,
             onAnswer(isConfirmed) {

@@ -1,12 +1,13 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Animated, Easing, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, RADIUS, ROW_GAP, SPACING } from '@/constants/tokens';
 import { useCloseSheet } from '@/hooks/useOverlays';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { createStyles } from '@/hooks/useTheme';
 import type { SubjectIconName } from '@/lib/icons';
+import { KeyboardAvoidingFrame } from '../keyboard/KeyboardAvoidingFrame';
 import { ModalLayer } from '../overlays/Layers';
 import { Gradient } from '../ui/Gradient';
 import { SubjectIcon } from '../ui/Icon';
@@ -44,8 +45,7 @@ export function Sheet({ title, icon, children, footer }: SheetFrameProps): React
 
   return (
     <ModalLayer label={title} onRequestClose={closeSheet}>
-      {/* Android draws edge to edge and does not resize the window, so both platforms need padding. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingFrame style={styles.scrim}>
         <View
           onStartShouldSetResponder={() => true}
           onResponderRelease={closeSheet}
@@ -69,7 +69,7 @@ export function Sheet({ title, icon, children, footer }: SheetFrameProps): React
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </KeyboardAvoidingFrame>
     </ModalLayer>
   );
 }

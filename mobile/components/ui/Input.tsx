@@ -39,6 +39,8 @@ export function Input({ label, icon, unit, hasError, onBlur, ...inputProps }: In
         aria-label={label}
         placeholderTextColor={colors.placeholder}
         keyboardAppearance={isDark ? 'dark' : 'light'}
+        // iOS scrolls a focused multiline field above the keyboard only if the field cannot scroll itself.
+        scrollEnabled={false}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
           setIsFocused(false);

@@ -10,7 +10,7 @@ export function LoadingRows({ rowCount = 3 }: { rowCount?: number }): ReactNode 
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <Column role="progressbar" aria-label={t('labels.loading')}>
+    <Column accessible role="progressbar" aria-label={t('labels.loading')}>
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index}>
           <Row gap={ROW_GAP}>

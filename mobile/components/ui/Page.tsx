@@ -1,10 +1,11 @@
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, LIST_END_PADDING, SPACING } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { createStyles } from '@/hooks/useTheme';
+import { KeyboardAvoidingFrame } from '../keyboard/KeyboardAvoidingFrame';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { RoundButton } from './RoundButton';
 
@@ -12,14 +13,17 @@ interface PageProps extends PageHeaderProps {
   children: ReactNode;
 }
 
+/** On iOS a page's scroll view avoids the keyboard itself, through `automaticallyAdjustKeyboardInsets`. */
+const PageFrame = Platform.OS === 'android' ? KeyboardAvoidingFrame : View;
+
 /** A header above a centred column. */
 export function Page({ children, ...headerProps }: PageProps): ReactNode {
   const styles = useStyles();
   return (
-    <View role="main" style={styles.page}>
+    <PageFrame role="main" style={styles.page}>
       <PageHeader {...headerProps} />
       <View style={styles.body}>{children}</View>
-    </View>
+    </PageFrame>
   );
 }
 
