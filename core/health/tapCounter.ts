@@ -17,7 +17,7 @@ export function getCountDurationMs(tapTimes: readonly number[]): number {
   return (tapTimes.at(-1) ?? 0) - (tapTimes[0] ?? 0);
 }
 
-export function isCountComplete(tapTimes: readonly number[], vital: CountedVital): boolean {
+function isCountComplete(tapTimes: readonly number[], vital: CountedVital): boolean {
   return getCountDurationMs(tapTimes) >= COUNT_DURATIONS_MS[vital];
 }
 

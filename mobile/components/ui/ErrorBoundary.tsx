@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { createStyles } from '@/hooks/useTheme';
 import { EmptyNotice } from './EmptyNotice';
 
-export function CrashView({ onRetry }: { onRetry: () => void }): ReactNode {
+function CrashView({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
     <View role="main" style={useStyles().page}>
