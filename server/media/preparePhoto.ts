@@ -38,7 +38,9 @@ export async function preparePhoto(filePath: string): Promise<PreparedMedia> {
   const metadata = await sharp(filePath, { limitInputPixels: false }).metadata().catch(rejectUnreadableImage);
   if (metadata.width * metadata.height > LIMITS.photoPixels)
     throw new AppError('too_large', `file: a photo is limited to ${LIMITS.photoPixels} pixels`);
-  const encoded = needsEncoding(metadata) ? await encodeJpeg(filePath, LIMITS.photoEdgePixels, 85) : undefined;
+  const encoded = needsEncoding(metadata)
+    ? await encodeJpeg(filePath, LIMITS.photoEdgePixels, 85)
+    : undefined;
   const thumbnail = await encodeJpeg(encoded ?? filePath, THUMBNAIL_EDGE_PIXELS, 75);
   return {
     kind: 'photo',
