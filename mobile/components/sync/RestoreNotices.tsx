@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreviousDiary } from '@/hooks/sync/usePreviousDiary';
 import { useSuspendedPets } from '@/hooks/sync/useSuspendedPets';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { SubjectIconName } from '@/lib/icons';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -36,6 +37,7 @@ function NoticeCard({ icon, title, message, children }: NoticeCardProps): ReactN
 /** What the user has to decide after the server was restored from a backup. */
 export function RestoreNotices(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const previousDiary = usePreviousDiary();
   const suspendedPets = useSuspendedPets();
   return (
@@ -66,6 +68,7 @@ export function RestoreNotices(): ReactNode {
           title={t('recovery.suspendedPet.title', { name })}
           message={t('recovery.suspendedPet.message')}
         >
+          <Button label={t('sharing.join.title')} onPress={() => navigation.navigate('Join')} />
           <Button variant="neutral" label={t('recovery.suspendedPet.remove')} onPress={remove} />
         </NoticeCard>
       ))}
