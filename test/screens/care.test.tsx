@@ -5,7 +5,7 @@ import axios from 'axios';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { defineBackgroundRefresh } from '@/app/defineBackgroundRefresh';
-import { openSession } from '@/redux/session';
+import * as syncApi from '@/services/api/sync';
 import { saveCredentials } from '@/services/credentials';
 import { openStorage } from '@/services/storage/openStorage';
 import { buildCareWrite, buildMedicineWrite, buildReminder } from '../support/care';
@@ -80,7 +80,6 @@ describe('requests to expo-notifications', () => {
   test('a sync that removes the pet cancels its alerts', async () => {
     await renderApp('sync', { writes: [pet, medicine], members });
     await waitForPendingAlerts(64);
-    const session = await jest.mocked(openSession).mock.results.at(-1).value;
     const page = {
       rows: [],
       cursor: '',
@@ -92,7 +91,7 @@ describe('requests to expo-notifications', () => {
       members: [],
       serverTime: Date.now(),
     };
-    jest.spyOn(session.api, 'get').mockResolvedValueOnce({ data: page });
+    jest.spyOn(syncApi, 'fetchPage').mockResolvedValueOnce(page);
     await pressLabel('Sync now');
     await waitForPendingAlerts(0);
   });

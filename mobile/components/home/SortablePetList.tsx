@@ -1,5 +1,5 @@
 import type { Entity } from '@pawmanac/core/entities/entity';
-import { useCallback, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, type ScrollView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAnimatedRef } from 'react-native-reanimated';
@@ -20,7 +20,8 @@ export function SortablePetList({ pets, scrollRef }: PetListProps): ReactNode {
   const data = useMemo(() => [...pets], [pets]);
   const isCompact = pets.length > MAX_FULL_SIZE_CARDS;
 
-  useLayoutEffect(() => {
+  // Not a layout effect: that would run before the ref of the enclosing ScrollView is attached.
+  useEffect(() => {
     animatedScrollRef(scrollRef.current);
   }, [animatedScrollRef, scrollRef]);
 
