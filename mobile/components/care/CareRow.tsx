@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Tone } from '@/constants/themes';
 import { MIN_TOUCH_SIZE, RADIUS, ROW_GAP, SPACING } from '@/constants/tokens';
 import { createStyles } from '@/hooks/useTheme';
@@ -24,13 +24,18 @@ interface CareRowProps {
 
 const BADGE_SIZE = 40;
 
+/** In a narrower window, or with larger text, the title needs the badge's space. */
+const MIN_WINDOW_WIDTH_FOR_BADGE = 350;
+
 export function CareRow({ icon, tone, title, caption, status, onPress, children }: CareRowProps): ReactNode {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasBadge = width / fontScale >= MIN_WINDOW_WIDTH_FOR_BADGE;
   return (
     <View testID="care-row" style={styles.row}>
       <Row gap={SPACING.xs} isWrapping>
         <Touchable label={joinDetails([title, caption])} onPress={onPress} style={styles.summary}>
-          <IconBadge icon={icon} tone={tone} size={BADGE_SIZE} />
+          {hasBadge && <IconBadge icon={icon} tone={tone} size={BADGE_SIZE} />}
           <Column gap={0} isFlexible>
             <Typography variant="strong" numberOfLines={2}>
               {title}
@@ -46,7 +51,7 @@ export function CareRow({ icon, tone, title, caption, status, onPress, children 
           </Row>
         ) : null}
       </Row>
-      <View style={styles.status}>{status}</View>
+      <View style={hasBadge && styles.indented}>{status}</View>
     </View>
   );
 }
@@ -62,12 +67,12 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   summary: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 168,
+    flexBasis: 132,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: ROW_GAP,
   },
   controls: { marginLeft: 'auto' },
-  status: { marginLeft: BADGE_SIZE + ROW_GAP },
+  indented: { marginLeft: BADGE_SIZE + ROW_GAP },
 }));
