@@ -37,15 +37,17 @@ function createLedger(expenses, portions = []) {
   return buildLedger(expenses.map(createExpense), portions.map(createPortion), 'user', 'USD');
 }
 
-const expensesArbitrary = fc.array(
-  fc.record({
-    amount: fc.integer({ min: 1, max: 99_999_999 }).map(toDecimalAmount),
-    date: fc.integer({ min: -90, max: 40 }).map((offset) => addCalendarDays(TODAY, offset)),
-    category: fc.constantFrom('food', 'vet', 'Tank'),
-    petIds: fc.shuffledSubarray(PET_IDS, { minLength: 1 }),
-  }),
-  { maxLength: 40 },
-);
+const expensesArbitrary = fc
+  .array(
+    fc.record({
+      amount: fc.integer({ min: 1, max: 99_999_999 }).map(toDecimalAmount),
+      date: fc.integer({ min: -90, max: 40 }).map((offset) => addCalendarDays(TODAY, offset)),
+      category: fc.constantFrom('food', 'vet', 'Tank'),
+      petIds: fc.shuffledSubarray(PET_IDS, { minLength: 1 }),
+    }),
+    { maxLength: 40 },
+  )
+  .map((expenses) => expenses.sort((left, right) => right.date.localeCompare(left.date)));
 
 describe('ledger', () => {
   test('the first pet of the list takes the remainder of a split', () => {

@@ -1,5 +1,4 @@
-import { listUnique } from '../collections';
-import { cacheNormalizedText, normalizeText } from '../text/search';
+import { normalizeText } from '../text/search';
 import type { LedgerEntry } from './ledger';
 import type { Period } from './periods';
 
@@ -16,10 +15,10 @@ export interface LedgerFilter {
 }
 
 export function filterLedger(entries: readonly LedgerEntry[], filter: LedgerFilter): LedgerEntry[] {
-  const { period = '', currency, categories, authorId, minHundredths = 0, maxHundredths = Infinity } = filter;
+  const { period, currency, categories, authorId, minHundredths = 0, maxHundredths = Infinity } = filter;
   return entries.filter(
     (entry) =>
-      entry.date.startsWith(period) &&
+      (period === undefined || entry.date.startsWith(period)) &&
       entry.hundredths >= minHundredths &&
       entry.hundredths <= maxHundredths &&
       (currency === undefined || entry.currency === currency) &&
@@ -27,8 +26,6 @@ export function filterLedger(entries: readonly LedgerEntry[], filter: LedgerFilt
       (authorId === undefined || entry.source.authorId === authorId),
   );
 }
-
-const getNormalizedNote = cacheNormalizedText(({ note }: LedgerEntry['source']) => note);
 
 /** The entries whose note or category name contains every term of `query`. Keeps the date order. */
 export function searchLedger(
@@ -38,13 +35,19 @@ export function searchLedger(
 ): readonly LedgerEntry[] {
   const terms = normalizeText(query).split(/\s+/).filter(Boolean);
   if (terms.length === 0) return entries;
-  const categories = listUnique(entries.map(({ category }) => category));
-  const nameByCategory = new Map(
-    categories.map((category) => [category, normalizeText(getCategoryName(category))]),
-  );
-  return entries.filter(({ source, category }) =>
-    terms.every(
-      (term) => nameByCategory.get(category)?.includes(term) || getNormalizedNote(source).includes(term),
-    ),
+  const noteTermsByCategory = new Map<string, string[]>();
+
+  /** The terms that the name of `category` lacks, and that a note must therefore contain. */
+  function getNoteTerms(category: string): string[] {
+    let noteTerms = noteTermsByCategory.get(category);
+    if (!noteTerms) {
+      noteTerms = terms.filter((term) => !normalizeText(getCategoryName(category)).includes(term));
+      noteTermsByCategory.set(category, noteTerms);
+    }
+    return noteTerms;
+  }
+
+  return entries.filter(({ category, normalizedNote }) =>
+    getNoteTerms(category).every((term) => normalizedNote.includes(term)),
   );
 }

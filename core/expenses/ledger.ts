@@ -2,6 +2,7 @@ import { groupBy } from '../collections';
 import type { Entity } from '../entities/entity';
 import { compareNewestFirst } from '../entities/history';
 import { calculatePortion, toHundredths } from '../money/amount';
+import { cacheNormalizedText } from '../text/search';
 import { normalizeCategory } from './categories';
 import type { NamedPet } from './writes';
 
@@ -17,10 +18,14 @@ export interface LedgerEntry {
   date: string;
   category: string;
   currency: string;
+  /** `normalizeText` of the note, for search. */
+  normalizedNote: string;
   /** The sum of `portions`. */
   hundredths: number;
   portions: readonly PetPortion[];
 }
+
+const getNormalizedNote = cacheNormalizedText(({ note }: LedgerEntry['source']) => note);
 
 export function sumHundredths(items: readonly { hundredths: number }[]): number {
   return items.reduce((sum, { hundredths }) => sum + hundredths, 0);
@@ -44,6 +49,7 @@ function createEntry(
     date: source.date,
     category: normalizeCategory(source.category),
     currency: source.currency ?? defaultCurrency,
+    normalizedNote: getNormalizedNote(source),
     hundredths: sumHundredths(portions),
     portions,
   };
@@ -76,9 +82,18 @@ export function restrictToPet(entries: readonly LedgerEntry[], petId: string): L
   const petEntries: LedgerEntry[] = [];
   for (const entry of entries) {
     const portion = entry.portions.find((candidate) => candidate.petId === petId);
-    if (portion) petEntries.push({ ...entry, hundredths: portion.hundredths, portions: [portion] });
+    if (!portion) continue;
+    petEntries.push(
+      entry.portions.length === 1 ? entry : { ...entry, hundredths: portion.hundredths, portions: [portion] },
+    );
   }
   return petEntries;
+}
+
+/** The entries dated `startDate` or later. Older entries are not visited. */
+export function sliceSince(newestFirst: readonly LedgerEntry[], startDate: string): readonly LedgerEntry[] {
+  const endIndex = newestFirst.findIndex(({ date }) => date < startDate);
+  return endIndex < 0 ? newestFirst : newestFirst.slice(0, endIndex);
 }
 
 /** Current names, and for a pet that is deleted or no longer shared, the name on its newest expense. */

@@ -1,6 +1,6 @@
 import { filterLedger } from './filter';
-import { sumHundredths, type LedgerEntry } from './ledger';
-import { getPeriodUnit, listChartPeriods, shiftPeriod, toPeriod, type Period } from './periods';
+import { sliceSince, sumHundredths, type LedgerEntry } from './ledger';
+import { getFirstDate, getPeriodUnit, listChartPeriods, shiftPeriod, toPeriod, type Period } from './periods';
 import { sumByKey, sumByPet, type Subtotal } from './totals';
 
 export interface PeriodStatistics {
@@ -45,13 +45,15 @@ function listRunningTotals(subtotals: readonly Subtotal[], today: string): numbe
   return runningTotals;
 }
 
-/** `entries` must share one currency. */
+/** `newestFirst` must share one currency. */
 export function calculateStatistics(
-  entries: readonly LedgerEntry[],
+  newestFirst: readonly LedgerEntry[],
   period: Period,
   today: string,
 ): PeriodStatistics {
   const previousPeriod = shiftPeriod(period, -1);
+  const [oldestChartPeriod = previousPeriod] = listChartPeriods(previousPeriod);
+  const entries = sliceSince(newestFirst, getFirstDate(oldestChartPeriod));
   const periodEntries = filterLedger(entries, { period });
   const byPeriod = sumByChartPeriod(entries, period);
   const hundredths = sumHundredths(periodEntries);

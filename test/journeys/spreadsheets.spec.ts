@@ -57,6 +57,27 @@ test('one Undo removes the whole import, which can then be repeated', async ({ a
   await expect.poll(() => account.listItems('/measurements')).toHaveLength(3);
 });
 
+test('an import that the device cannot store is reported, and succeeds on retry', async ({
+  account,
+  openApp,
+}) => {
+  await createPets(account);
+  const page = await openApp(account, 'import');
+  await chooseFiles(page, 'Choose a file', getSamplePath('expenses.csv'));
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (...args) {
+      if (this.name !== 'queue') return put.apply(this, args);
+      IDBObjectStore.prototype.put = put;
+      throw new DOMException('storage is full', 'QuotaExceededError');
+    };
+  });
+  await getButton(page, 'Import 4 entries').click();
+  await expect(page.getByRole('heading', { name: 'That didn’t finish' })).toBeVisible();
+  await getButton(page, 'Try again').click();
+  await confirmImport(page, '4 entries');
+});
+
 test('the same expenses saved another way add nothing', async ({ account, openApp }) => {
   await createPets(account);
   const page = await openApp(account, 'import');

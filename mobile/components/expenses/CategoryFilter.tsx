@@ -1,34 +1,40 @@
 import { listUnique } from '@pawmanac/core/collections';
 import { BUILT_IN_CATEGORIES } from '@pawmanac/core/expenses/categories';
 import type { LedgerEntry } from '@pawmanac/core/expenses/ledger';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import type { Tone } from '@/constants/themes';
 import { RADIUS, SPACING } from '@/constants/tokens';
 import { createStyles } from '@/hooks/useTheme';
 import { getCategoryAppearance, getCategoryName } from '@/lib/expenses/categories';
-import type { SubjectIconName } from '@/lib/icons';
 import { SubjectIcon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
 
 interface CategoryTileProps {
-  label: string;
-  icon: SubjectIconName;
-  tone: Tone;
+  /** Undefined for the tile that selects every category. */
+  category: string | undefined;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect: (category: string | undefined) => void;
 }
 
-function CategoryTile({ label, icon, tone, isSelected, onPress }: CategoryTileProps): ReactNode {
+const ALL_APPEARANCE = { icon: 'view-grid', tone: 'brand' } as const;
+
+const CategoryTile = memo(function CategoryTile({
+  category,
+  isSelected,
+  onSelect,
+}: CategoryTileProps): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
+  const { icon, tone } = category ? getCategoryAppearance(category) : ALL_APPEARANCE;
+  const label = category ? getCategoryName(t, category) : t('labels.all');
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       label={label}
-      onPress={onPress}
+      onPress={() => onSelect(category)}
       style={[styles.tile, isSelected && styles.selected]}
     >
       <SubjectIcon name={icon} size={22} color="onBrand" tone={isSelected ? undefined : tone} />
@@ -37,7 +43,7 @@ function CategoryTile({ label, icon, tone, isSelected, onPress }: CategoryTilePr
       </Typography>
     </Touchable>
   );
-}
+});
 
 interface CategoryFilterProps {
   entries: readonly LedgerEntry[];
@@ -66,20 +72,12 @@ export function CategoryFilter({ entries, selected, onSelect }: CategoryFilterPr
       style={styles.scroller}
       contentContainerStyle={styles.scrollerContent}
     >
-      <CategoryTile
-        label={t('labels.all')}
-        icon="view-grid"
-        tone="brand"
-        isSelected={selected === undefined}
-        onPress={() => onSelect(undefined)}
-      />
-      {categories.map((category) => (
+      {[undefined, ...categories].map((category) => (
         <CategoryTile
-          key={category}
-          {...getCategoryAppearance(category)}
-          label={getCategoryName(t, category)}
+          key={category ?? ''}
+          category={category}
           isSelected={category === selected}
-          onPress={() => onSelect(category)}
+          onSelect={onSelect}
         />
       ))}
     </ScrollView>

@@ -29,7 +29,8 @@ export function ExpenseBrowser({ petId, petFilter }: ExpenseBrowserProps): React
   const hasPets = usePets().length > 0;
   const isHistoryComplete = useIsHistoryComplete();
   const entries = useLedger(petId);
-  const { fields, matches, hasTypedText, changeFields, clearFields } = useExpenseSearch(entries);
+  const { fields, matches, hasTypedText, changeFields, selectCategory, clearFields } =
+    useExpenseSearch(entries);
   const isFiltered = hasTypedText || fields.category !== undefined;
   const addAction = { label: t('expenses.add'), onPress: () => openSheet('expense', { petId }) };
 
@@ -38,11 +39,7 @@ export function ExpenseBrowser({ petId, petFilter }: ExpenseBrowserProps): React
       {petFilter}
       <HistoryBanner />
       {!hasTypedText && <MonthCard entries={entries} petId={petId} />}
-      <CategoryFilter
-        entries={entries}
-        selected={fields.category}
-        onSelect={(category) => changeFields({ category })}
-      />
+      <CategoryFilter entries={entries} selected={fields.category} onSelect={selectCategory} />
       {isFiltered && <EntriesSummary entries={matches} />}
     </Column>
   );

@@ -2,7 +2,7 @@ import { calculateBudgetProgress, type BudgetProgress } from '@pawmanac/core/exp
 import { filterLedger } from '@pawmanac/core/expenses/filter';
 import type { LedgerEntry } from '@pawmanac/core/expenses/ledger';
 import { toPeriod } from '@pawmanac/core/expenses/periods';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SPACING } from '@/constants/tokens';
 import { useBudgets } from '@/hooks/expenses/useBudgets';
@@ -51,7 +51,7 @@ interface MonthCardProps {
 }
 
 /** This month's total against the budget. */
-export function MonthCard({ entries, petId }: MonthCardProps): ReactNode {
+export const MonthCard = memo(function MonthCard({ entries, petId }: MonthCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { openSheet } = useOverlays();
@@ -84,4 +84,4 @@ export function MonthCard({ entries, petId }: MonthCardProps): ReactNode {
       </Row>
     </HeroCard>
   );
-}
+});

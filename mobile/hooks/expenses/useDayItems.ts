@@ -1,5 +1,5 @@
 import { groupBy } from '@pawmanac/core/collections';
-import type { LedgerEntry } from '@pawmanac/core/expenses/ledger';
+import { sliceSince, type LedgerEntry } from '@pawmanac/core/expenses/ledger';
 import { getRowKey } from '@pawmanac/core/sync/protocol';
 import { useMemo } from 'react';
 import { usePagedItems } from '../usePagedItems';
@@ -16,10 +16,7 @@ export function useDayItems(entries: readonly LedgerEntry[]): { items: DayItem[]
   const { pagedItems, loadNextPage } = usePagedItems(entries);
   const items = useMemo(() => {
     const oldestDate = pagedItems.at(-1)?.date ?? '';
-    const entriesByDate = groupBy(
-      entries.filter(({ date }) => date >= oldestDate),
-      ({ date }) => date,
-    );
+    const entriesByDate = groupBy(sliceSince(entries, oldestDate), ({ date }) => date);
     return pagedItems.map((entry, index) => ({
       key: getRowKey(entry.source.space, entry.source.id),
       entry,

@@ -1,6 +1,6 @@
 import { filterLedger, searchLedger } from '@pawmanac/core/expenses/filter';
 import type { LedgerEntry } from '@pawmanac/core/expenses/ledger';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCategoryName } from '@/lib/expenses/categories';
 import { parseNumberField } from '@/lib/forms/numberField';
@@ -18,6 +18,8 @@ interface ExpenseSearch {
   /** True if a query or an amount bound has been typed. */
   hasTypedText: boolean;
   changeFields: (changes: Partial<SearchFields>) => void;
+  /** Keeps its identity, so that the category tiles do not render on each keystroke. */
+  selectCategory: (category: string | undefined) => void;
   clearFields: () => void;
 }
 
@@ -32,6 +34,10 @@ function parseBound(text: string): number | undefined {
 export function useExpenseSearch(entries: readonly LedgerEntry[]): ExpenseSearch {
   const { t } = useTranslation();
   const [fields, setFields] = useState(EMPTY_FIELDS);
+  const selectCategory = useCallback(
+    (category: string | undefined) => setFields((current) => ({ ...current, category })),
+    [],
+  );
   const matches = useMemo(() => {
     const filteredEntries = filterLedger(entries, {
       categories: fields.category === undefined ? undefined : [fields.category],
@@ -46,6 +52,7 @@ export function useExpenseSearch(entries: readonly LedgerEntry[]): ExpenseSearch
     matches,
     hasTypedText: [fields.query, fields.minAmount, fields.maxAmount].some((text) => text.trim() !== ''),
     changeFields: (changes) => setFields((current) => ({ ...current, ...changes })),
+    selectCategory,
     clearFields: () => setFields(EMPTY_FIELDS),
   };
 }

@@ -32,15 +32,16 @@ export function ChartSurface({ testID, onTap, children }: ChartSurfaceProps): Re
   }
 
   return (
-    <View aria-hidden>
+    <View testID={testID} aria-hidden>
       {children}
-      <View
-        testID={testID}
-        style={StyleSheet.absoluteFill}
-        onStartShouldSetResponder={() => onTap !== undefined}
-        onResponderGrant={handleGrant}
-        onResponderRelease={handleRelease}
-      />
+      {onTap && (
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={handleGrant}
+          onResponderRelease={handleRelease}
+        />
+      )}
     </View>
   );
 }
