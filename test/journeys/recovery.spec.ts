@@ -136,7 +136,7 @@ test.describe('an account created after the backup', () => {
     await signIn(page, server, email);
 
     await getButton(page, 'Bring it over').click();
-    await getVisibleText(page, 'Your diary is back.').waitFor();
+    await getButton(page, 'Bring it over').waitFor({ state: 'detached' });
     await waitUntilSynced(page);
 
     const newAccount = await createAccount(server, { email });

@@ -35,7 +35,7 @@ test('a failing database shows an error, and the form keeps its content', async 
 
 test('the diary of the address’s previous account can be brought over', async () => {
   const previousAccount = { id: randomUUID(), email: TEST_USER.email };
-  const mutation = { ...buildPetWrite(), id: randomUUID(), at: 1 };
+  const mutation = { ...buildPetWrite({ status: 'healthy' }), id: randomUUID(), at: 1 };
   await (
     await openStorage(previousAccount.id)
   ).commit({ putEntries: [{ mutation, sequence: 1, isCreate: true }] });
@@ -44,5 +44,5 @@ test('the diary of the address’s previous account can be brought over', async 
 
   await pressLabel('Bring it over');
 
-  expect(await screen.findByText('Your diary is back.')).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Miso · Healthy/)).toBeTruthy();
 });
