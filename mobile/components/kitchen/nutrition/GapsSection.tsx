@@ -2,7 +2,7 @@ import type { Entity } from '@pawmanac/core/entities/entity';
 import type { Assessment } from '@pawmanac/core/kitchen/assessment';
 import { listGaps, type GapKind } from '@pawmanac/core/kitchen/gaps';
 import { getRecipeSpecies } from '@pawmanac/core/kitchen/recipes';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '@/constants/themes';
 import { ROW_GAP } from '@/constants/tokens';
@@ -31,7 +31,11 @@ const GAP_BADGES: Record<GapKind, GapBadge> = {
   unassessed: { icon: 'help', tone: 'neutral' },
 };
 
-function GapRow({ title, detail, ...badge }: GapBadge & { title: string; detail: string }): ReactNode {
+const GapRow = memo(function GapRow({
+  title,
+  detail,
+  ...badge
+}: GapBadge & { title: string; detail: string }): ReactNode {
   return (
     <Row role="group" aria-label={title} gap={ROW_GAP} align="flex-start">
       <IconBadge {...badge} size={32} isRound />
@@ -43,7 +47,7 @@ function GapRow({ title, detail, ...badge }: GapBadge & { title: string; detail:
       </Column>
     </Row>
   );
-}
+});
 
 function GapsCard({ assessment }: { assessment: Assessment }): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import type { Entity } from '@pawmanac/core/entities/entity';
 import { calculateRecipeBill, getRecipeSpecies, sumGrams } from '@pawmanac/core/kitchen/recipes';
-import { useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrency } from '@/hooks/expenses/useCurrency';
 import { useAssessment } from '@/hooks/kitchen/useAssessment';
@@ -32,46 +32,70 @@ import { LinesCard } from './LinesCard';
 
 const TABS = ['lines', 'nutrition'] as const;
 
-function RecipeActions({ recipe }: { recipe: Entity<'recipe'> }): ReactNode {
+type RecipeTab = (typeof TABS)[number];
+
+interface RecipeControlsProps {
+  recipe: Entity<'recipe'>;
+  tab: RecipeTab;
+  onChangeTab: (tab: RecipeTab) => void;
+}
+
+const RecipeControls = memo(function RecipeControls({
+  recipe,
+  tab,
+  onChangeTab,
+}: RecipeControlsProps): ReactNode {
   const { t } = useTranslation();
   const { openSheet } = useOverlays();
   return (
-    <Row align="stretch">
-      <Column isFlexible>
-        <ActionTile
-          icon="pot-steam"
-          tone="food"
-          label={t('kitchen.cook.action')}
-          onPress={() => openSheet('cookBatch', { recipe })}
-        />
-      </Column>
-      <Column isFlexible>
-        <ActionTile
-          icon="paw"
-          tone="care"
-          label={t('kitchen.plan.action')}
-          onPress={() => openSheet('planBatch', { recipe })}
-        />
-      </Column>
-      <Column isFlexible>
-        <ActionTile
-          icon="scale"
-          tone="measure"
-          label={t('kitchen.recipes.scale')}
-          onPress={() => openSheet('scaleRecipe', { recipe })}
-        />
-      </Column>
-    </Row>
+    <>
+      <Row align="stretch">
+        <Column isFlexible>
+          <ActionTile
+            icon="pot-steam"
+            tone="food"
+            label={t('kitchen.cook.action')}
+            onPress={() => openSheet('cookBatch', { recipe })}
+          />
+        </Column>
+        <Column isFlexible>
+          <ActionTile
+            icon="paw"
+            tone="care"
+            label={t('kitchen.plan.action')}
+            onPress={() => openSheet('planBatch', { recipe })}
+          />
+        </Column>
+        <Column isFlexible>
+          <ActionTile
+            icon="scale"
+            tone="measure"
+            label={t('kitchen.recipes.scale')}
+            onPress={() => openSheet('scaleRecipe', { recipe })}
+          />
+        </Column>
+      </Row>
+      <Segments
+        isTabList
+        label={recipe.name}
+        options={TABS.map((value) => ({ value, label: t(`kitchen.recipes.tabs.${value}`) }))}
+        value={tab}
+        onChange={onChangeTab}
+      />
+    </>
   );
-}
+});
 
 function RecipeContent({ recipe }: { recipe: Entity<'recipe'> }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const currency = useCurrency();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('lines');
+  const [tab, setTab] = useState<RecipeTab>('lines');
   const editor = useLineEditor(recipe);
   const lines = useResolvedLines(editor.lines);
+  // Taboos depend on the ingredients alone, so they follow the saved lines and not each keystroke.
+  const savedLines = useResolvedLines(recipe.lines);
+  const foods = useMemo(() => savedLines.map(({ ingredient }) => ingredient), [savedLines]);
   const assessment = useAssessment(recipe, lines);
   const bill = calculateRecipeBill(lines, recipe.servings, currency);
   const species = getRecipeSpecies(recipe);
@@ -89,16 +113,9 @@ function RecipeContent({ recipe }: { recipe: Entity<'recipe'> }): ReactNode {
   }
   return (
     <>
-      <TabooWarnings foods={lines.map(({ ingredient }) => ingredient)} species={species} />
+      <TabooWarnings foods={foods} species={species} />
       <BillCard bill={bill} currency={currency} servings={recipe.servings} totalGrams={sumGrams(lines)} />
-      <RecipeActions recipe={recipe} />
-      <Segments
-        isTabList
-        label={recipe.name}
-        options={TABS.map((value) => ({ value, label: t(`kitchen.recipes.tabs.${value}`) }))}
-        value={tab}
-        onChange={setTab}
-      />
+      <RecipeControls recipe={recipe} tab={tab} onChangeTab={setTab} />
       {tab === 'lines' ? (
         <>
           <LinesCard

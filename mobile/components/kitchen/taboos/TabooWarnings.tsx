@@ -1,6 +1,6 @@
 import type { Ingredient } from '@pawmanac/core/kitchen/ingredients';
 import type { DietSpecies } from '@pawmanac/core/kitchen/options';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTabooMatcher } from '@/hooks/kitchen/useTabooMatcher';
 import { chooseCatalogText } from '@/lib/kitchen/display';
@@ -14,7 +14,7 @@ interface TabooWarningsProps {
 }
 
 /** One banner for each taboo that one of `foods` is or names. */
-export function TabooWarnings({ foods, species }: TabooWarningsProps): ReactNode {
+export const TabooWarnings = memo(function TabooWarnings({ foods, species }: TabooWarningsProps): ReactNode {
   const { t } = useTranslation();
   const matchTaboos = useTabooMatcher(species);
   if (foods.length === 0) return null;
@@ -32,4 +32,4 @@ export function TabooWarnings({ foods, species }: TabooWarningsProps): ReactNode
     ),
   );
   return [...toneByMessage].map(([message, tone]) => <Banner key={message} tone={tone} message={message} />);
-}
+});
