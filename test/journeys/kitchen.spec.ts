@@ -119,7 +119,9 @@ test('cat rice defaults to a cat', async ({ openApp, account }) => {
 
 test('editing a line updates bill, shares and nutrition, and is saved', async ({ openApp, account }) => {
   const page = await openApp(account, (await createRecipe(account, CHICKEN_AND_RICE)).screenPath);
-  await getTextbox(page, `Grams of ${CHICKEN_BREAST}`).selectText();
+  await getTextbox(page, `Grams of ${CHICKEN_BREAST}`).focus();
+  // react-native-web selects the text in a zero-delay timer, which must run before the first key.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
   await page.keyboard.type('1500');
   await expect(getGroup(page, 'Batch cost')).toContainText('£31.00');
   await expect(getGroup(page, 'Meat')).toContainText('75%');

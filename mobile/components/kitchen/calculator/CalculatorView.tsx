@@ -12,8 +12,7 @@ import { formatPortion } from '@/lib/kitchen/display';
 import { toPetOption } from '@/lib/pets/display';
 import { Button } from '../../ui/Button';
 import { ChipFilter } from '../../ui/Chip';
-import { StackPage } from '../../ui/Page';
-import { InputPageScroll } from '../InputPageScroll';
+import { PageScroll, StackPage } from '../../ui/Page';
 import { CalculatorFields } from './CalculatorFields';
 import { CalculatorResult, WorkingSection } from './CalculatorResult';
 
@@ -27,7 +26,7 @@ export function CalculatorView(): ReactNode {
     result.ok && kcalPer100g ? calculateDailyGrams(result.need.dailyKcal, kcalPer100g) : undefined;
   return (
     <StackPage title={t('kitchen.calculator.title')}>
-      <InputPageScroll>
+      <PageScroll>
         {pets.length > 0 && (
           <ChipFilter<string | null>
             label={t('labels.pet')}
@@ -42,7 +41,7 @@ export function CalculatorView(): ReactNode {
         {result.ok && weightKg !== undefined && (
           <WorkingSection need={result.need} weightKg={weightKg} kcalPer100g={kcalPer100g} />
         )}
-      </InputPageScroll>
+      </PageScroll>
     </StackPage>
   );
 }

@@ -20,7 +20,6 @@ import { PageScroll, StackPage } from '../../ui/Page';
 import { RoundButton } from '../../ui/RoundButton';
 import { Segments } from '../../ui/Segments';
 import { Tag } from '../../ui/Tag';
-import { InputPageScroll } from '../InputPageScroll';
 import { SyncedEmptyNotice } from '../Notices';
 import { GapsSection } from '../nutrition/GapsSection';
 import { NutrientsSection } from '../nutrition/NutrientsSection';
@@ -168,9 +167,9 @@ function RecipePage({ recipe }: { recipe: Entity<'recipe'> }): ReactNode {
         </>
       }
     >
-      <InputPageScroll>
+      <PageScroll>
         <RecipeContent recipe={recipe} />
-      </InputPageScroll>
+      </PageScroll>
     </StackPage>
   );
 }
