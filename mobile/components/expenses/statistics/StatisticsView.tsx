@@ -1,46 +1,38 @@
-import type { LedgerFilter } from '@pawmanac/core/expenses/filter';
 import { changePeriodUnit, getPeriodUnit, PERIOD_UNITS, toPeriod } from '@pawmanac/core/expenses/periods';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SPACING } from '@/constants/tokens';
+import { useShowEntries } from '@/hooks/expenses/useShowEntries';
 import { useStatistics } from '@/hooks/expenses/useStatistics';
 import { usePetFilter } from '@/hooks/pets/usePetFilter';
 import { useToday } from '@/hooks/useClock';
-import { useOverlays } from '@/hooks/useOverlays';
-import { formatPeriod } from '@/lib/expenses/display';
 import type { ScreenProps } from '@/lib/features';
-import { joinDetails } from '@/lib/format';
 import { PetFilter } from '../../pets/PetFilter';
 import { HistoryBanner } from '../../sync/HistoryBanner';
 import { ChipFilter } from '../../ui/Chip';
-import { EmptyNotice } from '../../ui/EmptyNotice';
 import { Column } from '../../ui/Layout';
 import { PageScroll, StackPage } from '../../ui/Page';
 import { Segments } from '../../ui/Segments';
-import { AuthorBreakdownCard, PetBreakdownCard } from './BreakdownCards';
-import { CategoryPieCard } from './CategoryPieCard';
 import { LifetimeCard } from './LifetimeCard';
 import { PeriodBarCard } from './PeriodBarCard';
+import { PeriodDetailsSection } from './PeriodDetailsSection';
 import { PeriodTotalCard } from './PeriodTotalCard';
-import { RunningTotalCard } from './RunningTotalCard';
 
 export function StatisticsView({ route }: ScreenProps<'ExpenseStatistics'>): ReactNode {
   const { t } = useTranslation();
-  const { openSheet } = useOverlays();
+  const showEntries = useShowEntries();
   const today = useToday();
   const [period, setPeriod] = useState(toPeriod(today, 'month'));
   const [petId, setPetId] = usePetFilter(route.params?.petId);
   const { statistics, lifetimeCosts, currency, currencies, selectCurrency } = useStatistics(period, petId);
   const unit = getPeriodUnit(period);
-  const figures = { statistics, period, currency };
-
-  function showEntries(name: string, filter: LedgerFilter, entriesPetId = petId): void {
-    openSheet('expenseEntries', {
-      title: joinDetails([name, formatPeriod(filter.period ?? period)]),
-      petId: entriesPetId,
-      filter: { period, currency, ...filter },
-    });
-  }
+  const scope = { period, currency, petId };
+  const figures = useMemo(
+    () => ({ statistics, period, currency, petId }),
+    [statistics, period, currency, petId],
+  );
+  // The total and the bar chart fill the screen, so the cards below them render in a later frame.
+  const deferredFigures = useDeferredValue(figures);
 
   return (
     <StackPage title={t('expenses.statistics.title')}>
@@ -63,33 +55,10 @@ export function StatisticsView({ route }: ScreenProps<'ExpenseStatistics'>): Rea
             />
           )}
           <HistoryBanner />
-          <PeriodTotalCard
-            {...figures}
-            onChangePeriod={setPeriod}
-            onShowEntries={() => showEntries('', {})}
-          />
+          <PeriodTotalCard {...figures} onChangePeriod={setPeriod} onShowEntries={() => showEntries(scope)} />
         </Column>
-        <PeriodBarCard {...figures} onSelect={(barPeriod) => showEntries('', { period: barPeriod })} />
-        {statistics.hundredths === 0 ? (
-          <EmptyNotice
-            icon="chart-donut"
-            title={t('expenses.statistics.emptyTitle')}
-            message={t('expenses.statistics.emptyMessage')}
-          />
-        ) : (
-          <>
-            <CategoryPieCard
-              {...figures}
-              onSelect={(name, categories) => showEntries(name, { categories })}
-            />
-            {!petId && <PetBreakdownCard {...figures} onSelect={(name, id) => showEntries(name, {}, id)} />}
-            {unit !== 'day' && <RunningTotalCard {...figures} />}
-            <AuthorBreakdownCard
-              {...figures}
-              onSelect={(name, authorId) => showEntries(name, { authorId })}
-            />
-          </>
-        )}
+        <PeriodBarCard {...figures} onSelect={(barPeriod) => showEntries({ ...scope, period: barPeriod })} />
+        <PeriodDetailsSection {...deferredFigures} />
         <LifetimeCard costs={lifetimeCosts} currency={currency} />
       </PageScroll>
     </StackPage>
