@@ -1,7 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../mobile/metro.shared');
 
-const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('wasm');
-config.cacheVersion = `dev-api:${process.env.EXPO_PUBLIC_DEV_API_PORT ?? ''}`;
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname, process.env.EXPO_PUBLIC_DEV_API_PORT);

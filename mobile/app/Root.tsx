@@ -9,7 +9,7 @@ import { ReducedMotionContext, useReducedMotionSetting } from '@/hooks/useReduce
 import { SessionContext } from '@/hooks/useSession';
 import { useSessionLifecycle } from '@/hooks/useSessionLifecycle';
 import '@/lib/i18n';
-import { createLazyComponent } from '@/lib/lazyComponent';
+import { deferComponent } from '@/components/deferComponent';
 import type { BillingFactory } from '@/services/billing';
 import { SignedInApp } from './SignedInApp';
 import { ThemeProvider } from './ThemeProvider';
@@ -21,9 +21,7 @@ interface RootProps {
   createBilling?: BillingFactory;
 }
 
-const SignInView = createLazyComponent(
-  async () => (await import('@/components/account/SignInView')).SignInView,
-);
+const SignInView = deferComponent('SignInView');
 
 void preventAutoHideAsync();
 

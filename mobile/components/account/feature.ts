@@ -1,5 +1,5 @@
 import type { Feature } from '@/lib/features';
-import { createLazyComponent } from '@/lib/lazyComponent';
+import { deferComponent } from '../deferComponent';
 
 declare module '@/lib/features' {
   interface ScreenParams {
@@ -15,14 +15,14 @@ export const accountFeature: Feature = {
   screens: {
     Profile: {
       path: 'profile',
-      component: createLazyComponent(async () => (await import('./ProfileView')).ProfileView),
+      component: deferComponent('ProfileView'),
     },
     Paywall: {
       path: 'premium',
-      component: createLazyComponent(async () => (await import('./PaywallView')).PaywallView),
+      component: deferComponent('PaywallView'),
     },
   },
   sheets: {
-    displayName: createLazyComponent(async () => (await import('./DisplayNameSheet')).DisplayNameSheet),
+    displayName: deferComponent('DisplayNameSheet'),
   },
 };

@@ -2,16 +2,13 @@ import type { OccurrenceRef } from '@pawmanac/core/care/agenda';
 import type { Entity } from '@pawmanac/core/entities/entity';
 import type { EntityData } from '@pawmanac/core/entities/schemas';
 import type { Feature } from '@/lib/features';
-import { createLazyComponent } from '@/lib/lazyComponent';
+import { deferComponent } from '../deferComponent';
+import { AlertScheduler } from './AlertScheduler';
+import { DueBell } from './agenda/DueBell';
+import { HandoverOffers } from './sharing/HandoverOffers';
+import { TodaySection } from './agenda/TodaySection';
 import { FeedingFooter } from './feeding/FeedingFooter';
-import {
-  FeedQuickAction,
-  ItemsQuickAction,
-  JoinRow,
-  MedicineQuickAction,
-  MembersButton,
-  RemindersButton,
-} from './Shortcuts';
+import { FeedQuickAction, ItemsQuickAction, JoinRow, MedicineQuickAction, MembersButton } from './Shortcuts';
 
 declare module '@/lib/features' {
   interface ScreenParams {
@@ -42,54 +39,51 @@ export const careFeature: Feature = {
   screens: {
     Reminders: {
       path: 'reminders',
-      component: createLazyComponent(async () => (await import('./reminders/RemindersView')).RemindersView),
+      component: deferComponent('RemindersView'),
     },
     Medicines: {
       path: 'medicines',
-      component: createLazyComponent(async () => (await import('./medicines/MedicinesView')).MedicinesView),
+      component: deferComponent('MedicinesView'),
     },
     Medicine: {
       path: 'medicines/:medicineId',
-      component: createLazyComponent(async () => (await import('./medicines/MedicineView')).MedicineView),
+      component: deferComponent('MedicineView'),
     },
     Items: {
       path: 'items',
-      component: createLazyComponent(async () => (await import('./items/ItemsView')).ItemsView),
+      component: deferComponent('ItemsView'),
     },
     Members: {
       path: 'pets/:petId/members',
-      component: createLazyComponent(async () => (await import('./sharing/MembersView')).MembersView),
+      component: deferComponent('MembersView'),
     },
     Join: {
       path: 'join',
-      component: createLazyComponent(async () => (await import('./sharing/JoinView')).JoinView),
+      component: deferComponent('JoinView'),
     },
   },
   sheets: {
-    item: createLazyComponent(async () => (await import('./items/ItemSheet')).ItemSheet),
-    medicine: createLazyComponent(async () => (await import('./medicines/MedicineSheet')).MedicineSheet),
-    reminder: createLazyComponent(async () => (await import('./reminders/ReminderSheet')).ReminderSheet),
-    feedLog: createLazyComponent(async () => (await import('./feeding/FeedLogSheet')).FeedLogSheet),
-    occurrence: createLazyComponent(async () => (await import('./agenda/OccurrenceSheet')).OccurrenceSheet),
-    dose: createLazyComponent(async () => (await import('./medicines/DoseSheet')).DoseSheet),
-    completion: createLazyComponent(async () => (await import('./agenda/CompletionSheet')).CompletionSheet),
-    member: createLazyComponent(async () => (await import('./sharing/MemberSheet')).MemberSheet),
-    inviteQr: createLazyComponent(async () => (await import('./sharing/InviteQrSheet')).InviteQrSheet),
+    item: deferComponent('ItemSheet'),
+    medicine: deferComponent('MedicineSheet'),
+    reminder: deferComponent('ReminderSheet'),
+    feedLog: deferComponent('FeedLogSheet'),
+    occurrence: deferComponent('OccurrenceSheet'),
+    dose: deferComponent('DoseSheet'),
+    completion: deferComponent('CompletionSheet'),
+    member: deferComponent('MemberSheet'),
+    inviteQr: deferComponent('InviteQrSheet'),
   },
   slots: {
     background: [
       {
         order: 10,
-        component: createLazyComponent(async () => (await import('./AlertScheduler')).AlertScheduler),
+        component: AlertScheduler,
       },
     ],
     headerActions: [
       {
         order: 10,
-        component: createLazyComponent<object>(
-          async () => (await import('./agenda/DueBell')).DueBell,
-          RemindersButton,
-        ),
+        component: DueBell,
       },
     ],
     quickActions: [
@@ -100,11 +94,11 @@ export const careFeature: Feature = {
     homeSections: [
       {
         order: 5,
-        component: createLazyComponent(async () => (await import('./sharing/HandoverOffers')).HandoverOffers),
+        component: HandoverOffers,
       },
       {
         order: 10,
-        component: createLazyComponent(async () => (await import('./agenda/TodaySection')).TodaySection),
+        component: TodaySection,
       },
     ],
     homeFooter: [{ order: 10, component: JoinRow }],
@@ -114,15 +108,13 @@ export const careFeature: Feature = {
     recordDetail: [
       {
         order: 10,
-        component: createLazyComponent(
-          async () => (await import('./reminders/NextDueSection')).NextDueSection,
-        ),
+        component: deferComponent('NextDueSection'),
       },
     ],
     profileSections: [
       {
         order: 10,
-        component: createLazyComponent(async () => (await import('./sharing/SharingSection')).SharingSection),
+        component: deferComponent('SharingSection'),
       },
     ],
   },

@@ -1,7 +1,7 @@
 import type { Post, PostKind } from '@pawmanac/core/community/post';
 import type { Attachment } from '@pawmanac/core/media/keys';
 import type { Feature } from '@/lib/features';
-import { createLazyComponent } from '@/lib/lazyComponent';
+import { deferComponent } from '../deferComponent';
 
 declare module '@/lib/features' {
   interface ScreenParams {
@@ -16,9 +16,6 @@ declare module '@/lib/features' {
   }
 }
 
-const importConnected = () => import('./connectedComponents');
-const importShareButtons = () => import('./ShareButtons');
-
 export const communityFeature: Feature = {
   tabs: [
     {
@@ -28,38 +25,32 @@ export const communityFeature: Feature = {
       labelKey: 'community.title',
       icon: 'people-outline',
       activeIcon: 'people',
-      component: createLazyComponent(async () => (await importConnected()).ConnectedCommunityView),
+      component: deferComponent('ConnectedCommunityView'),
     },
   ],
   screens: {
     Question: {
       path: 'community/questions/:questionId',
-      component: createLazyComponent(async () => (await importConnected()).ConnectedQuestionView),
+      component: deferComponent('ConnectedQuestionView'),
     },
     BlockedUsers: {
       path: 'community/blocked',
-      component: createLazyComponent(async () => (await importConnected()).ConnectedBlockedUsersView),
+      component: deferComponent('ConnectedBlockedUsersView'),
     },
   },
   sheets: {
-    composer: createLazyComponent(async () => (await importConnected()).ConnectedComposerSheet),
-    postMenu: createLazyComponent(async () => (await importConnected()).ConnectedPostMenuSheet),
-    postReport: createLazyComponent(async () => (await importConnected()).ConnectedReportSheet),
-    guidelines: createLazyComponent(async () => (await importConnected()).ConnectedGuidelinesSheet),
+    composer: deferComponent('ConnectedComposerSheet'),
+    postMenu: deferComponent('ConnectedPostMenuSheet'),
+    postReport: deferComponent('ConnectedReportSheet'),
+    guidelines: deferComponent('ConnectedGuidelinesSheet'),
   },
   slots: {
-    photoActions: [
-      { order: 10, component: createLazyComponent(async () => (await importShareButtons()).PostPhotoButton) },
-    ],
-    cardActions: [
-      { order: 10, component: createLazyComponent(async () => (await importShareButtons()).PostCardButton) },
-    ],
+    photoActions: [{ order: 10, component: deferComponent('PostPhotoButton') }],
+    cardActions: [{ order: 10, component: deferComponent('PostCardButton') }],
     profileSections: [
       {
         order: 20,
-        component: createLazyComponent(
-          async () => (await import('./CommunityProfileSection')).CommunityProfileSection,
-        ),
+        component: deferComponent('CommunityProfileSection'),
       },
     ],
   },

@@ -1,5 +1,5 @@
 import type { Feature } from '@/lib/features';
-import { createLazyComponent } from '@/lib/lazyComponent';
+import { deferComponent } from '../deferComponent';
 import { ScanQuickAction } from './ScanQuickAction';
 
 declare module '@/lib/features' {
@@ -12,7 +12,7 @@ export const drugsFeature: Feature = {
   screens: {
     DrugScan: {
       path: 'scan',
-      component: createLazyComponent(async () => (await import('./DrugScanView')).DrugScanView),
+      component: deferComponent('DrugScanView'),
     },
   },
   slots: { quickActions: [{ order: 70, component: ScanQuickAction }] },

@@ -1,7 +1,7 @@
 import type { Entity } from '@pawmanac/core/entities/entity';
 import type { LedgerFilter } from '@pawmanac/core/expenses/filter';
 import type { Feature } from '@/lib/features';
-import { createLazyComponent } from '@/lib/lazyComponent';
+import { deferComponent } from '../deferComponent';
 import { ExpenseQuickAction } from './ExpenseQuickAction';
 
 declare module '@/lib/features' {
@@ -27,7 +27,7 @@ export const expensesFeature: Feature = {
       labelKey: 'expenses.title',
       icon: 'wallet-outline',
       activeIcon: 'wallet',
-      component: createLazyComponent(async () => (await import('./ExpensesView')).ExpensesView),
+      component: deferComponent('ExpensesView'),
     },
   ],
   petTabs: [
@@ -36,30 +36,24 @@ export const expensesFeature: Feature = {
       path: 'expenses',
       order: 30,
       labelKey: 'expenses.title',
-      component: createLazyComponent(async () => (await import('./ExpensesView')).PetExpensesTab),
+      component: deferComponent('PetExpensesTab'),
     },
   ],
   screens: {
     ExpenseStatistics: {
       path: 'expenses/statistics',
-      component: createLazyComponent(
-        async () => (await import('./statistics/StatisticsView')).StatisticsView,
-      ),
+      component: deferComponent('StatisticsView'),
     },
   },
   sheets: {
-    expense: createLazyComponent(async () => (await import('./ExpenseSheet')).ExpenseSheet),
-    expenseDetail: createLazyComponent(async () => (await import('./ExpenseDetailSheet')).ExpenseDetailSheet),
-    expenseEntries: createLazyComponent(
-      async () => (await import('./ExpenseEntriesSheet')).ExpenseEntriesSheet,
-    ),
-    budget: createLazyComponent(async () => (await import('./BudgetSheet')).BudgetSheet),
-    currency: createLazyComponent(async () => (await import('./CurrencySheet')).CurrencySheet),
+    expense: deferComponent('ExpenseSheet'),
+    expenseDetail: deferComponent('ExpenseDetailSheet'),
+    expenseEntries: deferComponent('ExpenseEntriesSheet'),
+    budget: deferComponent('BudgetSheet'),
+    currency: deferComponent('CurrencySheet'),
   },
   slots: {
     quickActions: [{ order: 40, component: ExpenseQuickAction }],
-    profilePreferences: [
-      { order: 20, component: createLazyComponent(async () => (await import('./CurrencyRow')).CurrencyRow) },
-    ],
+    profilePreferences: [{ order: 20, component: deferComponent('CurrencyRow') }],
   },
 };

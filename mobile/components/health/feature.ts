@@ -2,7 +2,7 @@ import type { Entity } from '@pawmanac/core/entities/entity';
 import type { CountedVital } from '@pawmanac/core/health/tapCounter';
 import type { Species } from '@pawmanac/core/pets/options';
 import type { Feature } from '@/lib/features';
-import { createLazyComponent } from '@/lib/lazyComponent';
+import { deferComponent } from '../deferComponent';
 import type { RecordTypeOption } from '@/lib/records/recordTypes';
 import { WeightQuickAction } from './weight/WeightQuickAction';
 
@@ -29,56 +29,50 @@ export const healthFeature: Feature = {
       path: 'weight',
       order: 20,
       labelKey: 'measurements.title',
-      component: createLazyComponent(async () => (await import('./weight/WeightTab')).WeightTab),
+      component: deferComponent('WeightTab'),
     },
     {
       name: 'PetCards',
       path: 'cards',
       order: 40,
       labelKey: 'petCards.title',
-      component: createLazyComponent(async () => (await import('./cards/CardsTab')).CardsTab),
+      component: deferComponent('CardsTab'),
     },
   ],
   screens: {
     Vitals: {
       path: 'pets/:petId/vitals',
-      component: createLazyComponent(async () => (await import('./vitals/VitalsView')).VitalsView),
+      component: deferComponent('VitalsView'),
     },
     Litter: {
       path: 'litter',
-      component: createLazyComponent(async () => (await import('./weight/LitterView')).LitterView),
+      component: deferComponent('LitterView'),
     },
     BreedWeights: {
       path: 'breed-weights',
-      component: createLazyComponent(
-        async () => (await import('./weight/BreedWeightsView')).BreedWeightsView,
-      ),
+      component: deferComponent('BreedWeightsView'),
     },
   },
   sheets: {
-    measurement: createLazyComponent(
-      async () => (await import('./weight/MeasurementSheet')).MeasurementSheet,
-    ),
-    litter: createLazyComponent(async () => (await import('./weight/LitterSheet')).LitterSheet),
-    vetRange: createLazyComponent(async () => (await import('./vitals/VetRangeSheet')).VetRangeSheet),
-    tapCounter: createLazyComponent(async () => (await import('./vitals/TapCounterSheet')).TapCounterSheet),
-    cardDetails: createLazyComponent(async () => (await import('./cards/CardDetailsSheet')).CardDetailsSheet),
-    vetReport: createLazyComponent(async () => (await import('./report/VetReportSheet')).VetReportSheet),
+    measurement: deferComponent('MeasurementSheet'),
+    litter: deferComponent('LitterSheet'),
+    vetRange: deferComponent('VetRangeSheet'),
+    tapCounter: deferComponent('TapCounterSheet'),
+    cardDetails: deferComponent('CardDetailsSheet'),
+    vetReport: deferComponent('VetReportSheet'),
   },
   slots: {
     quickActions: [{ order: 30, component: WeightQuickAction }],
     recordDetail: [
       {
         order: 10,
-        component: createLazyComponent(
-          async () => (await import('./vitals/ShowChartButton')).ShowChartButton,
-        ),
+        component: deferComponent('ShowChartButton'),
       },
     ],
     profilePreferences: [
       {
         order: 20,
-        component: createLazyComponent(async () => (await import('./UnitsSection')).UnitsSection),
+        component: deferComponent('UnitsSection'),
       },
     ],
   },

@@ -7,7 +7,7 @@ import { useCurrentMinute } from '@/hooks/useClock';
 import { useEntities, usePets } from '@/hooks/useEntities';
 import { useOverlays } from '@/hooks/useOverlays';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { createLazyComponent } from '@/lib/lazyComponent';
+import { TodaySummary } from '../care/agenda/TodaySummary';
 import { NoPetsNotice } from '../pets/NoPetsNotice';
 import { TabPage } from '../shell/TabPage';
 import { Button } from '../ui/Button';
@@ -22,11 +22,6 @@ import { QuickActionsRow } from './QuickActionsRow';
 
 /** With more pets, Today is below the first screen. */
 const MAX_PETS_WITHOUT_SUMMARY = 2;
-
-const TodaySummary = createLazyComponent<{ onPress: () => void }>(
-  async () => (await import('../care/agenda/TodaySummary')).TodaySummary,
-  () => <LoadingRows rowCount={1} />,
-);
 
 function getDayPart(time: number): 'morning' | 'afternoon' | 'evening' {
   const hour = new Date(time).getHours();

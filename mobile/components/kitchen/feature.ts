@@ -1,7 +1,7 @@
 import type { Entity } from '@pawmanac/core/entities/entity';
 import type { Feature } from '@/lib/features';
 import type { IngredientChoice } from '@/lib/kitchen/foodChoices';
-import { createLazyComponent } from '@/lib/lazyComponent';
+import { deferComponent } from '../deferComponent';
 
 declare module '@/lib/features' {
   interface ScreenParams {
@@ -37,60 +37,52 @@ export const kitchenFeature: Feature = {
       labelKey: 'kitchen.title',
       icon: 'restaurant-outline',
       activeIcon: 'restaurant',
-      component: createLazyComponent(async () => (await import('./KitchenView')).KitchenView),
+      component: deferComponent('KitchenView'),
     },
   ],
   screens: {
     KitchenTaboos: {
       path: 'kitchen/taboos',
-      component: createLazyComponent(async () => (await import('./taboos/TaboosView')).TaboosView),
+      component: deferComponent('TaboosView'),
     },
     KitchenCalculator: {
       path: 'kitchen/calculator',
-      component: createLazyComponent(
-        async () => (await import('./calculator/CalculatorView')).CalculatorView,
-      ),
+      component: deferComponent('CalculatorView'),
     },
     KitchenPantry: {
       path: 'kitchen/ingredients',
-      component: createLazyComponent(async () => (await import('./ingredients/PantryView')).PantryView),
+      component: deferComponent('PantryView'),
     },
     KitchenFoods: {
       path: 'kitchen/foods',
-      component: createLazyComponent(
-        async () => (await import('./ingredients/FoodPickerView')).FoodPickerView,
-      ),
+      component: deferComponent('FoodPickerView'),
     },
     KitchenRecipes: {
       path: 'kitchen/recipes',
-      component: createLazyComponent(async () => (await import('./recipes/RecipesView')).RecipesView),
+      component: deferComponent('RecipesView'),
     },
     KitchenRecipe: {
       path: 'kitchen/recipes/:recipeId',
-      component: createLazyComponent(async () => (await import('./recipes/RecipeView')).RecipeView),
+      component: deferComponent('RecipeView'),
     },
     KitchenShopping: {
       path: 'kitchen/shopping',
-      component: createLazyComponent(async () => (await import('./stock/ShoppingView')).ShoppingView),
+      component: deferComponent('ShoppingView'),
     },
     KitchenBatches: {
       path: 'kitchen/batches',
-      component: createLazyComponent(async () => (await import('./stock/BatchesView')).BatchesView),
+      component: deferComponent('BatchesView'),
     },
   },
   sheets: {
-    ingredient: createLazyComponent(
-      async () => (await import('./ingredients/IngredientSheet')).IngredientSheet,
-    ),
-    purchase: createLazyComponent(async () => (await import('./stock/PurchaseSheet')).PurchaseSheet),
-    recipe: createLazyComponent(async () => (await import('./recipes/RecipeSheet')).RecipeSheet),
-    recipeLine: createLazyComponent(async () => (await import('./recipes/LineSheet')).LineSheet),
-    scaleRecipe: createLazyComponent(async () => (await import('./recipes/ScaleSheet')).ScaleSheet),
-    planBatch: createLazyComponent(async () => (await import('./recipes/PlanSheet')).PlanSheet),
-    rawTargets: createLazyComponent(
-      async () => (await import('./nutrition/RawTargetsSheet')).RawTargetsSheet,
-    ),
-    cookBatch: createLazyComponent(async () => (await import('./stock/CookSheet')).CookSheet),
-    batch: createLazyComponent(async () => (await import('./stock/BatchSheet')).BatchSheet),
+    ingredient: deferComponent('IngredientSheet'),
+    purchase: deferComponent('PurchaseSheet'),
+    recipe: deferComponent('RecipeSheet'),
+    recipeLine: deferComponent('LineSheet'),
+    scaleRecipe: deferComponent('ScaleSheet'),
+    planBatch: deferComponent('PlanSheet'),
+    rawTargets: deferComponent('RawTargetsSheet'),
+    cookBatch: deferComponent('CookSheet'),
+    batch: deferComponent('BatchSheet'),
   },
 };

@@ -1,6 +1,6 @@
 import type { Attachment } from '@pawmanac/core/media/keys';
 import type { Feature } from '@/lib/features';
-import { createLazyComponent } from '@/lib/lazyComponent';
+import { deferComponent } from '../deferComponent';
 
 declare module '@/lib/features' {
   interface SheetProps {
@@ -10,7 +10,7 @@ declare module '@/lib/features' {
 
 export const mediaFeature: Feature = {
   sheets: {
-    photoViewer: createLazyComponent(async () => (await import('./PhotoViewer')).PhotoViewer),
-    videoViewer: createLazyComponent(async () => (await import('./VideoViewer')).VideoViewer),
+    photoViewer: deferComponent('PhotoViewer'),
+    videoViewer: deferComponent('VideoViewer'),
   },
 };

@@ -1,5 +1,5 @@
 import type { Feature } from '@/lib/features';
-import { createLazyComponent } from '@/lib/lazyComponent';
+import { deferComponent } from '../deferComponent';
 
 declare module '@/lib/features' {
   interface ScreenParams {
@@ -19,36 +19,34 @@ export const ownershipFeature: Feature = {
   screens: {
     Archive: {
       path: 'archive',
-      component: createLazyComponent(async () => (await import('./ArchiveView')).ArchiveView),
+      component: deferComponent('ArchiveView'),
     },
     RecentlyDeleted: {
       path: 'recently-deleted',
-      component: createLazyComponent(async () => (await import('./RecentlyDeletedView')).RecentlyDeletedView),
+      component: deferComponent('RecentlyDeletedView'),
     },
     DeleteAccount: {
       path: 'delete-account',
-      component: createLazyComponent(async () => (await import('./DeleteAccountView')).DeleteAccountView),
+      component: deferComponent('DeleteAccountView'),
     },
     Privacy: {
       path: 'privacy',
-      component: createLazyComponent(async () => (await import('./PrivacyView')).PrivacyView),
+      component: deferComponent('PrivacyView'),
     },
     Credits: {
       path: 'credits',
-      component: createLazyComponent(async () => (await import('./CreditsView')).CreditsView),
+      component: deferComponent('CreditsView'),
     },
   },
   sheets: {
-    changeEmail: createLazyComponent(async () => (await import('./ChangeEmailSheet')).ChangeEmailSheet),
-    confirmAccountDeletion: createLazyComponent(
-      async () => (await import('./ConfirmDeletionSheet')).ConfirmDeletionSheet,
-    ),
+    changeEmail: deferComponent('ChangeEmailSheet'),
+    confirmAccountDeletion: deferComponent('ConfirmDeletionSheet'),
   },
   slots: {
     profileSections: [
       {
         order: 40,
-        component: createLazyComponent(async () => (await import('./OwnershipSections')).OwnershipSections),
+        component: deferComponent('OwnershipSections'),
       },
     ],
   },

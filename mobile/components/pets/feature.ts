@@ -1,6 +1,6 @@
 import type { Entity } from '@pawmanac/core/entities/entity';
 import type { Feature } from '@/lib/features';
-import { createLazyComponent } from '@/lib/lazyComponent';
+import { deferComponent } from '../deferComponent';
 import { HomeView } from '../home/HomeView';
 
 declare module '@/lib/features' {
@@ -29,11 +29,11 @@ export const petsFeature: Feature = {
   screens: {
     PetDetail: {
       path: 'pets/:petId',
-      component: createLazyComponent(async () => (await import('./PetDetailView')).PetDetailView),
+      component: deferComponent('PetDetailView'),
     },
   },
   sheets: {
-    pet: createLazyComponent(async () => (await import('./PetSheet')).PetSheet),
-    reorderPets: createLazyComponent(async () => (await import('./ReorderPetsSheet')).ReorderPetsSheet),
+    pet: deferComponent('PetSheet'),
+    reorderPets: deferComponent('ReorderPetsSheet'),
   },
 };

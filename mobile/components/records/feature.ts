@@ -1,6 +1,6 @@
 import type { Entity } from '@pawmanac/core/entities/entity';
 import type { Feature } from '@/lib/features';
-import { createLazyComponent } from '@/lib/lazyComponent';
+import { deferComponent } from '../deferComponent';
 import { RecordQuickAction } from './RecordQuickAction';
 
 declare module '@/lib/features' {
@@ -24,7 +24,7 @@ export const recordsFeature: Feature = {
       icon: 'book-outline',
       activeIcon: 'book',
       isRaised: true,
-      component: createLazyComponent(async () => (await import('./RecordsView')).RecordsView),
+      component: deferComponent('RecordsView'),
     },
   ],
   petTabs: [
@@ -33,19 +33,19 @@ export const recordsFeature: Feature = {
       path: '',
       order: 10,
       labelKey: 'records.title',
-      component: createLazyComponent(async () => (await import('./RecordsView')).PetRecordsTab),
+      component: deferComponent('PetRecordsTab'),
     },
   ],
   screens: {
     RecordTypes: {
       path: 'record-types',
-      component: createLazyComponent(async () => (await import('./RecordTypesView')).RecordTypesView),
+      component: deferComponent('RecordTypesView'),
     },
   },
   sheets: {
-    record: createLazyComponent(async () => (await import('./RecordSheet')).RecordSheet),
-    recordDetail: createLazyComponent(async () => (await import('./RecordDetailSheet')).RecordDetailSheet),
-    recordType: createLazyComponent(async () => (await import('./RecordTypeSheet')).RecordTypeSheet),
+    record: deferComponent('RecordSheet'),
+    recordDetail: deferComponent('RecordDetailSheet'),
+    recordType: deferComponent('RecordTypeSheet'),
   },
   slots: { quickActions: [{ order: 20, component: RecordQuickAction }] },
 };

@@ -1,5 +1,5 @@
 import type { Feature } from '@/lib/features';
-import { createLazyComponent } from '@/lib/lazyComponent';
+import { deferComponent } from '../deferComponent';
 import type { Option } from '../ui/Chip';
 
 declare module '@/lib/features' {
@@ -21,20 +21,18 @@ export const spreadsheetsFeature: Feature = {
   screens: {
     Import: {
       path: 'import',
-      component: createLazyComponent(async () => (await import('./ImportView')).ImportView),
+      component: deferComponent('ImportView'),
     },
   },
   sheets: {
-    importChoice: createLazyComponent(async () => (await import('./ImportChoiceSheet')).ImportChoiceSheet),
-    exportLists: createLazyComponent(async () => (await import('./ExportSheet')).ExportSheet),
+    importChoice: deferComponent('ImportChoiceSheet'),
+    exportLists: deferComponent('ExportSheet'),
   },
   slots: {
     profileSections: [
       {
         order: 30,
-        component: createLazyComponent(
-          async () => (await import('./SpreadsheetsSection')).SpreadsheetsSection,
-        ),
+        component: deferComponent('SpreadsheetsSection'),
       },
     ],
   },

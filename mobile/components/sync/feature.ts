@@ -1,5 +1,5 @@
 import type { Feature } from '@/lib/features';
-import { createLazyComponent } from '@/lib/lazyComponent';
+import { deferComponent } from '../deferComponent';
 
 declare module '@/lib/features' {
   interface ScreenParams {
@@ -9,13 +9,13 @@ declare module '@/lib/features' {
 
 export const syncFeature: Feature = {
   screens: {
-    Sync: { path: 'sync', component: createLazyComponent(async () => (await import('./SyncView')).SyncView) },
+    Sync: { path: 'sync', component: deferComponent('SyncView') },
   },
   slots: {
     homeNotices: [
       {
         order: 10,
-        component: createLazyComponent(async () => (await import('./RestoreNotices')).RestoreNotices),
+        component: deferComponent('RestoreNotices', () => null),
       },
     ],
   },

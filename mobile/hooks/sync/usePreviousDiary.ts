@@ -1,3 +1,4 @@
+import { copyPreviousDiary } from '@/redux/sync/previousDiary';
 import { useEffect, useState, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '@/lib/errors';
@@ -31,7 +32,6 @@ async function deletePreviousDiary({ userId, storage, mediaFiles }: PreviousDiar
 
 async function transferPreviousDiary(session: Session, userId: string): Promise<void> {
   // Loaded on demand, because it imports every entity schema.
-  const { copyPreviousDiary } = await import('@/redux/sync/previousDiary');
   const previous = await openPreviousDiary(session, userId);
   await copyPreviousDiary(session, previous).finally(() => previous.storage.close());
   await deletePreviousDiary(previous);
