@@ -170,6 +170,8 @@ describe.each(BACKENDS)('community on %s', (backend) => {
     test.each([
       ['pate', 'Is PÂTÉ too rich?', true],
       ['ＶＡＣＣ kitten', 'Kitten vaccination dates', true],
+      ['worm', 'How often is deworming needed?', true],
+      ['vaccinations', 'Is she vaccinated?', false],
       ['驱虫', '体内驱虫多久一次', true],
       ['猫', '怎么给3岁的cat剪指甲？布偶猫', true],
       ["o'clock & !(dinner:*) \\", "Dinner at six o'clock", true],
@@ -180,6 +182,14 @@ describe.each(BACKENDS)('community on %s', (backend) => {
       const question = await createQuestion(author, text);
       const ids = await listIds(author, `kind=question&filter=mine&q=${encodeURIComponent(query)}`);
       expect(ids).toEqual(isMatch ? [question.id] : []);
+    });
+
+    test('a question of the maximum length without spaces is searchable', async () => {
+      // Each Hangul syllable is normalized to as many as three 3-byte letters, which gives the largest index.
+      const syllables = Array.from({ length: LIMITS.textLength }, (_, index) => String.fromCodePoint(0xac00 + index));
+      const question = await createQuestion(author, syllables.join(''));
+      const query = encodeURIComponent(syllables.slice(-4).join(''));
+      expect(await listIds(author, `filter=mine&q=${query}`)).toEqual([question.id]);
     });
   });
 
