@@ -28,6 +28,17 @@ test('an unanswered monthly reminder stays overdue', () => {
   ]);
 });
 
+test("a reminder in a time zone that the device lacks keeps its instant", () => {
+  const reminder = { ...buildReminder('2027-01-08 09:00', { wallTime: '11:00' }), timeZone: 'Europe/Unknown' };
+  expect(listOpenTimes([reminder], NOON)).toEqual(['2027-01-08 09:00']);
+});
+
+test("a medicine in a time zone that the device lacks follows the device's zone", () => {
+  const medicine = { ...buildMedicine({ times: ['08:00'] }), timeZone: 'America/Unknown' };
+  const expectedTime = formatUtc(new Date(2027, 0, 8, 8).getTime());
+  expect(listOpenTimes([medicine], NOON)).toEqual([expectedTime]);
+});
+
 test('a daily reminder ten years old is due once', () => {
   expect(listOpenTimes([buildReminder('2017-01-08 09:00', { repeat: 'daily' })], NOON)).toEqual([
     '2027-01-08 09:00',

@@ -32,6 +32,8 @@ export function isTimeZone(timeZone: string): boolean {
 }
 
 function readOffsetMs(instant: number, timeZone: string): number {
+  // An older phone can lack a zone that another carer's has, such as Europe/Kyiv. Its own zone applies then.
+  if (!isTimeZone(timeZone)) return -new Date(instant).getTimezoneOffset() * MINUTE_MS;
   const digitGroups = getFormatter(timeZone).format(instant).match(/\d+/g) ?? [];
   const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = digitGroups.map(Number);
   // With `hour12: false`, en-US writes midnight as hour 24.
