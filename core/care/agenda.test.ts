@@ -28,8 +28,11 @@ test('an unanswered monthly reminder stays overdue', () => {
   ]);
 });
 
-test("a reminder in a time zone that the device lacks keeps its instant", () => {
-  const reminder = { ...buildReminder('2027-01-08 09:00', { wallTime: '11:00' }), timeZone: 'Europe/Unknown' };
+test('a reminder in a time zone that the device lacks keeps its instant', () => {
+  const reminder = {
+    ...buildReminder('2027-01-08 09:00', { wallTime: '11:00' }),
+    timeZone: 'Europe/Unknown',
+  };
   expect(listOpenTimes([reminder], NOON)).toEqual(['2027-01-08 09:00']);
 });
 

@@ -21,8 +21,10 @@ export function assertPetVisible({ spaceIds, user }: RestScope, petId: string): 
 
 /** Translates between a REST resource and its rows, where the two differ. */
 export interface RestMapping {
-  /** A server-written type that is listed, read-only, with this one, except for the user's own rows. */
+  /** A type that is listed, read-only, with this one, except for projections of the user's own rows. */
   projectedType?: EntityType;
+  /** Converts a row of `projectedType` to this type's fields; undefined if the row has no resource. */
+  convertProjectedRow?(row: SyncRow): RowData | undefined;
   /** Read-only resources that lead the first page. */
   fixedResources?: readonly RowData[];
   /** Returns the extra fields of each of `rows`, in order. */
@@ -34,7 +36,7 @@ export interface RestMapping {
     scope: RestScope,
   ): Promise<SplitBody> | SplitBody;
   /** Replaces the write that `DELETE` makes. */
-  buildDeleteWrite?(row: SyncRow, scope: RestScope): Promise<Write>;
+  buildDeleteWrite?(row: SyncRow, scope: RestScope): Promise<Write> | Write;
   /** True for a live row that lists omit; it can still be read by id. */
   isUnlisted?(row: SyncRow): boolean;
 }

@@ -32,6 +32,15 @@ function isOwnProjection(type: EntityType, row: SyncRow, userId: string): boolea
   return ENTITY_POLICIES[type].spaceKind === 'user' && row.space !== userId && row.data.authorId === userId;
 }
 
+function convertProjectedRows(type: EntityType, rows: readonly SyncRow[]): SyncRow[] {
+  const mapping = REST_MAPPINGS[type];
+  return rows.flatMap((row) => {
+    if (!mapping?.convertProjectedRow || row.type !== mapping.projectedType) return [row];
+    const data = mapping.convertProjectedRow(row);
+    return data ? [{ ...row, data }] : [];
+  });
+}
+
 function belongsToPet({ space, data }: SyncRow, petId: string): boolean {
   return space === petId || (Array.isArray(data.petIds) && data.petIds.includes(petId));
 }
@@ -58,11 +67,9 @@ export async function toResources(
 export async function findRow(scope: RestScope, type: EntityType, id: unknown): Promise<SyncRow> {
   const rowId = idField.safeParse(id).data;
   const rows = rowId ? await scope.stores.rows.findRows(scope.spaceIds, [rowId]) : [];
-  const match = rows.find(
-    (row) =>
-      listRowTypes(type).includes(row.type) &&
-      !row.data.deleted &&
-      !isOwnProjection(type, row, scope.user.id),
+  const liveRows = rows.filter((row) => listRowTypes(type).includes(row.type) && !row.data.deleted);
+  const match = convertProjectedRows(type, liveRows).find(
+    (row) => !isOwnProjection(type, row, scope.user.id),
   );
   if (!match) throw new AppError('not_found', `id: ${type} not found`);
   return match;
@@ -90,8 +97,7 @@ export async function listResources(
     .flat()
     .sort((left, right) => compareStrings(getRowKey(left.space, left.id), getRowKey(right.space, right.id)));
   const lastRow = candidates.length > PAGE_SIZE ? candidates[PAGE_SIZE - 1] : undefined;
-  const rows = candidates
-    .slice(0, PAGE_SIZE)
+  const rows = convertProjectedRows(type, candidates.slice(0, PAGE_SIZE))
     .filter((row) => !REST_MAPPINGS[type]?.isUnlisted?.(row))
     .filter((row) => !isOwnProjection(type, row, scope.user.id) && (!petId || belongsToPet(row, petId)));
   const fixedResources = after ? [] : (REST_MAPPINGS[type]?.fixedResources ?? []);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@pawmanac/core/limits';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createAccount, setCarer } from '../support/account';
@@ -55,6 +56,60 @@ describe.each(BACKENDS)('care collections on %s', (backend) => {
   test('an item reminds 7 days ahead by default', async () => {
     const body = { name: 'Kibble', category: 'Food', qty: 2, openedAt: null, expiresAt: '2030-01-01' };
     expect(await owner.createResource('/items', body)).toMatchObject({ ...body, remindDaysBefore: 7 });
+  });
+
+  describe("an item's reminder", () => {
+    let item;
+
+    const listItemReminders = async () =>
+      (await owner.listItems('/reminders')).filter(({ itemId }) => itemId);
+
+    beforeEach(async () => {
+      item = await owner.createResource('/items', { name: 'Kibble', expiresAt: '2030-01-10' });
+    });
+
+    test('is listed with the other reminders', async () => {
+      expect(await listItemReminders()).toMatchObject([
+        {
+          petId: null,
+          itemId: item.id,
+          title: 'Kibble',
+          fireAt: '2030-01-03T09:00:00.000Z',
+          repeat: 'none',
+          done: false,
+        },
+      ]);
+    });
+
+    test('follows an edit of the item', async () => {
+      await owner.request('PATCH', `/items/${item.id}`, { remindDaysBefore: 1 });
+      const { body } = await owner.request('GET', `/reminders/${item.id}`);
+      expect(body.fireAt).toBe('2030-01-09T09:00:00.000Z');
+    });
+
+    test.each([
+      ['PATCH', { expiresAt: null }],
+      ['PATCH', { qty: 0 }],
+      ['DELETE', undefined],
+    ])('is removed by %s %j on the item', async (method, body) => {
+      await owner.request(method, `/items/${item.id}`, body);
+      expect(await listItemReminders()).toEqual([]);
+      expect((await owner.request('GET', `/reminders/${item.id}`)).status).toBe(404);
+    });
+
+    test.each(['PATCH', 'DELETE'])('refuses %s', async (method) => {
+      expect((await owner.request(method, `/reminders/${item.id}`, { done: true })).status).toBe(403);
+    });
+
+    test.each([
+      ['2030-01-03T09:00:00+08:00', true],
+      ['2030-01-03T09:00:00-08:00', true],
+      ['2030-01-02T09:00:00-08:00', false],
+    ])('with a completion due at %s has done = %s', async (dueAt, done) => {
+      const set = { taskType: 'item', taskId: item.id, dueAt, at: dueAt };
+      await owner.pushWrites([{ type: 'completion', space: owner.user.id, row: randomUUID(), set }]);
+      expect(await listItemReminders()).toMatchObject([{ done }]);
+    });
   });
 
   test('a feed log keeps its fields', async () => {

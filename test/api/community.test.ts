@@ -186,7 +186,9 @@ describe.each(BACKENDS)('community on %s', (backend) => {
 
     test('a question of the maximum length without spaces is searchable', async () => {
       // Each Hangul syllable is normalized to as many as three 3-byte letters, which gives the largest index.
-      const syllables = Array.from({ length: LIMITS.textLength }, (_, index) => String.fromCodePoint(0xac00 + index));
+      const syllables = Array.from({ length: LIMITS.textLength }, (_, index) =>
+        String.fromCodePoint(0xac00 + index),
+      );
       const question = await createQuestion(author, syllables.join(''));
       const query = encodeURIComponent(syllables.slice(-4).join(''));
       expect(await listIds(author, `filter=mine&q=${query}`)).toEqual([question.id]);

@@ -16,6 +16,7 @@ import type { Write } from '@pawmanac/core/sync/protocol';
 import { buildCreate, buildDelete, type EntityRef } from '@pawmanac/core/sync/writes';
 import { z } from 'zod';
 import type { RestMappings, RestScope } from '../mapping';
+import { assertNotItemReminder, isItemReminderDone, toItemReminder } from './itemReminders';
 
 type Reminder = EntityData<'reminder'>;
 
@@ -54,9 +55,13 @@ async function buildDoneWrites(
 
 export const careMappings: RestMappings = {
   reminder: {
+    projectedType: 'item',
+    convertProjectedRow: toItemReminder,
     async readFields(rows, scope) {
       const completions = await listCompletions(scope, listUnique(rows.map(({ space }) => space)));
-      return rows.map(toEntity<'reminder'>).map((reminder) => {
+      return rows.map((row) => {
+        const reminder = toEntity<'reminder'>(row);
+        if (row.type === 'item') return { done: isItemReminderDone(reminder, completions) };
         const occurrence = findCurrentOccurrence(reminder, scope.now);
         return {
           done:
@@ -65,6 +70,7 @@ export const careMappings: RestMappings = {
       });
     },
     async splitBody({ done, ...fields }, target, scope) {
+      assertNotItemReminder(target.current);
       const reminder = parseInput(careDefinitions.reminder.schema, { ...target.current?.data, ...fields });
       if (target.current) {
         const currentSchedule = getReminderSchedule(toEntity<'reminder'>(target.current));
@@ -79,6 +85,10 @@ export const careMappings: RestMappings = {
         fields: { ...fields, pastSchedules: reminder.pastSchedules },
         writes: isDone === undefined ? [] : await buildDoneWrites(scope, target, reminder, isDone),
       };
+    },
+    buildDeleteWrite(row) {
+      assertNotItemReminder(row);
+      return buildDelete(toEntity<'reminder'>(row));
     },
   },
 };
