@@ -1,33 +1,33 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, RefreshControl, View } from 'react-native';
 import { RADIUS, ROW_GAP, SPACING } from '@/constants/tokens';
 import { useDebouncedValue } from '@/hooks/community/useDebouncedValue';
 import { createStyles, useTheme } from '@/hooks/useTheme';
-import { PAGE_LIST_PADDING } from '../ui/Page';
+import { PageList, type PageListProps } from '../lists/PageList';
 import { RequestNotice, StaleContentBanner, type RequestState } from './RequestNotice';
 
 /** A quicker request shows no spinner over content, so that the screen does not flicker. */
 const SLOW_REQUEST_MS = 300;
 
-export interface RemoteListProps<Item> extends Pick<FlashListProps<Item>, 'keyExtractor' | 'onEndReached'> {
+export interface RemoteListProps<Item> extends Pick<PageListProps<Item>, 'onEndReached' | 'ref'> {
   /** Undefined until the first reply. */
   items: readonly Item[] | undefined;
   request: RequestState;
+  keyExtractor: (item: Item) => string;
   renderItem: (item: Item) => ReactNode;
   header?: ReactElement;
   emptyNotice: ReactElement;
-  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A list from the server, with pull to refresh and its loading, offline and empty states. */
 export function RemoteList<Item>({
   items,
   request,
+  keyExtractor,
   renderItem,
-  header,
   emptyNotice,
+  onEndReached,
   ...listProps
 }: RemoteListProps<Item>): ReactNode {
   const styles = useStyles();
@@ -49,12 +49,13 @@ export function RemoteList<Item>({
           <StaleContentBanner request={request} />
         </View>
       )}
-      <FlashList
+      <PageList
         {...listProps}
-        data={items ?? []}
-        renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
-        onEndReachedThreshold={2}
-        maintainVisibleContentPosition={{ disabled: true }}
+        items={items ?? []}
+        getKey={keyExtractor}
+        renderRow={renderItem}
+        pageSize={Infinity}
+        onEndReached={onEndReached}
         refreshControl={
           <RefreshControl
             refreshing={isRefreshing}
@@ -63,10 +64,10 @@ export function RemoteList<Item>({
             colors={[accent]}
           />
         }
-        ListHeaderComponent={header}
-        ListEmptyComponent={items ? emptyNotice : <RequestNotice request={request} />}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
+        emptyNotice={items ? emptyNotice : <RequestNotice request={request} />}
+        paddingTop={SPACING.sm}
+        rowGap={ROW_GAP}
+        headerGap={0}
       />
       {isSlow && <ActivityIndicator aria-label={t('labels.loading')} color={accent} style={styles.spinner} />}
     </View>
@@ -76,8 +77,6 @@ export function RemoteList<Item>({
 const useStyles = createStyles(({ colors, shadows }) => ({
   frame: { flex: 1 },
   banner: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
-  content: { ...PAGE_LIST_PADDING, paddingTop: SPACING.sm },
-  item: { paddingBottom: ROW_GAP },
   spinner: {
     position: 'absolute',
     bottom: SPACING.xl,

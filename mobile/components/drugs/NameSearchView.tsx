@@ -1,21 +1,20 @@
 import type { CatalogItem } from '@pawmanac/core/catalogs/schemas';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/tokens';
 import { useDrugSearch } from '@/hooks/drugs/useDrugSearch';
-import { usePagedItems } from '@/hooks/usePagedItems';
 import { useStoreSelector } from '@/hooks/useSession';
 import { formatLabelSpecies } from '@/lib/drugs/display';
 import { joinDetails } from '@/lib/format';
 import { selectIsOffline } from '@/redux/selectors/sync';
+import { PageList } from '../lists/PageList';
 import { EmptyNotice } from '../ui/EmptyNotice';
 import { SearchInput } from '../ui/Input';
 import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { LoadingRows } from '../ui/LoadingRows';
-import { PAGE_LIST_PADDING, PageScroll } from '../ui/Page';
+import { PageScroll } from '../ui/Page';
 import { RoundButton } from '../ui/RoundButton';
 import { DrugDetails } from './DrugDetails';
 
@@ -29,29 +28,22 @@ function DrugList({
   onSelect: (drug: Drug) => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { pagedItems, loadNextPage } = usePagedItems(drugs);
   return (
-    <FlashList
-      data={pagedItems}
-      keyExtractor={({ id }) => id}
-      onEndReached={loadNextPage}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
+    <PageList
+      items={drugs}
+      getKey={({ id }) => id}
       keyboardDismissMode="on-drag"
-      contentContainerStyle={PAGE_LIST_PADDING}
-      ListEmptyComponent={
+      emptyNotice={
         <EmptyNotice icon="magnify" title={t('drugs.notFound.title')} message={t('drugs.notFound.byName')} />
       }
-      renderItem={({ item: drug }) => (
-        <View style={styles.row}>
-          <ListRow
-            icon="pill"
-            tone="medicine"
-            title={drug.name}
-            caption={joinDetails([formatLabelSpecies(drug.species), drug.ingredient])}
-            onPress={() => onSelect(drug)}
-          />
-        </View>
+      renderRow={(drug) => (
+        <ListRow
+          icon="pill"
+          tone="medicine"
+          title={drug.name}
+          caption={joinDetails([formatLabelSpecies(drug.species), drug.ingredient])}
+          onPress={() => onSelect(drug)}
+        />
       )}
     />
   );
@@ -110,5 +102,4 @@ export function NameSearchView(): ReactNode {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },
-  row: { paddingBottom: SPACING.sm },
 });

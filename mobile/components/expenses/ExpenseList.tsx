@@ -1,44 +1,27 @@
 import type { LedgerEntry } from '@pawmanac/core/expenses/ledger';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode } from 'react';
 import { useDayItems, type DayItem } from '@/hooks/expenses/useDayItems';
 import { useToday } from '@/hooks/useClock';
-import { PAGE_LIST_PADDING } from '../ui/Page';
+import { PageList, type PageListProps } from '../lists/PageList';
 import { ExpenseListItem } from './ExpenseListItem';
 
-interface ExpenseListProps {
+interface ExpenseListProps extends Pick<PageListProps<DayItem>, 'scrollResetKey' | 'header' | 'emptyNotice'> {
   entries: readonly LedgerEntry[];
-  /** The list returns to its top when this changes. */
-  scrollResetKey: string;
-  header: ReactElement;
-  emptyNotice: ReactElement;
 }
 
-export function ExpenseList({ entries, scrollResetKey, header, emptyNotice }: ExpenseListProps): ReactNode {
+export function ExpenseList({ entries, ...listProps }: ExpenseListProps): ReactNode {
   const today = useToday();
-  const list = useRef<FlashListRef<DayItem>>(null);
   const { items, loadNextPage } = useDayItems(entries);
-
-  useEffect(() => {
-    list.current?.scrollToTop({ animated: false });
-  }, [scrollResetKey]);
-
   return (
-    <FlashList
-      ref={list}
-      data={items}
-      keyExtractor={({ key }) => key}
-      renderItem={({ item }) => <ExpenseListItem item={item} today={today} />}
+    <PageList
+      {...listProps}
+      items={items}
+      getKey={({ key }) => key}
+      renderRow={(item) => <ExpenseListItem item={item} today={today} />}
+      pageSize={Infinity}
       onEndReached={loadNextPage}
-      onEndReachedThreshold={2}
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyNotice}
-      contentContainerStyle={styles.content}
-      keyboardShouldPersistTaps="handled"
+      paddingTop={0}
+      rowGap={0}
     />
   );
 }
-
-const styles = StyleSheet.create({ content: { ...PAGE_LIST_PADDING, paddingTop: 0 } });

@@ -1,70 +1,41 @@
 import { toCalendarDate } from '@pawmanac/core/dates/calendarDate';
 import type { Entity } from '@pawmanac/core/entities/entity';
 import { getRowKey } from '@pawmanac/core/sync/protocol';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode } from 'react';
 import type { RecordTypes } from '@/hooks/records/useRecordTypes';
 import { getCareKind } from '@/hooks/timeline/useCareEntries';
 import { useToday } from '@/hooks/useClock';
-import { usePagedItems } from '@/hooks/usePagedItems';
 import { CARE_APPEARANCE } from '@/lib/care/display';
 import { formatRelativeDay } from '@/lib/format';
-import { PAGE_LIST_PADDING } from '../ui/Page';
+import { PageList, type PageListProps } from '../lists/PageList';
 import { CompletionCard, FeedLogCard } from './CareCards';
 import { RecordCard } from './RecordCard';
 import { TimelineRow } from './TimelineRow';
 
 type TimelineEntry = Entity<'record' | 'completion' | 'feedLog'>;
 
-interface TimelineListProps {
+interface TimelineListProps extends Pick<
+  PageListProps<TimelineEntry>,
+  'scrollResetKey' | 'header' | 'emptyNotice'
+> {
   entries: readonly TimelineEntry[];
   types: RecordTypes;
   showsPetName: boolean;
-  /** The list returns to its top when this changes. */
-  scrollResetKey: string;
-  header: ReactElement;
-  emptyNotice: ReactElement;
 }
 
-interface TimelineItem {
-  entry: TimelineEntry;
-  /** Set on the first entry of each day. */
-  headingDate: string | undefined;
-}
-
-function addDayHeadings(entries: readonly TimelineEntry[]): TimelineItem[] {
-  const dates = entries.map(({ at }) => toCalendarDate(at));
-  return entries.map((entry, index) => ({
-    entry,
-    headingDate: dates[index] === dates[index - 1] ? undefined : dates[index],
-  }));
-}
-
-export function TimelineList({
-  entries,
-  types,
-  showsPetName,
-  scrollResetKey,
-  header,
-  emptyNotice,
-}: TimelineListProps): ReactNode {
+export function TimelineList({ entries, types, showsPetName, ...listProps }: TimelineListProps): ReactNode {
   const today = useToday();
-  const list = useRef<FlashListRef<TimelineItem>>(null);
-  const { pagedItems, loadNextPage } = usePagedItems(entries);
-  const items = useMemo(() => addDayHeadings(pagedItems), [pagedItems]);
 
-  useEffect(() => {
-    list.current?.scrollToTop({ animated: false });
-  }, [scrollResetKey]);
-
-  function renderRow({ entry, headingDate }: TimelineItem): ReactElement {
+  function renderRow(entry: TimelineEntry, index: number): ReactNode {
+    const date = toCalendarDate(entry.at);
+    const previousEntry = entries[index - 1];
+    const isFirstOfDay = !previousEntry || toCalendarDate(previousEntry.at) !== date;
     const { icon, tone } =
       entry.type === 'record' ? types.getType(entry.typeId) : CARE_APPEARANCE[getCareKind(entry)];
     return (
       <TimelineRow
         at={entry.at}
-        heading={headingDate && formatRelativeDay(headingDate, today)}
+        heading={isFirstOfDay ? formatRelativeDay(date, today) : undefined}
         icon={icon}
         tone={tone}
       >
@@ -78,21 +49,14 @@ export function TimelineList({
   }
 
   return (
-    <FlashList
-      ref={list}
-      data={items}
-      keyExtractor={({ entry }) => getRowKey(entry.space, entry.id)}
-      getItemType={({ entry }) => entry.type}
-      renderItem={({ item }) => renderRow(item)}
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={2}
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyNotice}
-      contentContainerStyle={styles.content}
-      keyboardShouldPersistTaps="handled"
+    <PageList
+      {...listProps}
+      items={entries}
+      getKey={({ space, id }) => getRowKey(space, id)}
+      getItemType={({ type }) => type}
+      renderRow={renderRow}
+      paddingTop={0}
+      rowGap={0}
     />
   );
 }
-
-const styles = StyleSheet.create({ content: { ...PAGE_LIST_PADDING, paddingTop: 0 } });

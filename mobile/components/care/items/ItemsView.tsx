@@ -8,6 +8,7 @@ import { useToday } from '@/hooks/useClock';
 import { useEntities } from '@/hooks/useEntities';
 import { useOverlays } from '@/hooks/useOverlays';
 import { toCategoryOption } from '@/lib/care/itemDisplay';
+import { PageList } from '../../lists/PageList';
 import { ChipFilter } from '../../ui/Chip';
 import { EmptyNotice } from '../../ui/EmptyNotice';
 import { SearchInput } from '../../ui/Input';
@@ -15,7 +16,6 @@ import { LoadingRows } from '../../ui/LoadingRows';
 import { StackPage } from '../../ui/Page';
 import { RoundButton } from '../../ui/RoundButton';
 import { Segments } from '../../ui/Segments';
-import { RowList } from '../RowList';
 import { ItemRow } from './ItemRow';
 
 interface ItemFilter {
@@ -82,7 +82,7 @@ export function ItemsView(): ReactNode {
 
   return (
     <StackPage title={t('items.title')}>
-      <RowList
+      <PageList
         items={visibleItems}
         getKey={({ id }) => id}
         renderRow={(item) => <ItemRow item={item} today={today} />}

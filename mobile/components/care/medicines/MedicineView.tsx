@@ -11,6 +11,7 @@ import { useEntities } from '@/hooks/useEntities';
 import { useCanChange } from '@/hooks/useMembers';
 import { useOverlays } from '@/hooks/useOverlays';
 import type { ScreenProps } from '@/lib/features';
+import { PageList } from '../../lists/PageList';
 import { Button } from '../../ui/Button';
 import { EmptyNotice } from '../../ui/EmptyNotice';
 import { LoadingRows } from '../../ui/LoadingRows';
@@ -19,7 +20,6 @@ import { RoundButton } from '../../ui/RoundButton';
 import { Section } from '../../ui/Section';
 import { Tag } from '../../ui/Tag';
 import { DueList } from '../agenda/DueList';
-import { RowList } from '../RowList';
 import { DoseRow } from './DoseRow';
 import { LowSupplyBanner } from './LowSupplyBanner';
 import { MedicineCard } from './MedicineCard';
@@ -72,7 +72,7 @@ function MedicinePage({ medicine, agenda }: { medicine: Entity<'medicine'>; agen
         )
       }
     >
-      <RowList
+      <PageList
         items={doses}
         getKey={({ completion, at }) => completion?.id ?? at}
         renderRow={(dose) => <DoseRow medicine={medicine} dose={dose} />}

@@ -12,6 +12,7 @@ import { useOverlays } from '@/hooks/useOverlays';
 import { describeSchedule } from '@/lib/care/display';
 import { listReminderRows, type ReminderRow } from '@/lib/care/listReminderRows';
 import { joinDetails } from '@/lib/format';
+import { PageList } from '../../lists/PageList';
 import { PetFilter } from '../../pets/PetFilter';
 import { EmptyNotice } from '../../ui/EmptyNotice';
 import { LoadingRows } from '../../ui/LoadingRows';
@@ -21,7 +22,6 @@ import { Typography } from '../../ui/Typography';
 import { DueRow } from '../agenda/DueRow';
 import { CareRow } from '../CareRow';
 import { MedicineRow } from '../medicines/MedicineRow';
-import { RowList } from '../RowList';
 import { AlertsBanner, ExactAlarmsBanner } from './AlertsBanner';
 
 function InactiveReminderRow({ reminder }: { reminder: Entity<'reminder'> }): ReactNode {
@@ -64,7 +64,7 @@ export function RemindersView(): ReactNode {
   const rows = useMemo(() => (agenda ? listReminderRows(agenda, petId, now) : []), [agenda, petId, now]);
   return (
     <StackPage title={t('reminders.title')}>
-      <RowList
+      <PageList
         items={rows}
         getKey={({ key }) => key}
         renderRow={(row) => <SectionedRow row={row} />}

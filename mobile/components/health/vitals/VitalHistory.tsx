@@ -10,13 +10,13 @@ import { useEntities } from '@/hooks/useEntities';
 import { useOverlays } from '@/hooks/useOverlays';
 import { formatVitalRanges } from '@/lib/health/display';
 import type { RecordTypeOption } from '@/lib/records/recordTypes';
+import { PageList } from '../../lists/PageList';
 import { HistoryBanner } from '../../sync/HistoryBanner';
 import { Button } from '../../ui/Button';
 import { EmptyNotice } from '../../ui/EmptyNotice';
 import { Column } from '../../ui/Layout';
 import { RoundButton } from '../../ui/RoundButton';
 import { Section } from '../../ui/Section';
-import { HealthList } from '../HealthList';
 import { RangeCard } from '../RangeCard';
 import { ReadingRow } from './ReadingRow';
 import { VitalChartSection } from './VitalChartSection';
@@ -73,7 +73,7 @@ export function VitalHistory({ pet, type }: { pet: Entity<'pet'>; type: RecordTy
 
   return (
     <>
-      <HealthList
+      <PageList
         header={header}
         items={readings}
         getKey={({ id }) => id}

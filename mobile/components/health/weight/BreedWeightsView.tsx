@@ -11,6 +11,7 @@ import type { ScreenProps } from '@/lib/features';
 import { listBreedSummaries } from '@/lib/health/breedDisplay';
 import { SPECIES_ICONS } from '@/lib/pets/display';
 import { selectIsOffline } from '@/redux/selectors/sync';
+import { PageList } from '../../lists/PageList';
 import { ChipFilter } from '../../ui/Chip';
 import { EmptyNotice } from '../../ui/EmptyNotice';
 import { SearchInput } from '../../ui/Input';
@@ -19,7 +20,6 @@ import { ListRow } from '../../ui/ListRow';
 import { LoadingRows } from '../../ui/LoadingRows';
 import { StackPage } from '../../ui/Page';
 import { Typography } from '../../ui/Typography';
-import { HealthList } from '../HealthList';
 
 function ListNotice({ isLoaded, hasResults }: { isLoaded: boolean; hasResults: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -77,11 +77,12 @@ export function BreedWeightsView({ route }: ScreenProps<'BreedWeights'>): ReactN
           onChange={setChosenSpecies}
         />
       </Column>
-      <HealthList
+      <PageList
         header={<ListNotice isLoaded={references !== undefined} hasResults={results.length > 0} />}
         items={results}
         getKey={(breed) => `${breed.species}/${breed.breed}`}
         renderRow={(breed) => <ListRow title={breed.breed} caption={breed.details} value={breed.weight} />}
+        keyboardDismissMode="on-drag"
       />
     </StackPage>
   );

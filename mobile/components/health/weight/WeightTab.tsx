@@ -6,13 +6,13 @@ import { useUnits } from '@/hooks/health/useUnits';
 import { useIsHistoryComplete } from '@/hooks/sync/useSyncStatus';
 import { useEntities } from '@/hooks/useEntities';
 import { useOverlays } from '@/hooks/useOverlays';
+import { PageList } from '../../lists/PageList';
 import { HistoryBanner } from '../../sync/HistoryBanner';
 import { ChipFilter } from '../../ui/Chip';
 import { EmptyNotice } from '../../ui/EmptyNotice';
 import { Column } from '../../ui/Layout';
 import { RoundButton } from '../../ui/RoundButton';
 import { Section } from '../../ui/Section';
-import { HealthList } from '../HealthList';
 import { BreedRangeCard } from './BreedRangeCard';
 import { HealthLinks } from './HealthLinks';
 import { MeasurementRow } from './MeasurementRow';
@@ -65,7 +65,7 @@ export function WeightTab({ pet }: { pet: Entity<'pet'> }): ReactNode {
 
   return (
     <>
-      <HealthList
+      <PageList
         header={header}
         items={measurements}
         getKey={({ id }) => id}
