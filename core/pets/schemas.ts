@@ -23,7 +23,7 @@ const petSchema = z.object({
 
 type PetFields = Partial<z.output<typeof petSchema>>;
 
-const CHRONOLOGICAL_FIELDS = ['birthDate', 'neuterDate', 'deathDate'] as const;
+export const CHRONOLOGICAL_FIELDS = ['birthDate', 'neuterDate', 'deathDate'] as const;
 
 function checkDateOrder(pet: PetFields, { today }: RuleContext): RuleViolation[] {
   return CHRONOLOGICAL_FIELDS.flatMap((field, index) => {

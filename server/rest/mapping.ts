@@ -1,4 +1,5 @@
 import type { User } from '@pawmanac/core/accounts/user';
+import type { RuleViolation } from '@pawmanac/core/entities/definition';
 import type { EntityType } from '@pawmanac/core/entities/registry';
 import { AppError } from '@pawmanac/core/errors';
 import type { RowData, SyncRow, Write } from '@pawmanac/core/sync/protocol';
@@ -19,12 +20,18 @@ export function assertPetVisible({ spaceIds, user }: RestScope, petId: string): 
     throw new AppError('not_found', `petId: pet ${petId} not found`);
 }
 
+export function assertNoViolation([violation]: readonly RuleViolation[]): void {
+  if (violation) throw new AppError('invalid', `${violation.field}: ${violation.message}`);
+}
+
 /** Translates between a REST resource and its rows, where the two differ. */
 export interface RestMapping {
   /** A type that is listed, read-only, with this one, except for projections of the user's own rows. */
   projectedType?: EntityType;
   /** Converts a row of `projectedType` to this type's fields; undefined if the row has no resource. */
   convertProjectedRow?(row: SyncRow): RowData | undefined;
+  /** True if the user's own rows match any `petId`, and a row copied to several pets is listed once. */
+  appliesToEveryPet?: boolean;
   /** Read-only resources that lead the first page. */
   fixedResources?: readonly RowData[];
   /** Returns the extra fields of each of `rows`, in order. */

@@ -75,6 +75,18 @@ export async function findRow(scope: RestScope, type: EntityType, id: unknown): 
   return match;
 }
 
+function filterListedRows(
+  type: EntityType,
+  rows: readonly SyncRow[],
+  userId: string,
+  petId?: string,
+): SyncRow[] {
+  const mapping = REST_MAPPINGS[type];
+  const listedRows = rows.filter((row) => !mapping?.isUnlisted?.(row) && !isOwnProjection(type, row, userId));
+  if (mapping?.appliesToEveryPet) return [...new Map(listedRows.map((row) => [row.id, row])).values()];
+  return petId ? listedRows.filter((row) => belongsToPet(row, petId)) : listedRows;
+}
+
 interface ListQuery {
   petId?: string;
   after?: Pick<SyncRow, 'space' | 'id'>;
@@ -97,9 +109,8 @@ export async function listResources(
     .flat()
     .sort((left, right) => compareStrings(getRowKey(left.space, left.id), getRowKey(right.space, right.id)));
   const lastRow = candidates.length > PAGE_SIZE ? candidates[PAGE_SIZE - 1] : undefined;
-  const rows = convertProjectedRows(type, candidates.slice(0, PAGE_SIZE))
-    .filter((row) => !REST_MAPPINGS[type]?.isUnlisted?.(row))
-    .filter((row) => !isOwnProjection(type, row, scope.user.id) && (!petId || belongsToPet(row, petId)));
+  const pageRows = convertProjectedRows(type, candidates.slice(0, PAGE_SIZE));
+  const rows = filterListedRows(type, pageRows, scope.user.id, petId);
   const fixedResources = after ? [] : (REST_MAPPINGS[type]?.fixedResources ?? []);
   return {
     items: [...fixedResources, ...(await toResources(scope, type, rows))],

@@ -3,6 +3,7 @@ import { idField } from '@pawmanac/core/entities/fields';
 import { ENTITY_POLICIES, ENTITY_TYPES, type EntityType } from '@pawmanac/core/entities/registry';
 import { ENTITY_DEFINITIONS } from '@pawmanac/core/entities/schemas';
 import { parseInput } from '@pawmanac/core/entities/validate';
+import { AppError } from '@pawmanac/core/errors';
 import type { RowData, SyncRow } from '@pawmanac/core/sync/protocol';
 import { buildDelete, diffFields, type EntityRef } from '@pawmanac/core/sync/writes';
 import { Router } from 'express';
@@ -40,6 +41,13 @@ function resolveNewRef(scope: RestScope, type: EntityType, body: RowData): Entit
   const petId = parseInput(idField, body.petId, 'petId');
   assertPetVisible(scope, petId);
   return { type, space: petId, id };
+}
+
+function assertPetUnchanged({ user }: RestScope, type: EntityType, current: SyncRow, body: RowData): void {
+  if (body.petId === undefined || ENTITY_POLICIES[type].spaceKind === 'user') return;
+  const space = parseInput(idField.nullable(), body.petId, 'petId') ?? user.id;
+  if (space !== current.space)
+    throw new AppError('invalid', `petId: cannot be changed; create a new ${type} and delete this one`);
 }
 
 /** An update is diffed into single elements, so a rule on a whole list has to be checked first. */
@@ -95,14 +103,10 @@ function addCollectionRoutes(router: Router, context: ServerContext, type: Entit
   router.patch(`/${path}/:id`, async (request, response) => {
     const scope = await loadScope(context, response.locals.user);
     const current = await findRow(scope, type, request.params.id);
-    response.json(
-      await saveResource(
-        context,
-        scope,
-        { type, space: current.space, id: current.id, current },
-        parseInput(bodySchema, request.body),
-      ),
-    );
+    const body = parseInput(bodySchema, request.body);
+    assertPetUnchanged(scope, type, current, body);
+    const target = { type, space: current.space, id: current.id, current };
+    response.json(await saveResource(context, scope, target, body));
   });
   router.delete(`/${path}/:id`, async (request, response) => {
     const scope = await loadScope(context, response.locals.user);

@@ -57,6 +57,11 @@ describe.each(BACKENDS)('health on %s', (backend) => {
     ]);
   });
 
+  test('a measurement without any measure is refused', async () => {
+    const measurement = { petId: pet.id, date: '2026-01-01' };
+    await expect(owner.createResource('/measurements', measurement)).rejects.toThrow('400: weightKg');
+  });
+
   test('a measurement with an impossible time is refused', async () => {
     const measurement = { petId: pet.id, date: '2026-01-01', time: '25:00', weightKg: 4 };
     expect((await owner.request('POST', '/measurements', measurement)).status).toBe(400);

@@ -70,6 +70,11 @@ describe.each(BACKENDS)('kitchen API on %s', (backend) => {
     expect(await owner.createResource('/recipes', buildRecipeBody())).toMatchObject(buildRecipeBody());
   });
 
+  test("a recipe cannot use another user's ingredient", async () => {
+    const stranger = await createAccount(server);
+    await expect(stranger.createResource('/recipes', buildRecipeBody())).rejects.toThrow('400: lines');
+  });
+
   test('batches pushed by two devices both reduce stockG', async () => {
     await Promise.all([owner.pushWrites([buildBatchWrite(300)]), owner.pushWrites([buildBatchWrite(300)])]);
     expect((await readChicken()).body.stockG).toBe(400);

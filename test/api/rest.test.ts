@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { toEntity } from '@pawmanac/core/entities/entity';
 import { ENTITY_POLICIES } from '@pawmanac/core/entities/registry';
+import { sortPets } from '@pawmanac/core/pets/order';
 import { seedCatalogs } from '@pawmanac/server/catalogs/seed';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createAccount } from '../support/account';
+import { createAccount, setCarer } from '../support/account';
 import { BACKENDS } from '../support/server';
 import { registerSuiteServer } from '../support/suiteServer';
 import { buildRecordWrite } from '../support/writes';
@@ -25,6 +27,70 @@ describe.each(BACKENDS)('REST collections on %s', (backend) => {
   test('leaving the deceased status clears the death date', async () => {
     await owner.request('PATCH', `/pets/${pet.id}`, { status: 'deceased', deathDate: '2025-01-01' });
     expect((await owner.request('PATCH', `/pets/${pet.id}`, { status: 'ill' })).body.deathDate).toBeNull();
+  });
+
+  test('a death date before the stored birth date is refused', async () => {
+    await owner.request('PATCH', `/pets/${pet.id}`, { birthDate: '2024-06-01' });
+    const { body } = await owner.request('PATCH', `/pets/${pet.id}`, {
+      status: 'deceased',
+      deathDate: '2024-01-01',
+    });
+    expect(body.error.message).toBe('deathDate: must not precede birthDate');
+  });
+
+  test('clearing neutered clears its date', async () => {
+    await owner.request('PATCH', `/pets/${pet.id}`, { neutered: true, neuterDate: '2025-01-01' });
+    expect((await owner.request('PATCH', `/pets/${pet.id}`, { neutered: false })).body.neuterDate).toBeNull();
+  });
+
+  test.each([
+    ['C', 0, ['C', 'A', 'B']],
+    ['B', 1, ['A', 'B', 'C']],
+    ['A', 2, ['B', 'C', 'A']],
+  ])('giving pet %s sortIndex %i makes devices show %j', async (movedName, sortIndex, expectedNames) => {
+    const account = await createAccount(server, { isPremium: true });
+    const idByName = {};
+    for (const name of ['A', 'B', 'C']) {
+      idByName[name] = (await account.createPet({ name })).id;
+      server.advanceClock(1);
+    }
+    await account.request('PATCH', `/pets/${idByName[movedName]}`, { sortIndex });
+    const entities = (await account.pullPage()).rows.map(toEntity);
+    const listEntities = (type) => entities.filter((entity) => entity.type === type);
+    expect(sortPets(listEntities('pet'), listEntities('petOrder')).map(({ name }) => name)).toEqual(
+      expectedNames,
+    );
+  });
+
+  test('a new pet’s sortIndex follows the saved ones', async () => {
+    await owner.request('PATCH', `/pets/${pet.id}`, { sortIndex: 10 });
+    expect((await owner.createPet()).sortIndex).toBe(11);
+  });
+
+  test('a change of petId is refused', async () => {
+    const record = await owner.createRecord(pet.id);
+    const otherPet = await owner.createPet();
+    expect((await owner.request('PATCH', `/records/${record.id}`, { petId: otherPet.id })).status).toBe(400);
+  });
+
+  test('a record that was read can be sent back unchanged', async () => {
+    const record = await owner.createRecord(pet.id);
+    expect((await owner.request('PATCH', `/records/${record.id}`, record)).body).toEqual(record);
+  });
+
+  test('record types filtered by pet include the user’s own', async () => {
+    const recordType = await owner.createResource('/record-types', { name: 'Ear drops' });
+    expect(await owner.listItems(`/record-types?petId=${pet.id}`)).toContainEqual(recordType);
+  });
+
+  test('a record type used on two shared pets is listed once for a carer', async () => {
+    const recordType = await owner.createResource('/record-types', { name: 'Ear drops' });
+    const carer = await createAccount(server);
+    for (const { id } of [pet, await owner.createPet()]) {
+      await owner.createRecord(id, { typeId: recordType.id });
+      await setCarer(server, id, carer);
+    }
+    expect((await carer.listItems('/record-types')).filter(({ builtIn }) => !builtIn)).toHaveLength(1);
   });
 
   test('a deleted pet’s records are not listed', async () => {

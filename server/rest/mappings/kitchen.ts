@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { toEntity, type Entity } from '@pawmanac/core/entities/entity';
 import type { EntityType } from '@pawmanac/core/entities/registry';
 import { parseInput } from '@pawmanac/core/entities/validate';
+import { AppError } from '@pawmanac/core/errors';
 import { buildIngredientRemoval } from '@pawmanac/core/kitchen/ingredients';
-import { stockField } from '@pawmanac/core/kitchen/schemas';
+import { kitchenDefinitions, stockField } from '@pawmanac/core/kitchen/schemas';
 import { calculateStock, getNextEventTime, type StockEvent } from '@pawmanac/core/kitchen/stock';
 import { buildCreate } from '@pawmanac/core/sync/writes';
 import type { RestMappings, RestScope } from '../mapping';
@@ -42,5 +43,19 @@ export const kitchenMappings: RestMappings = {
         .write;
     },
     isUnlisted: ({ data }) => data.archived === true,
+  },
+  recipe: {
+    async splitBody(fields, { current }, scope) {
+      const lines = parseInput(kitchenDefinitions.recipe.schema.shape.lines, fields.lines, 'lines');
+      const currentLines = current ? toEntity<'recipe'>(current).lines : [];
+      const knownIds = new Set([
+        ...(await listOwnEntities(scope, 'ingredient')).map(({ id }) => id),
+        ...currentLines.map(({ ingredientId }) => ingredientId),
+      ]);
+      const unknownLine = lines.find(({ ingredientId }) => !knownIds.has(ingredientId));
+      if (unknownLine)
+        throw new AppError('invalid', `lines: no ingredient has id ${unknownLine.ingredientId}`);
+      return { fields, writes: [] };
+    },
   },
 };
