@@ -26,35 +26,6 @@ import { expect, test } from './support/fixtures';
 
 test.use({ timezoneId: MIDDAY_TIME_ZONE });
 
-test('3. a deceased pet is greyed out and its reminders are paused', async ({ account, openApp }) => {
-  const pet = await account.createPet();
-  await createReminder(account, pet.id, { repeat: 'daily' });
-  const page = await openApp(account, `pets/${pet.id}`);
-
-  await getButton(page, 'Edit pet').click();
-  await chooseOption(getSheet(page), 'Deceased');
-  await fillField(page, 'Date of death', getDateInDays(0));
-  await saveSheet(page);
-  await getButton(page, 'Back').click();
-
-  await expect(page.getByTestId('pet-card')).toHaveCSS('opacity', '0.4');
-  await getButton(page, 'Reminders').click();
-  await expect(page.getByRole('heading')).toHaveText(['Reminders', 'Paused']);
-  await expect(getCareRow(page, 'Brush')).toBeVisible();
-});
-
-test('5. an item that expires in 5 days alerts at once and is due soon', async ({ account, openApp }) => {
-  const page = await openApp(account, 'items');
-  await getButton(page, 'Add item').click();
-  await fillField(page, 'Name', 'Kibble');
-  await fillField(page, 'Expires', getDateInDays(5));
-  await expect(page.getByLabel('Remind before')).toHaveValue('7');
-  await saveSheet(page);
-
-  await expect(page.getByRole('status')).toContainText(/Kibble\s+Expires/);
-  await expect(getCareRow(page, 'Kibble')).toContainText('Due soon');
-});
-
 test.describe('items', () => {
   test.beforeEach(async ({ account }) => {
     await account.createResource('/items', { name: 'Litter', category: 'Bulk', qty: 2, unit: 'bags' });

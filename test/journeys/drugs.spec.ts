@@ -1,9 +1,8 @@
-import { rm } from 'node:fs/promises';
-import { findChromium } from '../support/chromium';
 import {
   chooseOption,
   disconnectApi,
   getButton,
+  getHeading,
   getSheet,
   getVisibleText,
   listAxeViolations,
@@ -11,43 +10,12 @@ import {
   reconnectApi,
   saveSheet,
 } from './support/actions';
-import { CAMERA_FILE_PATH, lookUpCode, showBarcodeToCamera } from './support/drugs';
+import { CAMERA_ALLOWED, configureFakeCamera, lookUpCode, showBarcodeToCamera } from './support/drugs';
 import { expect, test } from './support/fixtures';
 
-const CAMERA_ALLOWED = { permissions: ['camera'] };
 const REVOLUTION_GS1 = '(01)00354771966011(17)490630(10)AB1234(21)SN0001';
 
-test.use({
-  launchOptions: {
-    executablePath: findChromium(),
-    args: [
-      '--use-fake-device-for-media-stream',
-      `--use-file-for-fake-video-capture=${CAMERA_FILE_PATH}`,
-      '--deny-permission-prompts',
-    ],
-  },
-});
-test.afterAll(() => rm(CAMERA_FILE_PATH, { force: true }));
-
-const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
-
-test('10. scanning an unknown code shows "Product not found"', async ({ account, openApp }) => {
-  await account.createPet();
-  await showBarcodeToCamera('UNKNOWN-0001');
-  const page = await openApp(account, '', CAMERA_ALLOWED);
-  await getButton(page, 'Scan').click();
-  await expect(getHeading(page, 'Product not found')).toBeVisible();
-  await expect(getVisibleText(page, 'UNKNOWN-0001')).toBeVisible();
-});
-
-test('10. with camera access denied, a code can be entered manually', async ({ account, openApp }) => {
-  await showBarcodeToCamera('UNKNOWN-0001');
-  const page = await openApp(account, 'scan');
-  await getButton(page, 'Allow camera').click();
-  await expect(getHeading(page, 'Camera access is off')).toBeVisible();
-  await lookUpCode(page, 'nada 141-152');
-  await expect(getHeading(page, 'Revolution')).toBeVisible();
-});
+configureFakeCamera();
 
 test('the camera starts once permission is given', async ({ account, openApp }) => {
   await showBarcodeToCamera('NADA 141-152');

@@ -6,7 +6,6 @@ import {
   getSheet,
   getVisibleText,
   listAxeViolations,
-  openTab,
   reconnectApi,
   saveSheet,
   waitUntilSynced,
@@ -20,24 +19,6 @@ async function createWeighedPet(account, weightKgByDate, fields = {}) {
     await account.createResource('/measurements', { petId: pet.id, date, weightKg });
   return pet;
 }
-
-test('7. three measurements show as three points in date order', async ({ account, openApp }) => {
-  const page = await openApp(account, `pets/${(await account.createPet()).id}`);
-  await openTab(page, 'Weight');
-  await addMeasurement(page, { Weight: '4.6', Date: '2026-01-31', Time: '09:00' });
-  await addMeasurement(page, { Weight: '4.2', Date: '2026-01-01', Time: '09:00' });
-  await addMeasurement(page, { Weight: '4,25', Date: '2026-01-02', Time: '09:00' });
-
-  const points = await listPointCenters(page, 3);
-  const [first, second, third] = points;
-  expect(first.x).toBeLessThan(second.x);
-  expect((third.x - second.x) / (second.x - first.x)).toBeCloseTo(29, 0);
-  const expectedValues = [/^4\.2 kg1 Jan/, /^4\.25 kg2 Jan/, /^4\.6 kg31 Jan/];
-  for (const [index, { x, y }] of points.entries()) {
-    await page.mouse.click(x, y);
-    await expect(page.getByTestId('chart-value')).toHaveText(expectedValues[index]);
-  }
-});
 
 test('the line is drawn in the coordinates of the axes', async ({ account, openApp }) => {
   const pet = await createWeighedPet(

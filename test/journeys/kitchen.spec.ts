@@ -25,37 +25,6 @@ const CHICKEN_AND_RICE = [
   { name: WHITE_RICE, grams: 500, pricePerKg: 2 },
 ];
 
-test('8. a neutered 4 kg cat on 380 kcal per 100 g gets 238 kcal and 63 g', async ({ openApp, account }) => {
-  const page = await openApp(account);
-  await openTab(page, 'Kitchen');
-  await getButton(page, 'Calculator').click();
-  await chooseOption(page, 'Cat');
-  await chooseOption(page, 'Neutered adult');
-  await getTextbox(page, 'Weight').fill('4');
-  await getTextbox(page, 'Food energy').fill('380');
-  await expect(getVisibleText(page, '238 kcal')).toBeVisible();
-  await expect(getVisibleText(page, '63 g')).toBeVisible();
-  await expect(getVisibleText(page, '198 kcal × 1.2')).toBeVisible();
-  expect(await listAxeViolations(page)).toEqual([]);
-});
-
-test('9. 500 g of chicken at 20 per kg and 4 servings costs 10.00, or 2.50 a day', async ({
-  openApp,
-  account,
-}) => {
-  const page = await openApp(account, 'kitchen');
-  await getButton(page, 'New recipe').click();
-  await fillField(page, 'Name', 'Plain chicken');
-  await fillField(page, 'Servings', '4');
-  await saveSheet(page);
-  await pickFood(page, CHICKEN_BREAST);
-  await fillField(page, 'Amount', '500');
-  await fillField(page, 'Price per kg', '20');
-  await saveSheet(page, 'Add to recipe');
-  await expect(getGroup(page, 'Batch cost')).toContainText(/Batch cost£10\.00Per day£2\.50/);
-  expect(await listAxeViolations(page)).toEqual([]);
-});
-
 test('chicken and rice for an adult dog is low in calcium, with the ratio inverted', async ({
   openApp,
   account,

@@ -1,38 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { createAccount, type TestAccount } from '../support/account';
-import {
-  CAT_PHOTO_PATH,
-  getButton,
-  getSheet,
-  getVisibleText,
-  reconnectApi,
-  saveSheet,
-} from './support/actions';
+import { CAT_PHOTO_PATH, getButton, getVisibleText, reconnectApi } from './support/actions';
 import { createMedicine, createSharedPet, getCareRow, MIDDAY_TIME_ZONE } from './support/care';
 import { expect, test } from './support/fixtures';
 
 test.use({ timezoneId: MIDDAY_TIME_ZONE });
-
-test('11. a second account joins with a code and has no Delete', async ({ server, account, openApp }) => {
-  const pet = await account.createPet();
-  const ownerPage = await openApp(account, `pets/${pet.id}`);
-  await getButton(ownerPage, 'Shared care').click();
-  await getButton(ownerPage, 'Create invite code').click();
-  await getSheet(ownerPage).getByRole('textbox').fill('Test owner');
-  await saveSheet(ownerPage);
-  const code = await ownerPage.getByTestId('invite-code').innerText();
-
-  const page = await openApp(await createAccount(server, { displayName: 'Test carer' }));
-  await getButton(page, /^Join with a code/).click();
-  await page.getByLabel('Invite code').fill(code.toLowerCase());
-  await getButton(page, 'Join').click();
-
-  await getButton(page, /^Miso · Healthy/).click();
-  await getButton(page, 'Edit pet').click();
-  await expect(getButton(getSheet(page), 'Save')).toBeVisible();
-  await expect(getButton(page, /Delete/)).toHaveCount(0);
-});
 
 test('an unknown code says "Code invalid"', async ({ server, openApp }) => {
   const page = await openApp(

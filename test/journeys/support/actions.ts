@@ -9,6 +9,10 @@ export function getButton(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole('button', { name, exact: true });
 }
 
+export function getHeading(scope: Page | Locator, name: string) {
+  return scope.getByRole('heading', { name, exact: true });
+}
+
 export function getVisibleText(scope: Page | Locator, text: string | RegExp) {
   return scope.getByText(text, { exact: true }).filter({ visible: true });
 }

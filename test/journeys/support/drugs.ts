@@ -1,24 +1,43 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { prepareZXingModule, writeBarcode, type WriterOptions } from 'zxing-wasm/writer';
+import { findChromium } from '../../support/chromium';
 import { getButton } from './actions';
+import { test } from './fixtures';
+
+export const CAMERA_ALLOWED = { permissions: ['camera'] };
 
 const FRAME = { width: 640, height: 480 };
 const BARCODE_EDGE_PIXELS = 290;
 const NEUTRAL_CHROMA = 128;
 
 /** Each Playwright worker is a process with its own Chromium, which opens this file when a capture starts. */
-export const CAMERA_FILE_PATH = path.join(tmpdir(), `pawmanac-camera-${process.pid}.y4m`);
+const CAMERA_FILE_PATH = path.join(tmpdir(), `pawmanac-camera-${process.pid}.y4m`);
 
 prepareZXingModule({
   overrides: {
     wasmBinary: await readFile(createRequire(import.meta.url).resolve('zxing-wasm/writer/zxing_writer.wasm')),
   },
 });
+
+/** Gives the calling file's tests a fake camera, whose permission is denied without `CAMERA_ALLOWED`. */
+export function configureFakeCamera() {
+  test.use({
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-video-capture=${CAMERA_FILE_PATH}`,
+        '--deny-permission-prompts',
+      ],
+    },
+  });
+  test.afterAll(() => rm(CAMERA_FILE_PATH, { force: true }));
+}
 
 /** Writes a one-frame Y4M video of a barcode for Chromium's fake camera. */
 export async function showBarcodeToCamera(text: string, options: WriterOptions = { format: 'QRCode' }) {
