@@ -6,7 +6,7 @@ import { ALL_ROUTES } from './routes';
 import { listRoutes } from './routes/listRoutes';
 import { CALLING_ORDER, createScenario, ROLES } from './routes/scenario';
 
-const OUTSIDERS = ['nobody', 'stranger', 'removedCarer', 'operator'];
+const OUTSIDERS = ['anonymous', 'nonMember', 'removedCarer', 'operator'];
 
 const server = registerSuiteServer('postgres', {
   webDirectory: path.join(import.meta.dirname, '../fixtures/web'),

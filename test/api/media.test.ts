@@ -74,7 +74,7 @@ describe.each(BACKENDS)('media on %s', (backend) => {
     expect((await other.request('GET', `/media/${key}`)).status).toBe(404);
   });
 
-  test('a stranger cannot gain access by referring to a key', async () => {
+  test('a non-member cannot gain access by referring to a key', async () => {
     await expect(other.createPet({ photoKey: key })).rejects.toThrow('404');
   });
 });

@@ -108,9 +108,9 @@ describe('after-restore', () => {
   });
 
   test('ends every invite', async () => {
-    const stranger = await createAccount(server);
+    const nonMember = await createAccount(server);
 
-    expect(await stranger.request('POST', '/invites/redeem', { code: invite.code })).toMatchObject({
+    expect(await nonMember.request('POST', '/invites/redeem', { code: invite.code })).toMatchObject({
       status: 404,
     });
   });

@@ -44,7 +44,7 @@ export const BACK_OFFICE_ROUTES: Record<string, RouteCase> = {
     statuses: [400, 400, 400, 400, 400, 303],
     // Each role enters the latest code that its own address could obtain.
     async createRequest(scenario, role) {
-      const { user, request } = scenario[role] ?? scenario.stranger;
+      const { user, request } = scenario[role] ?? scenario.nonMember;
       await request('POST', '/auth/code', { email: user.email });
       await scenario.operatorClient.submitForm('/admin/sign-in', { email: user.email });
       return { body: { email: user.email, code: scenario.server.mail.findCode(user.email) } };

@@ -3,9 +3,9 @@ import { createAccount, sendRequest, setCarer } from '../../support/account';
 import { addOperatorEmail, createBackOfficeClient, signInOperator } from '../../support/operator';
 import type { TestServer } from '../../support/server';
 
-export const ROLES = ['nobody', 'stranger', 'removedCarer', 'carer', 'owner', 'operator'] as const;
+export const ROLES = ['anonymous', 'nonMember', 'removedCarer', 'carer', 'owner', 'operator'] as const;
 /** The members come last, because their calls can delete the pet. */
-export const CALLING_ORDER: Role[] = ['nobody', 'stranger', 'removedCarer', 'operator', 'carer', 'owner'];
+export const CALLING_ORDER: Role[] = ['anonymous', 'nonMember', 'removedCarer', 'operator', 'carer', 'owner'];
 
 export type Role = (typeof ROLES)[number];
 export type Scenario = Awaited<ReturnType<typeof createScenario>>;
@@ -73,10 +73,10 @@ async function openBackOffice(server: TestServer, operatorEmail?: string) {
 /** A pet and a user in each role, for calls to `route`. The operator also has an ordinary account. */
 export async function createScenario(server: TestServer, route: string) {
   const operatorEmail = addOperatorEmail(server);
-  const [stranger, removedCarer, carer, owner, operator] = await Promise.all(
+  const [nonMember, removedCarer, carer, owner, operator] = await Promise.all(
     [{}, {}, {}, {}, { email: operatorEmail }].map((profile) => createAccount(server, profile)),
   );
-  const accounts = { nobody: undefined, stranger, removedCarer, carer, owner, operator };
+  const accounts = { anonymous: undefined, nonMember, removedCarer, carer, owner, operator };
   const privateText = `private-${randomUUID()}`;
   const petId = (await owner.createPet({ name: privateText })).id;
   await setCarer(server, petId, carer);
