@@ -1,4 +1,5 @@
 import { listUnique } from '../collections';
+import { toUtcDate } from '../dates/calendarDate';
 import { DAY_MS, HOUR_MS } from '../limits';
 import type { Repeat } from './options';
 import { resolveWallTime, toZonedDate } from './zonedTime';
@@ -42,23 +43,19 @@ export function getMaxPeriodMs({ repeat, interval }: Schedule): number {
   return MAX_UNIT_MS[repeat] * interval + ZONE_MARGIN_MS;
 }
 
-function formatUtcDate(instant: number): string {
-  return new Date(instant).toISOString().slice(0, 10);
-}
-
 /** In UTC, because the device's own time zone must not affect a schedule. */
 function addMonthsClamped(date: string, monthCount: number): string {
   const start = new Date(date);
   const year = start.getUTCFullYear();
   const month = start.getUTCMonth() + monthCount;
-  return formatUtcDate(Math.min(Date.UTC(year, month, start.getUTCDate()), Date.UTC(year, month + 1, 0)));
+  return toUtcDate(Math.min(Date.UTC(year, month, start.getUTCDate()), Date.UTC(year, month + 1, 0)));
 }
 
 /** The date `unitCount` days, weeks, months or years after `date`; a short month ends on its last day. */
 export function addRepeatUnits(date: string, repeat: Repeat, unitCount: number): string {
   if (repeat === 'monthly') return addMonthsClamped(date, unitCount);
   if (repeat === 'yearly') return addMonthsClamped(date, 12 * unitCount);
-  return formatUtcDate(Date.parse(date) + unitCount * MAX_UNIT_MS[repeat]);
+  return toUtcDate(Date.parse(date) + unitCount * MAX_UNIT_MS[repeat]);
 }
 
 function listHourlyDueTimes(schedule: Schedule, firstTime: string, range: TimeRange): number[] {

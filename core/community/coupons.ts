@@ -1,11 +1,8 @@
 import { compareStrings } from '../collections';
+import { toUtcDate } from '../dates/calendarDate';
 import { HOUR_MS } from '../limits';
 
 const WESTERNMOST_OFFSET_MS = -12 * HOUR_MS;
-
-function toUtcDate(time: number): string {
-  return new Date(time).toISOString().slice(0, 10);
-}
 
 /**
  * The coupons that are valid on `deviceDate`, soonest to end first. A `deviceDate` that has

@@ -8,6 +8,11 @@ export function toCalendarDate(instant: Date | number | string): string {
   return `${padNumber(date.getFullYear(), 4)}-${padNumber(date.getMonth() + 1, 2)}-${padNumber(date.getDate(), 2)}`;
 }
 
+/** The `YYYY-MM-DD` date of an instant in UTC. */
+export function toUtcDate(instant: Date | number): string {
+  return new Date(instant).toISOString().slice(0, 10);
+}
+
 /** The `HH:mm` wall time of an instant in the device's time zone. */
 export function toWallTime(instant: Date | number | string): string {
   const date = new Date(instant);

@@ -1,5 +1,5 @@
 import type { CatalogData } from '../catalogs/schemas';
-import { dropFloatError, sumValues } from './arithmetic';
+import { dropFloatError, sumValues } from '../numbers/arithmetic';
 import { getUnmeasuredGrams, sumNutrient, type ComposedLine, type NutrientTotal } from './totals';
 
 export type NutrientTarget = Pick<

@@ -1,4 +1,4 @@
-import { sumValues } from './arithmetic';
+import { sumValues } from '../numbers/arithmetic';
 import { calculateDailyGrams } from './feeding';
 import { scaleLines, sumGrams, type RecipeLine } from './recipes';
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineInput, type RuleViolation } from '../entities/definition';
 import { dateField, idField, nameField } from '../entities/fields';
 import { amountField } from '../money/fields';
-import { dropFloatError, sumValues } from './arithmetic';
+import { dropFloatError, sumValues } from '../numbers/arithmetic';
 import { compositionShape } from './composition';
 import { MICRONUTRIENTS } from './nutrients';
 import { KITCHEN_LIMITS } from './options';

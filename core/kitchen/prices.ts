@@ -1,5 +1,5 @@
+import { roundToDigits, sumValues } from '../numbers/arithmetic';
 import { convertWeight } from '../units/convert';
-import { roundToDigits, sumValues } from './arithmetic';
 import type { PriceUnit } from './options';
 
 export const GRAMS_PER_UNIT: Record<PriceUnit | 'g', number> = {

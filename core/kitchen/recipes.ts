@@ -1,6 +1,6 @@
 import type { Entity } from '../entities/entity';
 import type { EntityData } from '../entities/schemas';
-import { roundToDigits, sumValues } from './arithmetic';
+import { roundToDigits, sumValues } from '../numbers/arithmetic';
 import type { Ingredient } from './ingredients';
 import { KITCHEN_LIMITS, type DietSpecies, type RecipeKind } from './options';
 import { calculateBill, getPriceInCurrency, type Bill } from './prices';

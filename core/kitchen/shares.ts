@@ -1,4 +1,4 @@
-import { sumValues } from './arithmetic';
+import { sumValues } from '../numbers/arithmetic';
 import type { FoodGroup } from './options';
 import { sumGrams } from './recipes';
 import type { ComposedLine } from './totals';

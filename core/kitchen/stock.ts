@@ -1,6 +1,6 @@
 import { compareStrings, groupBy } from '../collections';
 import type { EntityData } from '../entities/schemas';
-import { sumValues } from './arithmetic';
+import { sumValues } from '../numbers/arithmetic';
 import type { RecipeLine } from './recipes';
 
 type Movement = EntityData<'stockMovement'> & { id: string };

@@ -1,3 +1,5 @@
+import { dropFloatError } from '../numbers/arithmetic';
+
 export type WeightUnit = 'kg' | 'lb' | 'g';
 export type LengthUnit = 'cm' | 'in';
 
@@ -22,9 +24,6 @@ const SCALE_BY_UNIT = {
 
 type KnownUnit = keyof typeof SCALE_BY_UNIT;
 
-/** Enough for any instrument, and few enough to drop floating-point error. */
-const SIGNIFICANT_DIGITS = 14;
-
 function isKnownUnit(unit: string): unit is KnownUnit {
   return Object.hasOwn(SCALE_BY_UNIT, unit);
 }
@@ -34,7 +33,7 @@ function convertValue(value: number, fromUnit: KnownUnit, toUnit: KnownUnit): nu
   const source = SCALE_BY_UNIT[fromUnit];
   const target = SCALE_BY_UNIT[toUnit];
   const converted = ((value - source.offset) * source.factor) / target.factor + target.offset;
-  return Number(converted.toPrecision(SIGNIFICANT_DIGITS));
+  return dropFloatError(converted);
 }
 
 export function convertWeight(value: number, fromUnit: WeightUnit, toUnit: WeightUnit): number {

@@ -5,6 +5,7 @@ import { deriveImportedMediaKey } from '@pawmanac/core/archive/remap';
 import { AppError, ERROR_STATUS } from '@pawmanac/core/errors';
 import { LIMITS } from '@pawmanac/core/limits';
 import { getAttachmentKind, getMediaKind } from '@pawmanac/core/media/keys';
+import { sumValues } from '@pawmanac/core/numbers/arithmetic';
 import type { ServerContext } from '../context';
 import type { Stores } from '../db/stores';
 import { prepareUpload } from '../media/prepareUpload';
@@ -44,7 +45,7 @@ export async function planMediaImport(
       plan.missing.push({ sourceKey, targetKey, file });
     else if (kind === 'video') plan.deferredVideoCount++;
   }
-  const missingByteCount = plan.missing.reduce((total, { file }) => total + file.byteCount, 0);
+  const missingByteCount = sumValues(plan.missing.map(({ file }) => file.byteCount));
   if ((await media.sumUploadedBytes(user.id)) + missingByteCount > LIMITS.accountMediaBytes)
     throw new AppError(
       'limit_exceeded',

@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import { crc32 } from 'node:zlib';
 import { ARCHIVE_LIMITS } from '@pawmanac/core/archive/limits';
 import { AppError } from '@pawmanac/core/errors';
+import { sumValues } from '@pawmanac/core/numbers/arithmetic';
 import yauzl, { type Entry, type Options, type ZipFile } from 'yauzl';
 
 export interface ZippedFile {
@@ -63,7 +64,7 @@ export async function readZip<Result>(
     if (zip.entryCount > ARCHIVE_LIMITS.fileCount)
       throw new AppError('too_large', `archive: limited to ${ARCHIVE_LIMITS.fileCount} files`);
     const entries = await listEntries(zip).catch(rethrowZipError);
-    if (entries.reduce((total, entry) => total + entry.uncompressedSize, 0) > ARCHIVE_LIMITS.totalBytes)
+    if (sumValues(entries.map((entry) => entry.uncompressedSize)) > ARCHIVE_LIMITS.totalBytes)
       throw new AppError('too_large', `archive: limited to ${ARCHIVE_LIMITS.totalBytes} unpacked bytes`);
     return await run(
       entries.map((entry) => ({

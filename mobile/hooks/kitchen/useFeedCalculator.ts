@@ -1,11 +1,11 @@
 import type { Entity } from '@pawmanac/core/entities/entity';
-import { roundToDigits } from '@pawmanac/core/kitchen/arithmetic';
 import {
   calculateEnergyNeed,
   getFeedingProfile,
   type EnergyNeedResult,
   type FeedingProfile,
 } from '@pawmanac/core/kitchen/feeding';
+import { roundToDigits } from '@pawmanac/core/numbers/arithmetic';
 import { convertWeight } from '@pawmanac/core/units/convert';
 import { useState } from 'react';
 import { formatNumberField } from '@/lib/forms/numberField';

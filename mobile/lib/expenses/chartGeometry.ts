@@ -1,3 +1,5 @@
+import { sumValues } from '@pawmanac/core/numbers/arithmetic';
+
 const FULL_TURN = 2 * Math.PI;
 const ROUND_STEP_FACTORS = [1, 2, 3, 4, 5, 6, 8];
 
@@ -26,7 +28,7 @@ export function findNearestBarIndex(
 /** The index of the slice at an offset from the centre of a pie that runs clockwise from the top. */
 export function findSliceIndex(values: readonly number[], offsetX: number, offsetY: number): number {
   const turnFraction = ((Math.atan2(offsetX, -offsetY) + FULL_TURN) % FULL_TURN) / FULL_TURN;
-  let remainder = turnFraction * values.reduce((sum, value) => sum + value, 0);
+  let remainder = turnFraction * sumValues(values);
   for (const [index, value] of values.entries()) {
     if (remainder < value) return index;
     remainder -= value;
