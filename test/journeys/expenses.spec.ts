@@ -196,6 +196,28 @@ test('tapping a bar shows its entries', async ({ account, openApp }) => {
   await expect(listRows(page)).toHaveText([/Kibble/]);
 });
 
+test('the keyboard opens a bar’s entries from the list', async ({ account, openApp }) => {
+  const page = await openYearStatistics(account, openApp);
+  await getButton(page, 'Show as a list').press('Enter');
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Enter');
+  await expect(listRows(page)).toHaveText([/Kibble/]);
+});
+
+for (const [title, query, currency] of [
+  ['a common currency is found by its name', 'yuan', 'CNY'],
+  ['an unlisted currency is chosen by its code', 'gel', 'GEL'],
+]) {
+  test(title, async ({ account, openApp }) => {
+    const page = await openApp(account, 'profile');
+    await getButton(page, /^Currency/).click();
+    await fillField(page, 'Name or code', query);
+    await expect(getSheet(page).getByRole('radio')).toHaveCount(1);
+    await chooseOption(page, currency);
+    await expect(page.getByText(`${currency} for new expenses`)).toBeVisible();
+  });
+}
+
 test('tapping a slice shows its entries', async ({ account, openApp }) => {
   const page = await openYearStatistics(account, openApp);
   await page.getByTestId('pie-chart').click({ position: { x: 40, y: 40 } });

@@ -9,6 +9,8 @@ import { joinDetails } from '@/lib/format';
 import { formatMoney } from '@/lib/money';
 import { ListRow } from '../ui/ListRow';
 
+const MAX_NAMED_PETS = 3;
+
 export const ExpenseRow = memo(function ExpenseRow({ entry }: { entry: LedgerEntry }): ReactNode {
   const { source, category, portions, hundredths, currency } = entry;
   const { t } = useTranslation();
@@ -16,7 +18,7 @@ export const ExpenseRow = memo(function ExpenseRow({ entry }: { entry: LedgerEnt
   const getPetName = usePetNameLookup();
   const authorName = useAuthorName(source.authorId);
   const categoryName = getCategoryName(t, category);
-  const petNames = portions.map(({ petId }) => getPetName(petId)).join(t('expenses.nameSeparator'));
+  const petNames = portions.length > MAX_NAMED_PETS ? t('expenses.petCount', { petCount: portions.length }) : portions.map(({ petId }) => getPetName(petId)).join(t('expenses.nameSeparator'));
   const isPartial = source.type === 'expense' && portions.length < source.petIds.length;
   return (
     <ListRow

@@ -11,6 +11,7 @@ import { formatPeriod } from '@/lib/expenses/display';
 import { formatMoney } from '@/lib/money';
 import { ChartSurface } from './ChartSurface';
 import { PeriodAxisLabels } from './PeriodAxisLabels';
+import { PeriodSubtotalList } from './PeriodSubtotalList';
 import { StatisticsCard, type PeriodFigures } from './StatisticsCard';
 
 const BAR_GAP_FRACTION = 0.35;
@@ -65,6 +66,7 @@ export function PeriodBarCard({
           <PeriodAxisLabels period={period} {...layout} />
         </ChartSurface>
       </View>
+      <PeriodSubtotalList subtotals={byPeriod} currency={currency} onSelect={onSelect} />
     </StatisticsCard>
   );
 }

@@ -1,8 +1,6 @@
 import { getPeriodUnit } from '@pawmanac/core/expenses/periods';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useShowEntries } from '@/hooks/expenses/useShowEntries';
-import { EmptyNotice } from '../../ui/EmptyNotice';
 import { AuthorBreakdownCard, PetBreakdownCard } from './BreakdownCards';
 import { CategoryPieCard } from './CategoryPieCard';
 import { RunningTotalCard } from './RunningTotalCard';
@@ -13,18 +11,9 @@ export const PeriodDetailsSection = memo(function PeriodDetailsSection({
   ...figures
 }: PeriodFigures & { petId: string | undefined }): ReactNode {
   const { statistics, period, currency } = figures;
-  const { t } = useTranslation();
   const showEntries = useShowEntries();
   const scope = { period, currency, petId };
-  if (statistics.hundredths === 0) {
-    return (
-      <EmptyNotice
-        icon="chart-donut"
-        title={t('expenses.statistics.emptyTitle')}
-        message={t('expenses.statistics.emptyMessage')}
-      />
-    );
-  }
+  if (statistics.hundredths === 0) return null;
   return (
     <>
       <CategoryPieCard

@@ -10,6 +10,7 @@ import type { ScreenProps } from '@/lib/features';
 import { PetFilter } from '../../pets/PetFilter';
 import { HistoryBanner } from '../../sync/HistoryBanner';
 import { ChipFilter } from '../../ui/Chip';
+import { EmptyNotice } from '../../ui/EmptyNotice';
 import { Column } from '../../ui/Layout';
 import { PageScroll, StackPage } from '../../ui/Page';
 import { Segments } from '../../ui/Segments';
@@ -58,7 +59,15 @@ export function StatisticsView({ route }: ScreenProps<'ExpenseStatistics'>): Rea
           <PeriodTotalCard {...figures} onChangePeriod={setPeriod} onShowEntries={() => showEntries(scope)} />
         </Column>
         <PeriodBarCard {...figures} onSelect={(barPeriod) => showEntries({ ...scope, period: barPeriod })} />
-        <PeriodDetailsSection {...deferredFigures} />
+        {statistics.hundredths === 0 ? (
+          <EmptyNotice
+            icon="chart-donut"
+            title={t('expenses.statistics.emptyTitle')}
+            message={t('expenses.statistics.emptyMessage')}
+          />
+        ) : (
+          <PeriodDetailsSection {...deferredFigures} />
+        )}
         <LifetimeCard costs={lifetimeCosts} currency={currency} />
       </PageScroll>
     </StackPage>

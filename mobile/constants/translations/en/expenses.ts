@@ -1,3 +1,5 @@
+import { currencyNames } from './currencyNames';
+
 export const expenses = {
   expenses: {
     title: 'Expenses',
@@ -14,6 +16,7 @@ export const expenses = {
     count_other: '{{count, number}} expenses',
     showMore: 'Show more',
     nameSeparator: ', ',
+    petCount: '{{petCount}} pets',
     formerPet: 'A former pet',
     portionOf: '{{name}}’s share',
     paidBy: 'Paid by {{name}}',
@@ -59,7 +62,9 @@ export const expenses = {
     currency: {
       title: 'Currency',
       caption: '{{currency}} for new expenses',
-      search: 'Currency code',
+      search: 'Name or code',
+      names: currencyNames,
+      unlisted: 'Another currency',
       hint: 'Not listed? Type its three-letter code. Amounts are never converted.',
     },
     statistics: {
@@ -76,6 +81,8 @@ export const expenses = {
         month: 'By day',
         day: 'The week up to this day',
         summary: 'Highest: {{period}}, {{amount}}. Tap a bar to see its expenses.',
+        showList: 'Show as a list',
+        hideList: 'Hide the list',
       },
       running: {
         title: 'Running total',

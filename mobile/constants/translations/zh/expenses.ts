@@ -1,4 +1,5 @@
 import type { expenses as english } from '../en/expenses';
+import { currencyNames } from './currencyNames';
 
 export const expenses: typeof english = {
   expenses: {
@@ -16,6 +17,7 @@ export const expenses: typeof english = {
     count_other: '{{count, number}} 笔支出',
     showMore: '显示更多',
     nameSeparator: '、',
+    petCount: '{{petCount}} 只宠物',
     formerPet: '以前的宠物',
     portionOf: '{{name}}的分摊',
     paidBy: '由{{name}}支付',
@@ -61,7 +63,9 @@ export const expenses: typeof english = {
     currency: {
       title: '货币',
       caption: '新支出使用 {{currency}}',
-      search: '货币代码',
+      search: '名称或代码',
+      names: currencyNames,
+      unlisted: '其他货币',
       hint: '没找到？请输入三位字母代码。金额不会换算。',
     },
     statistics: {
@@ -78,6 +82,8 @@ export const expenses: typeof english = {
         month: '每日支出',
         day: '截至当天的一周',
         summary: '最高：{{period}}，{{amount}}。点按柱形查看明细。',
+        showList: '以列表显示',
+        hideList: '收起列表',
       },
       running: {
         title: '累计支出',
