@@ -112,3 +112,18 @@ test('a recipe keeps its bill after its ingredient is deleted', async ({ openApp
   await getButton(page, /^Dinner/).click();
   await expect(getButton(page, 'Chicken · £12.00')).toBeVisible();
 });
+
+test('a shopping list without recipes offers to create one', async ({ account, openApp }) => {
+  const page = await openApp(account, 'kitchen/shopping');
+  await getButton(page, 'New recipe').click();
+  await fillField(page, 'Name', 'Dinner');
+  await saveSheet(page);
+  await expect(page.getByRole('heading', { name: 'Dinner' })).toBeVisible();
+});
+
+test('an empty batch list leads to the recipes', async ({ account, openApp }) => {
+  await createRecipe(account, [CHICKEN]);
+  const page = await openApp(account, 'kitchen/batches');
+  await getButton(page, 'Choose a recipe').click();
+  await expect(getButton(page, /^Dinner/)).toBeVisible();
+});

@@ -10,7 +10,7 @@ import { ENERGY_BASES } from '@/lib/kitchen/calculatorForm';
 import { Field, FieldPair } from '../../sheets/Field';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
-import { ChipFilter, type SelectorProps } from '../../ui/Chip';
+import { Chip, ChipFilter, ChipGroup, type SelectorProps } from '../../ui/Chip';
 import { Input } from '../../ui/Input';
 import { Column } from '../../ui/Layout';
 import { Segments } from '../../ui/Segments';
@@ -51,12 +51,19 @@ function PetFields({
           />
         </Field>
       </FieldPair>
-      <SegmentInput
-        label={t('kitchen.calculator.lifeStage')}
-        options={LIFE_STAGES.map((value) => ({ value, label: t(`kitchen.calculator.lifeStages.${value}`) }))}
-        value={inputs.lifeStage}
-        onChange={(lifeStage) => changeInputs({ lifeStage })}
-      />
+      <Field label={t('kitchen.calculator.lifeStage')}>
+        <ChipGroup role="radiogroup" label={t('kitchen.calculator.lifeStage')}>
+          {LIFE_STAGES.map((lifeStage) => (
+            <Chip
+              key={lifeStage}
+              role="radio"
+              label={t(`kitchen.calculator.lifeStages.${lifeStage}`)}
+              isSelected={lifeStage === inputs.lifeStage}
+              onPress={() => changeInputs({ lifeStage })}
+            />
+          ))}
+        </ChipGroup>
+      </Field>
       {inputs.lifeStage !== 'growth' && (
         <SegmentInput
           label={t('kitchen.calculator.activity')}

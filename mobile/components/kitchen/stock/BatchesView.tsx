@@ -3,6 +3,7 @@ import type { Entity } from '@pawmanac/core/entities/entity';
 import { calculateBill } from '@pawmanac/core/kitchen/prices';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
 import { useEntities } from '@/hooks/useEntities';
 import { useOverlays } from '@/hooks/useOverlays';
@@ -34,6 +35,7 @@ function BatchRow({ batch, today }: { batch: Entity<'batch'>; today: string }): 
 
 export function BatchesView(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const today = useToday();
   return (
     <StackPage title={t('kitchen.batches.title')}>
@@ -46,6 +48,7 @@ export function BatchesView(): ReactNode {
             icon="pot-steam"
             title={t('kitchen.batches.emptyTitle')}
             message={t('kitchen.batches.emptyMessage')}
+            action={{ label: t('kitchen.batches.emptyAction'), onPress: () => navigation.navigate('KitchenRecipes') }}
           />
         }
       />

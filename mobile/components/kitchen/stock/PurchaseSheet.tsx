@@ -88,6 +88,7 @@ export function PurchaseSheet({ ingredient, grams }: SheetProps['purchase']): Re
         name="grams"
         label={t('kitchen.purchase.weight')}
         unit={t(`kitchen.units.${unit}`)}
+        autoFocus={grams === undefined}
       />
       <SegmentField
         control={control}

@@ -47,11 +47,12 @@ function ShoppingRow({ item, ingredient }: { item: Requirement; ingredient: Ingr
 
 export function ShoppingView(): ReactNode {
   const { t } = useTranslation();
-  const { showToast } = useOverlays();
+  const { openSheet, showToast } = useOverlays();
   const { trySaveWrites } = useWrites();
   const getIngredient = useIngredientLookup();
   const recipes = useEntities('recipe');
   const items = listShoppingItems(recipes, useStock());
+  const addRecipeAction = { label: t('kitchen.recipes.add'), onPress: () => openSheet('recipe', {}) };
 
   async function copyList(): Promise<void> {
     const text = items
@@ -93,6 +94,7 @@ export function ShoppingView(): ReactNode {
             icon="cart-check"
             title={t('kitchen.shopping.emptyTitle')}
             message={t('kitchen.shopping.emptyMessage')}
+            action={recipes.length === 0 ? addRecipeAction : undefined}
           />
         ) : (
           <Section

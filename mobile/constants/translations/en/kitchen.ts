@@ -182,7 +182,7 @@ export const kitchen = {
       notCounted: 'Not counted',
       noPets: 'Add a cat or a dog on Home to work out portions.',
       noEnergy: 'Portions need an ingredient with an energy figure.',
-      partialEnergy: 'Some energy is unknown ({{names}}), so portions may come out too large.',
+      partialEnergy: 'The energy of {{names}} is unknown, so portions may come out too large.',
       otherSpecies:
         'This recipe’s nutrition is assessed for another species or life stage than that of {{names}}.',
     },
@@ -224,6 +224,7 @@ export const kitchen = {
       title: 'Cooked batches',
       emptyTitle: 'No batches yet',
       emptyMessage: 'Tap “Cook batch” on a recipe, and it’s kept here at that day’s prices.',
+      emptyAction: 'Choose a recipe',
       undo: 'Undo this batch',
       undone: 'Batch undone',
     },

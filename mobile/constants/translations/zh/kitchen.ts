@@ -89,7 +89,7 @@ export const kitchen: typeof english = {
     foods: {
       search: '搜索或输入食材',
       inPantry: '已在食材库',
-      energy: '{{kcal}} 千卡/100 克',
+      energy: '{{kcal}} kcal/100 g',
       boneless: '不含骨',
       unmeasuredBone: '含骨 {{percent}}%，钙未知',
       measuredBone: '连骨测定',
@@ -179,7 +179,7 @@ export const kitchen: typeof english = {
       notCounted: '未计入',
       noPets: '先在首页添加猫或狗，才能计算份量。',
       noEnergy: '至少要有一种食材填了热量，才能计算份量。',
-      partialEnergy: '部分热量未知（{{names}}），算出的份量可能偏多。',
+      partialEnergy: '{{names}}的热量未知，算出的份量可能偏多。',
       otherSpecies: '这份食谱的营养不是按{{names}}的物种或生命阶段评估的。',
     },
     bill: {
@@ -220,6 +220,7 @@ export const kitchen: typeof english = {
       title: '制作记录',
       emptyTitle: '还没有制作记录',
       emptyMessage: '在食谱里点“制作一批”，就会按当天的价格记在这里。',
+      emptyAction: '选择食谱',
       undo: '撤销这一批',
       undone: '已撤销这一批',
     },
