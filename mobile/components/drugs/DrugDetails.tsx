@@ -8,7 +8,7 @@ import { usePetFilter } from '@/hooks/pets/usePetFilter';
 import { useToday } from '@/hooks/useClock';
 import { usePets } from '@/hooks/useEntities';
 import { useOverlays } from '@/hooks/useOverlays';
-import { formatLabelSpecies } from '@/lib/drugs/display';
+import { formatDosageForm, formatLabelSpecies } from '@/lib/drugs/display';
 import { formatCalendarDate } from '@/lib/format';
 import { toPetOption } from '@/lib/pets/display';
 import { Field, FieldPair } from '../sheets/Field';
@@ -37,7 +37,7 @@ function DrugHeroCard({ drug, code }: DrugDetailsProps): ReactNode {
           {drug.name}
         </Typography>
         <Row gap={SPACING.xs} isWrapping>
-          {drug.form ? <Tag label={drug.form} /> : null}
+          {drug.form ? <Tag label={formatDosageForm(drug.form)} /> : null}
           {drug.isPrescription && <Tag icon="medkit" label={t('drugs.prescription')} />}
         </Row>
       </Column>
