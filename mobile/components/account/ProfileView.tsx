@@ -7,6 +7,7 @@ import { useOverlays } from '@/hooks/useOverlays';
 import { useStoreSelector } from '@/hooks/useSession';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
 import { Field } from '../sheets/Field';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { PageScroll, StackPage } from '../ui/Page';
@@ -71,7 +72,7 @@ export function ProfileView(): ReactNode {
           <Slot name="profilePreferences" props={{}} />
         </Section>
         <Slot name="profileSections" props={{}} />
-        <ListRow icon="logout" tone="danger" title={t('profile.signOut')} onPress={() => void signOut()} />
+        <Button variant="dangerSoft" icon="log-out-outline" label={t('profile.signOut')} onPress={() => void signOut()} />
       </PageScroll>
     </StackPage>
   );

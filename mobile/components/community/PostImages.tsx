@@ -51,7 +51,7 @@ export function PostImages({ mediaKeys }: { mediaKeys: readonly string[] }): Rea
 const useStyles = createStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xxs },
   cell: { aspectRatio: 1, padding: SPACING.xxs },
-  fullCell: { width: '100%' },
+  fullCell: { width: '100%', aspectRatio: 4 / 3 },
   halfCell: { width: '50%' },
   thirdCell: { width: '33.3%' },
   image: { flex: 1, borderRadius: RADIUS.md, backgroundColor: colors.track },

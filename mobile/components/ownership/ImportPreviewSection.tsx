@@ -36,6 +36,7 @@ export function ImportPreviewSection({
   const isPremium = useStoreSelector(selectIsPremium);
   const { exportedAt, pets, entryCount, mediaCount, videoCount } = preview;
   const { selectedIds, setPetSelected, canImportAllPets, isOverLimit } = usePetSelection(pets);
+  const sortedPets = [...pets].sort((left, right) => left.name.localeCompare(right.name));
   const paywallAction = { label: t('paywall.title'), onPress: () => navigation.navigate('Paywall') };
   return (
     <>
@@ -50,7 +51,7 @@ export function ImportPreviewSection({
           {pets.length > 0 && (
             <Section title={t('archive.preview.pets')}>
               <Card>
-                {pets.map(({ id, name, isInDiary }) => (
+                {sortedPets.map(({ id, name, isInDiary }) => (
                   <SwitchRow
                     key={id}
                     label={name}

@@ -92,7 +92,7 @@ export const community: typeof english = {
       title: '已屏蔽的人',
       block: '屏蔽 {{name}}',
       blocked: '已屏蔽 {{name}}',
-      explanation: '屏蔽后，你们互相看不到对方的动态和回答。可以在个人页面取消屏蔽。',
+      explanation: '屏蔽后，你们互相看不到对方的动态和回答。可以在“我的”中取消屏蔽。',
       unblock: '取消屏蔽',
       unblockNamed: '取消屏蔽 {{name}}',
       unblocked: '已取消屏蔽 {{name}}',

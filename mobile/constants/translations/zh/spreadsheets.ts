@@ -31,7 +31,7 @@ export const spreadsheets: typeof english = {
       caption: '可用 Excel、Numbers 或 WPS 打开',
       action: '导出',
       namedAction: '导出{{name}}',
-      hint: '支出只包含你支付的部分。照片、视频和 PDF 只在完整备份中。',
+      hint: '支出只包含你支付的部分。照片、视频和 PDF 只在完整存档中。',
       failed: '无法分享文件，请清理存储空间后重试。',
     },
     import: {
