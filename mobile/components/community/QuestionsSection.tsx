@@ -33,6 +33,10 @@ export function QuestionsSection({ newAnswerCount }: { newAnswerCount: number })
     list.current?.scrollToTop({ animated: false });
   }
 
+  function askQuestion(): void {
+    openComposer({ kind: 'question', onPublished: showNewestQuestion });
+  }
+
   return (
     <>
       <Column gap={SPACING.xs} style={styles.filters}>
@@ -65,6 +69,7 @@ export function QuestionsSection({ newAnswerCount }: { newAnswerCount: number })
             icon="comment-question-outline"
             title={t(`community.questions.empty.${emptyReason}`)}
             message={t('community.questions.emptyMessage')}
+            action={{ label: t('community.questions.emptyAction'), onPress: askQuestion }}
           />
         }
       />
@@ -72,7 +77,7 @@ export function QuestionsSection({ newAnswerCount }: { newAnswerCount: number })
         variant="floating"
         icon="add"
         label={t('community.composer.question.title')}
-        onPress={() => openComposer({ kind: 'question', onPublished: showNewestQuestion })}
+        onPress={askQuestion}
       />
     </>
   );

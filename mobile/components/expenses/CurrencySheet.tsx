@@ -19,7 +19,7 @@ function getCurrencyName(t: TFunction, currency: string): string {
 }
 
 /** Matches `query` against codes and names. A complete code is offered even if it is not a common currency. */
-function listMatchingCurrencies(t: TFunction, selected: string, query: string): string[] {
+function listMatchingCurrencies(t: TFunction, selected: string, query: string): readonly string[] {
   const currencies = listUnique([selected, DEVICE_CURRENCY, ...COMMON_CURRENCIES]);
   const matches = searchItems(currencies, query, (currency) =>
     normalizeText(`${currency} ${getCurrencyName(t, currency)}`),
