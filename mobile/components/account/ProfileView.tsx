@@ -72,7 +72,12 @@ export function ProfileView(): ReactNode {
           <Slot name="profilePreferences" props={{}} />
         </Section>
         <Slot name="profileSections" props={{}} />
-        <Button variant="dangerSoft" icon="log-out-outline" label={t('profile.signOut')} onPress={() => void signOut()} />
+        <Button
+          variant="dangerSoft"
+          icon="log-out-outline"
+          label={t('profile.signOut')}
+          onPress={() => void signOut()}
+        />
       </PageScroll>
     </StackPage>
   );

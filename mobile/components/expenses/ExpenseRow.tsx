@@ -18,7 +18,10 @@ export const ExpenseRow = memo(function ExpenseRow({ entry }: { entry: LedgerEnt
   const getPetName = usePetNameLookup();
   const authorName = useAuthorName(source.authorId);
   const categoryName = getCategoryName(t, category);
-  const petNames = portions.length > MAX_NAMED_PETS ? t('expenses.petCount', { petCount: portions.length }) : portions.map(({ petId }) => getPetName(petId)).join(t('expenses.nameSeparator'));
+  const petNames =
+    portions.length > MAX_NAMED_PETS
+      ? t('expenses.petCount', { petCount: portions.length })
+      : portions.map(({ petId }) => getPetName(petId)).join(t('expenses.nameSeparator'));
   const isPartial = source.type === 'expense' && portions.length < source.petIds.length;
   return (
     <ListRow

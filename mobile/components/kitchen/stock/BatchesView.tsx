@@ -48,7 +48,10 @@ export function BatchesView(): ReactNode {
             icon="pot-steam"
             title={t('kitchen.batches.emptyTitle')}
             message={t('kitchen.batches.emptyMessage')}
-            action={{ label: t('kitchen.batches.emptyAction'), onPress: () => navigation.navigate('KitchenRecipes') }}
+            action={{
+              label: t('kitchen.batches.emptyAction'),
+              onPress: () => navigation.navigate('KitchenRecipes'),
+            }}
           />
         }
       />
