@@ -10,14 +10,15 @@ import { useCurrency } from '@/hooks/expenses/useCurrency';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
 import { useOverlays } from '@/hooks/useOverlays';
-import { formatPercent, formatPeriod, formatTotals } from '@/lib/expenses/display';
+import { formatPeriod, formatTotals } from '@/lib/expenses/display';
 import { formatMoney } from '@/lib/money';
+import { formatPercent } from '@/lib/percent';
 import { HeroCard } from '../ui/HeroCard';
 import { Column, Row } from '../ui/Layout';
+import { ProgressBar } from '../ui/ProgressBar';
 import { Tag } from '../ui/Tag';
 import { Typography } from '../ui/Typography';
 import { HeroButton } from './HeroButton';
-import { ProgressBar } from './ProgressBar';
 
 function BudgetBar({
   currency,

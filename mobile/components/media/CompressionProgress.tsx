@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SPACING } from '@/constants/tokens';
-import { ProgressBar } from '../expenses/ProgressBar';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
+import { ProgressBar } from '../ui/ProgressBar';
 import { Typography } from '../ui/Typography';
 
 export function CompressionProgress({

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { SPACING } from '@/constants/tokens';
-import { ProgressBar } from '../expenses/ProgressBar';
 import { Column } from '../ui/Layout';
+import { ProgressBar } from '../ui/ProgressBar';
 import { Typography } from '../ui/Typography';
 
 export function TransferProgress({ label, progress }: { label: string; progress: number }): ReactNode {

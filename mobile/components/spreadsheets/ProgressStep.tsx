@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatPercent } from '@/lib/expenses/display';
-import { ProgressBar } from '../expenses/ProgressBar';
+import { formatPercent } from '@/lib/percent';
 import { Card } from '../ui/Card';
 import { PageScroll } from '../ui/Page';
+import { ProgressBar } from '../ui/ProgressBar';
 import { Typography } from '../ui/Typography';
 
 export function ProgressStep({

@@ -18,10 +18,6 @@ export function formatPeriod(period: Period): string {
   return formatCalendarDate(getFirstDate(period), unit === 'month' ? 'monthAndYear' : 'date');
 }
 
-export function formatPercent(fraction: number): string {
-  return fraction > 0 && fraction < 0.01 ? '<1%' : `${Math.round(fraction * 100)}%`;
-}
-
 /** A stored decimal `amount` as the text of a number field. */
 export function formatAmountField(amount: string | undefined): string {
   return amount === undefined ? '' : formatNumberField(Number(amount)).replace(/[.,]\d$/, '$&0');

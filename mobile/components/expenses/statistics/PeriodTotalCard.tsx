@@ -6,7 +6,7 @@ import { formatPeriod } from '@/lib/expenses/display';
 import { formatMoney } from '@/lib/money';
 import { HeroCard } from '../../ui/HeroCard';
 import { Column, Row } from '../../ui/Layout';
-import { RoundButton } from '../../ui/RoundButton';
+import { PeriodStepper } from '../../ui/PeriodStepper';
 import { Typography } from '../../ui/Typography';
 import { HeroButton } from '../HeroButton';
 import type { PeriodFigures } from './StatisticsCard';
@@ -30,25 +30,21 @@ export function PeriodTotalCard({
   return (
     <HeroCard testID="period-total">
       <Column gap={SPACING.xxs} aria-live="polite">
-        <Row>
-          <RoundButton
-            variant="hero"
-            icon="chevron-back"
-            label={t(`expenses.statistics.previous.${unit}`)}
-            onPress={() => onChangePeriod(previousPeriod)}
-          />
-          <Column isFlexible>
-            <Typography role="heading" variant="strong" color="onHero" isCentered>
-              {formatPeriod(period)}
-            </Typography>
-          </Column>
-          <RoundButton
-            variant="hero"
-            icon="chevron-forward"
-            label={t(`expenses.statistics.next.${unit}`)}
-            onPress={() => onChangePeriod(shiftPeriod(period, 1))}
-          />
-        </Row>
+        <PeriodStepper
+          variant="hero"
+          previous={{
+            label: t(`expenses.statistics.previous.${unit}`),
+            onPress: () => onChangePeriod(previousPeriod),
+          }}
+          next={{
+            label: t(`expenses.statistics.next.${unit}`),
+            onPress: () => onChangePeriod(shiftPeriod(period, 1)),
+          }}
+        >
+          <Typography role="heading" variant="strong" color="onHero" isCentered>
+            {formatPeriod(period)}
+          </Typography>
+        </PeriodStepper>
         <Typography variant="display" color="onHero" isCentered>
           {formatMoney(hundredths, currency)}
         </Typography>

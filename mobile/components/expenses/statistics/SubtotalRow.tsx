@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/tokens';
-import { formatPercent } from '@/lib/expenses/display';
 import { joinDetails } from '@/lib/format';
+import { formatPercent } from '@/lib/percent';
 import { Touchable } from '../../ui/Touchable';
 import { Typography } from '../../ui/Typography';
 

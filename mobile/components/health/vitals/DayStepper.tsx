@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/hooks/useClock';
 import { formatRelativeDay } from '@/lib/format';
-import { Column, Row } from '../../ui/Layout';
-import { RoundButton } from '../../ui/RoundButton';
+import { PeriodStepper } from '../../ui/PeriodStepper';
 import { Typography } from '../../ui/Typography';
 
 interface DayStepperProps {
@@ -18,24 +17,21 @@ export function DayStepper({ dates, date, onChange }: DayStepperProps): ReactNod
   const today = useToday();
   const index = dates.indexOf(date);
   return (
-    <Row>
-      <RoundButton
-        icon="chevron-back"
-        label={t('vitals.earlierDay')}
-        onPress={() => onChange(dates[index + 1])}
-        isDisabled={index === dates.length - 1}
-      />
-      <Column isFlexible>
-        <Typography variant="strong" isCentered>
-          {formatRelativeDay(date, today)}
-        </Typography>
-      </Column>
-      <RoundButton
-        icon="chevron-forward"
-        label={t('vitals.laterDay')}
-        onPress={() => onChange(dates[index - 1])}
-        isDisabled={index === 0}
-      />
-    </Row>
+    <PeriodStepper
+      previous={{
+        label: t('vitals.earlierDay'),
+        onPress: () => onChange(dates[index + 1]),
+        isDisabled: index === dates.length - 1,
+      }}
+      next={{
+        label: t('vitals.laterDay'),
+        onPress: () => onChange(dates[index - 1]),
+        isDisabled: index === 0,
+      }}
+    >
+      <Typography variant="strong" isCentered>
+        {formatRelativeDay(date, today)}
+      </Typography>
+    </PeriodStepper>
   );
 }
