@@ -71,8 +71,8 @@ describe.each(BACKENDS)('kitchen API on %s', (backend) => {
   });
 
   test("a recipe cannot use another user's ingredient", async () => {
-    const stranger = await createAccount(server);
-    await expect(stranger.createResource('/recipes', buildRecipeBody())).rejects.toThrow('400: lines');
+    const otherUser = await createAccount(server);
+    await expect(otherUser.createResource('/recipes', buildRecipeBody())).rejects.toThrow('400: lines');
   });
 
   test('batches pushed by two devices both reduce stockG', async () => {

@@ -111,17 +111,17 @@ describe.each(BACKENDS)('REST collections on %s', (backend) => {
     ]).toEqual([501, 1, null]);
   });
 
-  test.each(['GET', 'PATCH', 'DELETE'])('%s on a stranger’s record is 404', async (method) => {
+  test.each(['GET', 'PATCH', 'DELETE'])('%s on a non-member’s record is 404', async (method) => {
     const record = await owner.createRecord(pet.id);
-    const stranger = await createAccount(server);
+    const nonMember = await createAccount(server);
     expect(
-      (await stranger.request(method, `/records/${record.id}`, method === 'PATCH' ? {} : undefined)).status,
+      (await nonMember.request(method, `/records/${record.id}`, method === 'PATCH' ? {} : undefined)).status,
     ).toBe(404);
   });
 
-  test.each(COLLECTIONS)('/%s filtered by a stranger’s pet is 404', async (path) => {
-    const stranger = await createAccount(server);
-    expect((await stranger.request('GET', `/${path}?petId=${pet.id}`)).status).toBe(404);
+  test.each(COLLECTIONS)('/%s filtered by a non-member’s pet is 404', async (path) => {
+    const nonMember = await createAccount(server);
+    expect((await nonMember.request('GET', `/${path}?petId=${pet.id}`)).status).toBe(404);
   });
 
   test.each([
