@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { LIMITS } from '@pawmanac/core/limits';
 import type { Page } from '@playwright/test';
 import { createAccount, type TestAccount } from '../support/account';
+import { buildCareWrite } from '../support/care';
 import {
   chooseFiles,
   chooseOption,
@@ -16,6 +18,14 @@ import { expect, test } from './support/fixtures';
 
 const getSamplePath = (fileName: string) =>
   path.join(import.meta.dirname, '../fixtures/spreadsheets', fileName);
+
+async function exportList(page: Page, listName: string) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, `Export ${listName}`).click(),
+  ]);
+  return readFile(await download.path());
+}
 
 async function createPets(account: TestAccount) {
   return [await account.createPet(), await account.createPet({ name: 'Biscuit', species: 'dog' })];
@@ -153,16 +163,46 @@ test('exported expenses import into a new account unchanged', async ({ server, a
   });
   const page = await openApp(account, 'profile');
   await getButton(page, /^Export as CSV/).click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Export Expenses').click(),
-  ]);
+  const exportedFile = await exportList(page, 'Expenses');
 
   const newAccount = await createAccount(server);
   const petIds = (await createPets(newAccount)).map(({ id }) => id);
   const newPage = await openApp(newAccount, 'profile');
   await getButton(newPage, /^Import from CSV/).click();
-  await chooseContent(newPage, await readFile(await download.path()));
+  await chooseContent(newPage, exportedFile);
   await confirmImport(newPage, '1 entry');
   await expect.poll(() => newAccount.listItems('/expenses')).toMatchObject([{ ...fields, petIds }]);
+});
+
+test('each care and kitchen list exports its rows', async ({ account, openApp }) => {
+  const pet = await account.createPet();
+  const at = '2026-03-01T07:30:00+08:00';
+  await account.createResource('/feed-logs', { petId: pet.id, at, food: '=1+1', grams: 30.5 });
+  const dose = { taskType: 'medicine', taskId: randomUUID(), at, title: 'Insulin', dose: '2 units' };
+  await account.pushWrites([buildCareWrite('completion', pet.id, dose)]);
+  await account.createResource('/reminders', {
+    title: 'Buy litter',
+    fireAt: at,
+    timeZone: 'Asia/Shanghai',
+    repeat: 'daily',
+  });
+  await account.createResource('/items', { name: 'Kibble', category: 'dryFood', expiresAt: '2099-01-01' });
+  await account.createResource('/ingredients', {
+    name: '鸡肉',
+    pricePerKg: 20,
+    currency: 'CNY',
+    stockG: 500,
+  });
+  const page = await openApp(account, 'profile', { timezoneId: 'Asia/Shanghai' });
+  await getButton(page, /^Export as CSV/).click();
+
+  for (const [listName, expectedRow] of [
+    ['Meals', "2026-03-01,07:30,Miso,'=1+1,30.5,You"],
+    ['Doses and done reminders', '2026-03-01,07:30,Miso,Insulin,2 units,Given,,You'],
+    ['Reminders', 'Buy litter,,2026-03-01,Every day'],
+    ['Items', 'Kibble,Dry food,1,,,2099-01-01'],
+    ['Ingredients', '鸡肉,20.00,CNY,500,,,,'],
+  ]) {
+    expect((await exportList(page, listName)).toString()).toContain(expectedRow);
+  }
 });

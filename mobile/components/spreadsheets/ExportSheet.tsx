@@ -1,11 +1,15 @@
-import { LIST_TYPES, type ListType } from '@pawmanac/core/spreadsheets/columns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SPACING } from '@/constants/tokens';
 import { useExportList } from '@/hooks/spreadsheets/useExportList';
 import { useIsHistoryComplete } from '@/hooks/sync/useSyncStatus';
 import { useEntities } from '@/hooks/useEntities';
-import { LIST_APPEARANCES } from '@/lib/spreadsheets/lists';
+import {
+  EXPORT_LIST_TYPES,
+  getListName,
+  LIST_APPEARANCES,
+  type ExportListType,
+} from '@/lib/spreadsheets/lists';
 import { Sheet } from '../sheets/Sheet';
 import { HistoryBanner } from '../sync/HistoryBanner';
 import { Button } from '../ui/Button';
@@ -13,12 +17,12 @@ import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Typography } from '../ui/Typography';
 
-function ExportRow({ listType }: { listType: ListType }): ReactNode {
+function ExportRow({ listType }: { listType: ExportListType }): ReactNode {
   const { t } = useTranslation();
   const exportList = useExportList();
   const isHistoryComplete = useIsHistoryComplete();
   const count = useEntities(listType).length;
-  const name = t(`spreadsheets.lists.${listType}`);
+  const name = getListName(t, listType);
   return (
     <ListRow {...LIST_APPEARANCES[listType]} title={name} caption={t('spreadsheets.rowCount', { count })}>
       <Button
@@ -39,7 +43,7 @@ export function ExportSheet(): ReactNode {
     <Sheet icon="table-arrow-right" title={t('spreadsheets.export.title')}>
       <HistoryBanner />
       <Column gap={SPACING.sm}>
-        {LIST_TYPES.map((listType) => (
+        {EXPORT_LIST_TYPES.map((listType) => (
           <ExportRow key={listType} listType={listType} />
         ))}
       </Column>

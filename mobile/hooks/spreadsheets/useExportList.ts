@@ -1,4 +1,3 @@
-import type { ListType } from '@pawmanac/core/spreadsheets/columns';
 import {
   exportExpenses,
   exportMeasurements,
@@ -8,19 +7,34 @@ import {
 import { mapPetLabels } from '@pawmanac/core/spreadsheets/names';
 import { useTranslation } from 'react-i18next';
 import { getCategoryName } from '@/lib/expenses/categories';
+import {
+  exportCompletions,
+  exportFeedLogs,
+  exportIngredients,
+  exportItems,
+  exportReminders,
+  type TableContext,
+} from '@/lib/spreadsheets/exportTables';
+import { getListName, type ExportListType } from '@/lib/spreadsheets/lists';
 import { selectEntities } from '@/redux/selectors/entities';
 import type { RootState } from '@/redux/store';
 import { deviceFiles } from '@/services/files/deviceFiles';
 import { useCurrency } from '../expenses/useCurrency';
 import { usePetNameLookup } from '../expenses/useLedger';
 import { useUnits } from '../health/useUnits';
+import { useStock } from '../kitchen/useStock';
 import { useRecordTypes } from '../records/useRecordTypes';
 import { useToday } from '../useClock';
 import { usePets } from '../useEntities';
+import { getAuthorName } from '../useMembers';
 import { useOverlays } from '../useOverlays';
-import { useSession } from '../useSession';
+import { useSession, useStoreSelector } from '../useSession';
 
-function writeList(state: RootState, listType: ListType, context: ExportContext): string {
+function writeList(
+  state: RootState,
+  listType: ExportListType,
+  context: ExportContext & TableContext,
+): string {
   switch (listType) {
     case 'expense':
       return exportExpenses(selectEntities(state, listType), context);
@@ -28,28 +42,42 @@ function writeList(state: RootState, listType: ListType, context: ExportContext)
       return exportMeasurements(selectEntities(state, listType), context);
     case 'record':
       return exportRecords(selectEntities(state, listType), context);
+    case 'feedLog':
+      return exportFeedLogs(selectEntities(state, listType), context);
+    case 'completion':
+      return exportCompletions(selectEntities(state, listType), context);
+    case 'reminder':
+      return exportReminders(selectEntities(state, listType), context);
+    case 'item':
+      return exportItems(selectEntities(state, listType));
+    case 'ingredient':
+      return exportIngredients(selectEntities(state, listType), context);
   }
 }
 
 /** Returns a function that shares one list as a CSV file, and reports a failure in a toast. */
-export function useExportList(): (listType: ListType) => Promise<void> {
+export function useExportList(): (listType: ExportListType) => Promise<void> {
   const { t } = useTranslation();
   const { store } = useSession();
   const { showToast } = useOverlays();
   const today = useToday();
+  const account = useStoreSelector((state) => state.account);
   const labelByPetId = mapPetLabels(usePets());
   const getPetName = usePetNameLookup();
-  const context: ExportContext = {
+  const context: ExportContext & TableContext = {
     currency: useCurrency(),
     units: useUnits(),
+    stock: useStock(),
     getColumnName: (field) => t(`spreadsheets.fields.${field}`),
-    getPetLabel: (petId) => labelByPetId.get(petId) ?? getPetName(petId),
+    getPetLabel: (spaceId) =>
+      spaceId === account.user.id ? '' : (labelByPetId.get(spaceId) ?? getPetName(spaceId)),
+    getAuthorName: (authorId) => getAuthorName(account, authorId, t),
     getCategoryName: (category) => getCategoryName(t, category),
     getRecordType: useRecordTypes().getType,
   };
 
   return async (listType) => {
-    const fileName = `${t('appName')} ${t(`spreadsheets.lists.${listType}`)} ${today}.csv`;
+    const fileName = `${t('appName')} ${getListName(t, listType)} ${today}.csv`;
     try {
       await deviceFiles.shareText(writeList(store.getState(), listType, context), {
         fileName,

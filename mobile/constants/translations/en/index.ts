@@ -5,6 +5,7 @@ import { common } from './common';
 import { community } from './community';
 import { drugs } from './drugs';
 import { expenses } from './expenses';
+import { exportTables } from './exportTables';
 import { health } from './health';
 import { kitchen } from './kitchen';
 import { ownership } from './ownership';
@@ -24,6 +25,7 @@ export const en = {
   ...drugs,
   ...expenses,
   ...spreadsheets,
+  ...exportTables,
   ...kitchen,
   ...community,
   ...ownership,

@@ -1,0 +1,40 @@
+import type { exportTables as english } from '../en/exportTables';
+
+export const exportTables: typeof english = {
+  exportTables: {
+    lists: {
+      feedLog: '喂食',
+      completion: '用药和已完成的提醒',
+      reminder: '提醒',
+      item: '物品',
+      ingredient: '食材',
+    },
+    columns: {
+      date: '日期',
+      time: '时间',
+      pet: '宠物',
+      name: '名称',
+      title: '标题',
+      author: '记录人',
+      food: '食物',
+      fedGrams: '喂食量（克）',
+      dose: '剂量',
+      outcome: '状态',
+      dueAt: '计划时间',
+      startDate: '开始日期',
+      schedule: '安排',
+      category: '分类',
+      quantity: '数量',
+      unit: '单位',
+      openedAt: '开封日期',
+      expiryDate: '到期日',
+      pricePerKg: '每千克价格',
+      currency: '货币',
+      stockG: '库存（克）',
+      kcalPer100g: '能量（千卡/100 克）',
+      proteinPer100g: '蛋白质（克/100 克）',
+      fatPer100g: '脂肪（克/100 克）',
+      carbPer100g: '碳水化合物（克/100 克）',
+    },
+  },
+};
