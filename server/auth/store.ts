@@ -27,6 +27,13 @@ function toUser({ id, email, displayName, isPremium, createdAt }: typeof users.$
 }
 
 export function createAuthStore(connection: Connection): AuthStore {
+  // Prepared, because every request runs it.
+  const findTokenStatement = connection
+    .select({ user: users, lastUsedAt: tokens.lastUsedAt })
+    .from(tokens)
+    .innerJoin(users, eq(users.id, tokens.userId))
+    .where(eq(tokens.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_token');
   return {
     async putCode(code) {
       await connection
@@ -69,11 +76,7 @@ export function createAuthStore(connection: Connection): AuthStore {
       await connection.insert(tokens).values(token);
     },
     async findToken(tokenHash) {
-      const [match] = await connection
-        .select({ user: users, lastUsedAt: tokens.lastUsedAt })
-        .from(tokens)
-        .innerJoin(users, eq(users.id, tokens.userId))
-        .where(eq(tokens.tokenHash, tokenHash));
+      const [match] = await findTokenStatement.execute({ tokenHash });
       return match && { user: toUser(match.user), lastUsedAt: match.lastUsedAt };
     },
     async updateTokenUse(tokenHash, lastUsedAt) {

@@ -6,17 +6,14 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { resolveServerPath } from '../paths';
 import type { Connection } from './connection';
-import { createStores, type Database } from './stores';
+import { createStores, type Database, type Stores } from './stores';
 import { isTransientError } from './transientErrors';
 
 export interface PostgresDatabase extends Database {
   pool: pg.Pool;
   /** For single statements. Drizzle's own pooled transaction leaks its client if BEGIN fails. */
   connection: Connection;
-  runTransaction<Result>(
-    run: (connection: Connection) => Promise<Result>,
-    config?: PgTransactionConfig,
-  ): Promise<Result>;
+  runTransaction<Result>(run: (connection: Connection) => Promise<Result>): Promise<Result>;
   /** Runs `job` unless another process is running the job called `name`. Returns whether it ran. */
   runExclusively(name: string, job: () => Promise<unknown>): Promise<boolean>;
   close(): Promise<void>;
@@ -64,22 +61,37 @@ async function applyMigrations(client: pg.Client): Promise<void> {
   await migrate(drizzle(client, DRIZZLE_CONFIG), { migrationsFolder: resolveServerPath('db/migrations') });
 }
 
-function createTransactionRunner(pool: pg.Pool): PostgresDatabase['runTransaction'] {
-  const connectionByClient = new WeakMap<pg.PoolClient, Connection>();
-  return async (run, config) => {
+/** Built once for each pooled client, because the stores prepare their statements when they are created. */
+interface ClientContext {
+  connection: Connection;
+  stores: Stores;
+}
+
+const contextByClient = new WeakMap<pg.PoolClient, ClientContext>();
+
+function createClientContext(client: pg.PoolClient): ClientContext {
+  const connection = drizzle(client, DRIZZLE_CONFIG);
+  return { connection, stores: createStores(connection) };
+}
+
+async function runInTransaction<Result>(
+  pool: pg.Pool,
+  run: (context: ClientContext) => Promise<Result>,
+  config?: PgTransactionConfig,
+): Promise<Result> {
     const client = await pool.connect();
-    const connection = connectionByClient.get(client) ?? drizzle(client, DRIZZLE_CONFIG);
-    connectionByClient.set(client, connection);
+    const context = contextByClient.get(client) ?? createClientContext(client);
+    contextByClient.set(client, context);
     let isBroken = false;
     try {
-      return await connection.transaction(run, config);
+      // `context` sends every statement through `client`, and so inside this transaction.
+      return await context.connection.transaction(() => run(context), config);
     } catch (error) {
       isBroken = isTransientError(error);
       throw error;
     } finally {
       client.release(isBroken);
     }
-  };
 }
 
 /** Connects to the server at `databaseUrl` and applies pending migrations. */
@@ -91,15 +103,14 @@ export async function openPostgres(databaseUrl: string, logger: Logger): Promise
   pool.on('connect', ignoreErrorEvents);
   pool.on('error', (error) => logger.warn({ message: error.message }, 'idle database connection failed'));
   const connection = drizzle(pool, DRIZZLE_CONFIG);
-  const runTransaction = createTransactionRunner(pool);
   return {
     pool,
     connection,
-    runTransaction,
+    runTransaction: (run) => runInTransaction(pool, (context) => run(context.connection)),
     stores: createStores(connection),
-    transaction: (run) => runTransaction((transaction) => run(createStores(transaction))),
+    transaction: (run) => runInTransaction(pool, ({ stores }) => run(stores)),
     readSnapshot: (run) =>
-      runTransaction((transaction) => run(createStores(transaction)), {
+      runInTransaction(pool, ({ stores }) => run(stores), {
         isolationLevel: 'repeatable read',
         accessMode: 'read only',
       }),

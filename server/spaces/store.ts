@@ -1,8 +1,7 @@
 import type { Member } from '@pawmanac/core/accounts/user';
-import { asc, eq, sql } from 'drizzle-orm';
-import { matchesAny, type Connection } from '../db/connection';
-import { users } from '../db/schema/auth';
-import { members, spaceCommits, spaces } from '../db/schema/sync';
+import type { Connection } from '../db/connection';
+import { members, spaces } from '../db/schema/sync';
+import { prepareSpaceStatements } from './statements';
 
 export type Space = typeof spaces.$inferSelect;
 export type Membership = typeof members.$inferSelect;
@@ -11,6 +10,8 @@ export interface SpaceStore {
   /** Returns false if `id` was ever used. */
   insertSpace(id: string): Promise<boolean>;
   listSpaces(ids: readonly string[]): Promise<Space[]>;
+  /** The spaces of the user's current and former memberships, in id order. */
+  listUserSpaces(userId: string): Promise<(Space & Pick<Membership, 'role' | 'leftAt'>)[]>;
   /** Locks in id order, until the transaction ends. */
   lockSpaces(ids: readonly string[]): Promise<Space[]>;
   /** Stores each space's new version and tag, and adds the tag to its commit history. */
@@ -25,49 +26,28 @@ export interface SpaceStore {
 }
 
 export function createSpaceStore(connection: Connection): SpaceStore {
+  const statements = prepareSpaceStatements(connection);
   return {
     async insertSpace(id) {
       const inserted = await connection.insert(spaces).values({ id }).onConflictDoNothing().returning();
       return inserted.length > 0;
     },
-    listSpaces: (ids) =>
-      connection.select().from(spaces).where(matchesAny(spaces.id, ids)).orderBy(asc(spaces.id)),
-    lockSpaces: (ids) =>
-      connection
-        .select()
-        .from(spaces)
-        .where(matchesAny(spaces.id, ids))
-        .orderBy(asc(spaces.id))
-        .for('no key update'),
+    listSpaces: (spaceIds) => statements.listSpaces.execute({ spaceIds }),
+    listUserSpaces: (userId) => statements.listUserSpaces.execute({ userId }),
+    lockSpaces: (spaceIds) => statements.lockSpaces.execute({ spaceIds }),
     async saveCommits(commits) {
-      await connection.execute(sql`
-        with updated as (
-          update ${spaces} set version = incoming.version, tag = incoming.tag
-          from jsonb_to_recordset(${JSON.stringify(commits)}) as incoming(id uuid, version integer, tag bigint)
-          where ${spaces.id} = incoming.id and ${matchesAny(
-            spaces.id,
-            commits.map(({ id }) => id),
-          )}
-          returning incoming.id, incoming.tag
-        )
-        insert into ${spaceCommits} (space, tag) select id, tag from updated on conflict do nothing`);
+      await statements.saveCommits.execute({
+        commitsJson: JSON.stringify(commits),
+        spaceIds: commits.map(({ id }) => id),
+      });
     },
     async listIdsWithCommit(commits) {
-      const incoming = sql`jsonb_to_recordset(${JSON.stringify(commits)}) as incoming(id uuid, tag bigint)`;
-      const rows = await connection
-        .select({ id: spaceCommits.space })
-        .from(spaceCommits)
-        .where(sql`(${spaceCommits.space}, ${spaceCommits.tag}) in (select id, tag from ${incoming})`);
-      return rows.map(({ id }) => id);
+      const rows = await statements.listKnownCommits.execute({ commitsJson: JSON.stringify(commits) });
+      return rows.map(({ space }) => space);
     },
-    listMemberships: (userId) => connection.select().from(members).where(eq(members.userId, userId)),
+    listMemberships: (userId) => statements.listMemberships.execute({ userId }),
     async listMembers(spaceIds) {
-      const rows = await connection
-        .select({ member: members, displayName: users.displayName })
-        .from(members)
-        .innerJoin(users, eq(users.id, members.userId))
-        .where(matchesAny(members.space, spaceIds))
-        .orderBy(asc(members.joinedAt), asc(members.space));
+      const rows = await statements.listMembers.execute({ spaceIds });
       return rows.map(({ member, displayName }) => ({
         petId: member.space,
         userId: member.userId,

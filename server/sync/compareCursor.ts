@@ -36,20 +36,18 @@ export async function compareCursor(
   since: string,
 ): Promise<CursorComparison> {
   const cursor = decodeCursor(since);
-  const memberships = await stores.spaces.listMemberships(userId);
-  const membershipBySpace = new Map(memberships.map((membership) => [membership.space, membership]));
-  const activeIds = memberships.filter(({ leftAt }) => !leftAt).map(({ space }) => space);
-  const memberSpaces = (await stores.spaces.listSpaces(activeIds)).map((space) => ({
-    ...space,
-    isOwner: membershipBySpace.get(space.id)?.role === 'owner',
-  }));
+  const userSpaces = await stores.spaces.listUserSpaces(userId);
+  const userSpaceById = new Map(userSpaces.map((space) => [space.id, space]));
+  const memberSpaces = userSpaces
+    .filter(({ leftAt }) => !leftAt)
+    .map((space) => ({ ...space, isOwner: space.role === 'owner' }));
 
   const signingKey = memberSpaces.find(({ id }) => id === userId)?.signingKey;
   if (!signingKey) throw new AppError('account_deleted', 'Authorization: the account was deleted');
   if (since !== '' && !isCursorSigned(since, signingKey))
     throw new AppError('invalid', 'since: the cursor was not issued to this user');
 
-  const nonMemberIds = [...cursor.keys()].filter((id) => !membershipBySpace.has(id));
+  const nonMemberIds = [...cursor.keys()].filter((id) => !userSpaceById.has(id));
   const existingSpaces = nonMemberIds.length > 0 ? await stores.spaces.listSpaces(nonMemberIds) : [];
   const missingOwnedIds = nonMemberIds.filter(
     (id) => cursor.get(id)?.isOwner && !existingSpaces.some((space) => space.id === id),
@@ -58,7 +56,7 @@ export async function compareCursor(
     cursor,
     signingKey,
     memberSpaces,
-    removed: [...cursor.keys()].filter((id) => membershipBySpace.get(id)?.leftAt),
+    removed: [...cursor.keys()].filter((id) => userSpaceById.get(id)?.leftAt),
     diverged: [...(await listIdsWithUnknownTag(stores, memberSpaces, cursor)), ...missingOwnedIds],
     suspended: nonMemberIds.filter((id) => !missingOwnedIds.includes(id)),
   };

@@ -1,3 +1,4 @@
+import type { User } from '@pawmanac/core/accounts/user';
 import type { PullReply } from '@pawmanac/core/sync/protocol';
 import { createTokenError } from '../auth/authenticate';
 import type { ServerContext } from '../context';
@@ -14,10 +15,22 @@ interface PullRequest {
 /** A reply whose rows are already serialized. */
 export type Page = Omit<PullReply, 'rows' | 'serverTime'> & { rowFragments: string[] };
 
-async function readPage(stores: Stores, { tokenHash, since, limit }: PullRequest): Promise<Page> {
-  // Read under the snapshot: the token can end, and the user can change, while a pull waits.
+/** Read again after authentication: the token can end, and the user can change, while a pull waits. */
+async function readTokenUser(stores: Stores, tokenHash: string): Promise<User> {
   const user = (await stores.auth.findToken(tokenHash))?.user;
   if (!user) throw await createTokenError(stores, tokenHash);
+  return user;
+}
+
+/** True if `since` holds exactly the user's spaces, each at its latest commit. Reads no rows, so it needs no snapshot. */
+async function isCursorCurrent(stores: Stores, { tokenHash, since }: PullRequest): Promise<boolean> {
+  const user = await readTokenUser(stores, tokenHash);
+  const { memberSpaces, signingKey } = await compareCursor(stores, user.id, since);
+  return since === encodeCursor(new Map(memberSpaces.map((space) => [space.id, space])), signingKey);
+}
+
+async function readPage(stores: Stores, { tokenHash, since, limit }: PullRequest): Promise<Page> {
+  const user = await readTokenUser(stores, tokenHash);
   const {
     cursor: previous,
     signingKey,
@@ -60,13 +73,16 @@ async function readPage(stores: Stores, { tokenHash, since, limit }: PullRequest
   };
 }
 
-/** Reads the next page. If nothing changed, waits up to `waitMs` without holding a database connection. */
+/**
+ * Reads the next page. If nothing changed, waits up to `waitMs` without holding a database connection.
+ * Returns undefined if `signal` aborts the wait.
+ */
 export async function pullPage(
   { database, changes }: ServerContext,
   request: PullRequest,
   waitMs: number,
   signal: AbortSignal,
-): Promise<Page> {
+): Promise<Page | undefined> {
   const readNextPage = (): Promise<Page> => database.readSnapshot((stores) => readPage(stores, request));
   if (waitMs === 0) return readNextPage();
 
@@ -77,10 +93,13 @@ export async function pullPage(
   const timer = setTimeout(endWait, waitMs);
   signal.addEventListener('abort', endWait);
   try {
-    const page = await readNextPage();
-    if (page.cursor !== request.since || page.diverged.length > 0) return page;
+    if (!(await isCursorCurrent(database.stores, request))) {
+      const page = await readNextPage();
+      // A cursor with a suspended space is never current, yet can have nothing to deliver.
+      if (page.cursor !== request.since || page.diverged.length > 0) return page;
+    }
     await waitEnded;
-    return signal.aborted ? page : await readNextPage();
+    return signal.aborted ? undefined : await readNextPage();
   } finally {
     unsubscribe();
     clearTimeout(timer);

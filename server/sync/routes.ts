@@ -42,13 +42,15 @@ export function createSyncRouter(context: ServerContext): Router {
       const { since, wait, limit } = parseInput(pullQuerySchema, request.query);
       const disconnect = new AbortController();
       response.on('close', () => disconnect.abort());
-      const { rowFragments, ...page } = await pullPage(
+      const page = await pullPage(
         context,
         { tokenHash: response.locals.tokenHash, since, limit },
         wait * SECOND_MS,
         disconnect.signal,
       );
-      const otherFields = JSON.stringify({ ...page, serverTime: context.getTime() }).slice(1);
+      if (!page) return;
+      const { rowFragments, ...fields } = page;
+      const otherFields = JSON.stringify({ ...fields, serverTime: context.getTime() }).slice(1);
       response.type('json').send(`{"rows":[${rowFragments.join(',')}],${otherFields}`);
     })
     .post('/sync', async (request, response) => {

@@ -2,7 +2,8 @@ import type { SyncRow } from '@pawmanac/core/sync/protocol';
 import { and, asc, eq, sql } from 'drizzle-orm';
 import { getOnlyRow, matchesAny, type Connection } from '../db/connection';
 import { media } from '../db/schema/media';
-import { acceptedMutations, syncRows } from '../db/schema/sync';
+import { syncRows } from '../db/schema/sync';
+import { prepareRowStatements, selectRows } from './statements';
 
 type SerializedPage = {
   /** Comma-separated JSON rows. PostgreSQL serializes them, so that Node parses nothing. */
@@ -33,18 +34,18 @@ export interface RowStore {
   insertAcceptedIds(userId: string, mutationIds: readonly string[]): Promise<void>;
 }
 
-const { space, id, type, version, data, stamps } = syncRows;
+const { space, id, type, data } = syncRows;
 
 export function createRowStore(connection: Connection): RowStore {
-  const selectRows = () => connection.select({ space, id, type, version, data, stamps }).from(syncRows);
+  const statements = prepareRowStatements(connection);
   return {
-    findRows: (spaceIds, ids) => selectRows().where(and(matchesAny(space, spaceIds), matchesAny(id, ids))),
+    findRows: (spaceIds, ids) => statements.findRows.execute({ spaceIds, ids }),
     findRootRows: (spaceIds) =>
-      selectRows().where(
+      selectRows(connection).where(
         sql`(${space}, ${id}) in (select root, root from unnest(${sql.param(spaceIds)}::uuid[]) as root)`,
       ),
     listLiveRows: (query) =>
-      selectRows()
+      selectRows(connection)
         .where(
           and(
             matchesAny(space, query.spaceIds),
@@ -55,27 +56,10 @@ export function createRowStore(connection: Connection): RowStore {
         )
         .orderBy(asc(space), asc(id))
         .limit(query.limit ?? Number.MAX_SAFE_INTEGER),
-    async readPage(spaceId, afterVersion, limit) {
-      const result = await connection.execute<SerializedPage>(sql`
-        select coalesce(string_agg(row_to_json(page)::text, ','), '') as json,
-          count(*)::integer as "rowCount", coalesce(max(version), 0) as "lastVersion"
-        from (
-          select space, id, type, version, data, stamps from ${syncRows}
-          where space = ${spaceId} and version > ${afterVersion} order by version limit ${limit}
-        ) as page`);
-      return getOnlyRow(result.rows);
-    },
+    readPage: async (spaceId, afterVersion, limit) =>
+      getOnlyRow(await statements.readPage.execute({ spaceId, afterVersion, limit })),
     async putRows(rows, now) {
-      await connection.execute(sql`
-        insert into ${syncRows} (space, id, type, version, data, stamps, deleted_at)
-        select space, id, type, version, data, stamps,
-          case when data @> '{"deleted": true}' and not data @> '{"purged": true}' then ${now}::timestamptz end
-        from jsonb_to_recordset(${JSON.stringify(rows)})
-          as incoming(space uuid, id uuid, type text, version integer, data jsonb, stamps jsonb)
-        on conflict (space, id) do update set
-          version = excluded.version, data = excluded.data, stamps = excluded.stamps,
-          deleted_at = case when excluded.deleted_at is not null
-            then coalesce(${syncRows.deletedAt}, excluded.deleted_at) end`);
+      await statements.putRows.execute({ rowsJson: JSON.stringify(rows), now });
     },
     async listMissingMediaKeys(keys) {
       const files = await connection
@@ -86,16 +70,11 @@ export function createRowStore(connection: Connection): RowStore {
       return keys.filter((key) => !storedKeys.has(key));
     },
     async listAcceptedIds(userId, mutationIds) {
-      const rows = await connection
-        .select({ id: acceptedMutations.id })
-        .from(acceptedMutations)
-        .where(and(eq(acceptedMutations.userId, userId), matchesAny(acceptedMutations.id, mutationIds)));
+      const rows = await statements.listAcceptedIds.execute({ userId, mutationIds });
       return rows.map((row) => row.id);
     },
     async insertAcceptedIds(userId, mutationIds) {
-      await connection.execute(sql`
-        insert into ${acceptedMutations} (user_id, id)
-        select ${userId}, unnest(${sql.param(mutationIds)}::text[]) on conflict do nothing`);
+      await statements.insertAcceptedIds.execute({ userId, mutationIds });
     },
   };
 }

@@ -15,6 +15,12 @@ export function createSpaceStore(tables: Tables): SpaceStore {
     insertSpace: async (id) =>
       tables.insertRow('spaces', id, { id, version: 0, tag: 0, signingKey: randomUUID() }),
     listSpaces,
+    listUserSpaces: async (userId) =>
+      tables
+        .listRows('members')
+        .filter((member) => member.userId === userId)
+        .map(({ space, role, leftAt }) => ({ ...tables.getTable('spaces').get(space), role, leftAt }))
+        .sort((left, right) => compareStrings(left.id, right.id)),
     lockSpaces: listSpaces,
     async saveCommits(commits) {
       for (const commit of commits) {

@@ -1,0 +1,59 @@
+import { and, asc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { matchesAny, type Connection } from '../db/connection';
+import { users } from '../db/schema/auth';
+import { members, spaceCommits, spaces } from '../db/schema/sync';
+
+const spaceIds = sql.placeholder('spaceIds');
+const userId = sql.placeholder('userId');
+const incomingCommits = sql`jsonb_to_recordset(${sql.placeholder('commitsJson')})
+  as incoming(id uuid, version integer, tag bigint)`;
+
+/** The statements of every push and pull. Building one costs Node more than running it. */
+export function prepareSpaceStatements(connection: Connection) {
+  const selectSpaces = () =>
+    connection.select().from(spaces).where(matchesAny(spaces.id, spaceIds)).orderBy(asc(spaces.id));
+  const updatedSpaces = connection.$with('updated_spaces').as(
+    connection
+      .update(spaces)
+      .set({ version: sql`incoming.version`, tag: sql`incoming.tag` })
+      .from(incomingCommits)
+      // The planner assumes 100 incoming rows; `spaceIds` keeps it on the primary key.
+      .where(and(eq(spaces.id, sql`incoming.id`), matchesAny(spaces.id, spaceIds)))
+      .returning({ space: spaces.id, tag: spaces.tag }),
+  );
+
+  return {
+    listSpaces: selectSpaces().prepare('list_spaces'),
+    lockSpaces: selectSpaces().for('no key update').prepare('lock_spaces'),
+    listUserSpaces: connection
+      .select({ ...getTableColumns(spaces), role: members.role, leftAt: members.leftAt })
+      .from(members)
+      .innerJoin(spaces, eq(spaces.id, members.space))
+      .where(eq(members.userId, userId))
+      .orderBy(asc(spaces.id))
+      .prepare('list_user_spaces'),
+    saveCommits: connection
+      .with(updatedSpaces)
+      .insert(spaceCommits)
+      .select(sql`select * from ${updatedSpaces}`)
+      .onConflictDoNothing()
+      .prepare('save_commits'),
+    listKnownCommits: connection
+      .select({ space: spaceCommits.space })
+      .from(spaceCommits)
+      .where(sql`(${spaceCommits.space}, ${spaceCommits.tag}) in (select id, tag from ${incomingCommits})`)
+      .prepare('list_known_commits'),
+    listMemberships: connection
+      .select()
+      .from(members)
+      .where(eq(members.userId, userId))
+      .prepare('list_memberships'),
+    listMembers: connection
+      .select({ member: members, displayName: users.displayName })
+      .from(members)
+      .innerJoin(users, eq(users.id, members.userId))
+      .where(matchesAny(members.space, spaceIds))
+      .orderBy(asc(members.joinedAt), asc(members.space))
+      .prepare('list_members'),
+  };
+}
