@@ -1,5 +1,5 @@
 import type { QueueEntry } from '@pawmanac/core/sync/queue';
-import { deleteDB, openDB, unwrap, type IDBPDatabase } from 'idb';
+import { deleteDB, openDB, unwrap, type IDBPDatabase, type IDBPObjectStore } from 'idb';
 import {
   CHECKPOINT_KEY,
   NO_MONTH,
@@ -27,14 +27,25 @@ const MIGRATIONS: ((database: IDBPDatabase<DiarySchema>) => void)[] = [
     database.createObjectStore('uploads');
     database.createObjectStore('values');
   },
+  // Version 2 adds a record of additions beside each bucket. Version 1 would not update it, so must not open it.
+  () => undefined,
 ];
+
+type QueueStore = IDBPObjectStore<DiarySchema, typeof STORE_NAMES, 'queue', 'readwrite'>;
+
+/** A round usually empties the queue, which takes one request instead of one for each entry. */
+async function deleteEntries(queue: QueueStore, ids: ReadonlySet<string>): Promise<void> {
+  if (ids.size === 0) return;
+  const storedIds = await queue.getAllKeys(undefined, ids.size + 1);
+  if (storedIds.every((id) => ids.has(id))) await queue.clear();
+  else await Promise.all([...ids].map((id) => queue.delete(id)));
+}
 
 /** Takes the native transaction, which allocates no promise for each entry of a large import. */
 function writeQueueAndCheckpoint(transaction: IDBTransaction, change: StorageChange): void {
   const queue = transaction.objectStore('queue');
   const uploads = transaction.objectStore('uploads');
   for (const entry of change.putEntries ?? []) queue.put(entry, entry.mutation.id);
-  for (const id of change.deleteEntryIds ?? []) queue.delete(id);
   for (const upload of change.putUploads ?? []) uploads.put(upload, upload.key);
   for (const key of change.deleteUploadKeys ?? []) uploads.delete(key);
   if (change.checkpoint) transaction.objectStore('values').put(change.checkpoint, CHECKPOINT_KEY);
@@ -79,6 +90,7 @@ export const openStorage: OpenStorage = async (userId) => {
         try {
           await buckets.writeChange(transaction.objectStore('rows'), change);
           writeQueueAndCheckpoint(unwrap(transaction) as IDBTransaction, change);
+          await deleteEntries(transaction.objectStore('queue'), new Set(change.deleteEntryIds));
         } catch (error) {
           // After a failed request IndexedDB aborts by itself; after a throw it would commit half the change.
           if (!transaction.error) transaction.abort();

@@ -3,13 +3,20 @@ import type { DBSchema, IDBPObjectStore } from 'idb';
 import { getRowMonth, NO_MONTH, type StorageChange } from './contract';
 
 type BucketKey = [month: string, space: string];
+/** The rows lately added to a bucket, kept apart so that adding one does not rewrite the others. */
+type AdditionsKey = [...BucketKey, 'additions'];
 /** JSON by row id. */
 type Bucket = Map<string, string>;
-/** JSON by row id; undefined deletes the row. */
-type BucketEdits = Map<string, string | undefined>;
+
+interface BucketEdit {
+  key: BucketKey;
+  /** The stored rows to delete. `additions` can hold their replacements. */
+  deletedIds: string[];
+  additions: Bucket;
+}
 
 export interface RowsSchema extends DBSchema {
-  rows: { key: BucketKey; value: Bucket };
+  rows: { key: BucketKey | AdditionsKey; value: Bucket };
 }
 
 type RowsStore<Mode extends IDBTransactionMode> = Pick<
@@ -17,13 +24,18 @@ type RowsStore<Mode extends IDBTransactionMode> = Pick<
   'get' | 'getAll' | 'getAllKeys' | 'put' | 'delete'
 >;
 
-async function editBucket(store: RowsStore<'readwrite'>, key: BucketKey, edits: BucketEdits): Promise<void> {
-  const bucket: Bucket = (await store.get(key)) ?? new Map();
-  for (const [id, json] of edits) {
-    if (json === undefined) bucket.delete(id);
-    else bucket.set(id, json);
+const MAX_UNMERGED_ADDITIONS = 32;
+
+async function editBucket(store: RowsStore<'readwrite'>, { key, deletedIds, additions }: BucketEdit): Promise<void> {
+  const additionsKey: AdditionsKey = [...key, 'additions'];
+  const unmerged: Bucket = new Map([...((await store.get(additionsKey)) ?? []), ...additions]);
+  if (deletedIds.length === 0 && unmerged.size <= MAX_UNMERGED_ADDITIONS) {
+    await store.put(unmerged, additionsKey);
+    return;
   }
-  await (bucket.size > 0 ? store.put(bucket, key) : store.delete(key));
+  const bucket: Bucket = new Map([...((await store.get(key)) ?? []), ...unmerged]);
+  for (const id of deletedIds) if (!additions.has(id)) bucket.delete(id);
+  await Promise.all([store.delete(additionsKey), bucket.size > 0 ? store.put(bucket, key) : store.delete(key)]);
 }
 
 async function deleteSpaces(store: RowsStore<'readwrite'>, spaceIds: readonly string[]): Promise<void> {
@@ -36,44 +48,43 @@ export function createHistoryRange(month: string): IDBKeyRange {
   return IDBKeyRange.bound([NO_MONTH, []], [month]);
 }
 
-/** Keeps one IndexedDB record for each month of a space, because a record costs far more than its bytes. */
+/** Keeps a bucket for each month of a space, because an IndexedDB record costs far more than its bytes. */
 export class RowBuckets {
   /** By row key, for rows stored by a version of the app that derived another month for their type. */
   private readonly foreignMonths = new Map<string, string>();
 
   async readMonth(store: RowsStore<'readonly'>, month: string): Promise<SyncRow[]> {
     const buckets = await store.getAll(IDBKeyRange.bound([month], [month, []]));
-    const rows = buckets.flatMap((bucket) =>
-      Array.from(bucket.values(), (json) => JSON.parse(json) as SyncRow),
-    );
-    for (const row of rows) {
-      if (getRowMonth(row) !== month) this.foreignMonths.set(getRowKey(row.space, row.id), month);
+    // A row that was pulled twice can be in a bucket and in its additions, which are newer and sort later.
+    const rowByKey = new Map<string, SyncRow>();
+    for (const json of buckets.flatMap((bucket) => [...bucket.values()])) {
+      const row = JSON.parse(json) as SyncRow;
+      const rowKey = getRowKey(row.space, row.id);
+      rowByKey.set(rowKey, row);
+      if (getRowMonth(row) !== month) this.foreignMonths.set(rowKey, month);
     }
-    return rows;
+    return [...rowByKey.values()];
   }
 
   async writeChange(store: RowsStore<'readwrite'>, change: StorageChange): Promise<void> {
     if (change.removedSpaces?.length) await deleteSpaces(store, change.removedSpaces);
-    await Promise.all(this.listBucketEdits(change).map(({ key, edits }) => editBucket(store, key, edits)));
+    await Promise.all(this.listBucketEdits(change).map((edit) => editBucket(store, edit)));
   }
 
-  private listBucketEdits({
-    rows = [],
-    replacedRows = [],
-  }: StorageChange): { key: BucketKey; edits: BucketEdits }[] {
-    const editsByBucket = new Map<string, { key: BucketKey; edits: BucketEdits }>();
-    function addEdit(month: string, { space, id }: SyncRow, json: string | undefined): void {
-      const bucket = editsByBucket.get(month + space) ?? { key: [month, space], edits: new Map() };
-      editsByBucket.set(month + space, bucket);
-      bucket.edits.set(id, json);
+  private listBucketEdits({ rows = [], replacedRows = [] }: StorageChange): BucketEdit[] {
+    const editByBucket = new Map<string, BucketEdit>();
+    function getEdit(month: string, space: string): BucketEdit {
+      const edit = editByBucket.get(month + space) ?? { key: [month, space], deletedIds: [], additions: new Map() };
+      editByBucket.set(month + space, edit);
+      return edit;
     }
 
-    for (const row of replacedRows) addEdit(getRowMonth(row), row, undefined);
+    for (const row of replacedRows) getEdit(getRowMonth(row), row.space).deletedIds.push(row.id);
     for (const row of rows) {
       const foreignMonth = this.foreignMonths.get(getRowKey(row.space, row.id));
-      if (foreignMonth !== undefined) addEdit(foreignMonth, row, undefined);
-      addEdit(getRowMonth(row), row, JSON.stringify(row));
+      if (foreignMonth !== undefined) getEdit(foreignMonth, row.space).deletedIds.push(row.id);
+      getEdit(getRowMonth(row), row.space).additions.set(row.id, JSON.stringify(row));
     }
-    return [...editsByBucket.values()];
+    return [...editByBucket.values()];
   }
 }
