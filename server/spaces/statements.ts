@@ -1,4 +1,4 @@
-import { and, asc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, asc, eq, exists, getTableColumns, isNull, or, sql } from 'drizzle-orm';
 import { matchesAny, type Connection } from '../db/connection';
 import { users } from '../db/schema/auth';
 import { members, spaceCommits, spaces } from '../db/schema/sync';
@@ -21,12 +21,35 @@ export function prepareSpaceStatements(connection: Connection) {
       .where(and(eq(spaces.id, sql`incoming.id`), matchesAny(spaces.id, spaceIds)))
       .returning({ space: spaces.id, tag: spaces.tag }),
   );
+  const matchingCommits = connection
+    .select({ tag: spaceCommits.tag })
+    .from(spaceCommits)
+    .where(
+      and(
+        eq(spaceCommits.space, spaces.id),
+        eq(spaceCommits.tag, sql`(${sql.placeholder('tagBySpaceJson')}::jsonb ->> ${spaces.id}::text)::bigint`),
+      ),
+    );
 
   return {
     listSpaces: selectSpaces().prepare('list_spaces'),
     lockSpaces: selectSpaces().for('no key update').prepare('lock_spaces'),
+    lockMemberSpaces: connection
+      .select(getTableColumns(spaces))
+      .from(members)
+      .innerJoin(spaces, eq(spaces.id, members.space))
+      .where(
+        and(
+          eq(members.userId, userId),
+          isNull(members.leftAt),
+          or(sql`${spaceIds}::uuid[] is null`, matchesAny(members.space, spaceIds)),
+        ),
+      )
+      .orderBy(asc(spaces.id))
+      .for('no key update', { of: spaces })
+      .prepare('lock_member_spaces'),
     listUserSpaces: connection
-      .select({ ...getTableColumns(spaces), role: members.role, leftAt: members.leftAt })
+      .select({ ...getTableColumns(spaces), role: members.role, leftAt: members.leftAt, isTagKnown: exists(matchingCommits).mapWith(Boolean) })
       .from(members)
       .innerJoin(spaces, eq(spaces.id, members.space))
       .where(eq(members.userId, userId))
@@ -38,11 +61,6 @@ export function prepareSpaceStatements(connection: Connection) {
       .select(sql`select * from ${updatedSpaces}`)
       .onConflictDoNothing()
       .prepare('save_commits'),
-    listKnownCommits: connection
-      .select({ space: spaceCommits.space })
-      .from(spaceCommits)
-      .where(sql`(${spaceCommits.space}, ${spaceCommits.tag}) in (select id, tag from ${incomingCommits})`)
-      .prepare('list_known_commits'),
     listMemberships: connection
       .select()
       .from(members)

@@ -6,18 +6,23 @@ import { prepareSpaceStatements } from './statements';
 export type Space = typeof spaces.$inferSelect;
 export type Membership = typeof members.$inferSelect;
 
+type UserSpace = Space & Pick<Membership, 'role' | 'leftAt'> & { isTagKnown: boolean };
+
 export interface SpaceStore {
   /** Returns false if `id` was ever used. */
   insertSpace(id: string): Promise<boolean>;
   listSpaces(ids: readonly string[]): Promise<Space[]>;
-  /** The spaces of the user's current and former memberships, in id order. */
-  listUserSpaces(userId: string): Promise<(Space & Pick<Membership, 'role' | 'leftAt'>)[]>;
+  /**
+   * The spaces of the user's current and former memberships, in id order.
+   * `isTagKnown` says whether a space's commit history holds its tag in `tagBySpace`.
+   */
+  listUserSpaces(userId: string, tagBySpace: Record<string, number>): Promise<UserSpace[]>;
   /** Locks in id order, until the transaction ends. */
   lockSpaces(ids: readonly string[]): Promise<Space[]>;
+  /** Like `lockSpaces`, for those of `ids` that the user belongs to; without `ids`, for all of the user's spaces. */
+  lockMemberSpaces(userId: string, ids?: readonly string[]): Promise<Space[]>;
   /** Stores each space's new version and tag, and adds the tag to its commit history. */
   saveCommits(commits: readonly Pick<Space, 'id' | 'version' | 'tag'>[]): Promise<void>;
-  /** The ids of the spaces whose commit history holds the given tag. */
-  listIdsWithCommit(commits: readonly Pick<Space, 'id' | 'tag'>[]): Promise<string[]>;
   /** The user's current and former memberships. */
   listMemberships(userId: string): Promise<Membership[]>;
   /** Current and former members, in joining order. */
@@ -33,17 +38,14 @@ export function createSpaceStore(connection: Connection): SpaceStore {
       return inserted.length > 0;
     },
     listSpaces: (spaceIds) => statements.listSpaces.execute({ spaceIds }),
-    listUserSpaces: (userId) => statements.listUserSpaces.execute({ userId }),
+    listUserSpaces: (userId, tagBySpace) => statements.listUserSpaces.execute({ userId, tagBySpaceJson: JSON.stringify(tagBySpace) }),
     lockSpaces: (spaceIds) => statements.lockSpaces.execute({ spaceIds }),
+    lockMemberSpaces: (userId, spaceIds) => statements.lockMemberSpaces.execute({ userId, spaceIds }),
     async saveCommits(commits) {
       await statements.saveCommits.execute({
         commitsJson: JSON.stringify(commits),
         spaceIds: commits.map(({ id }) => id),
       });
-    },
-    async listIdsWithCommit(commits) {
-      const rows = await statements.listKnownCommits.execute({ commitsJson: JSON.stringify(commits) });
-      return rows.map(({ space }) => space);
     },
     listMemberships: (userId) => statements.listMemberships.execute({ userId }),
     async listMembers(spaceIds) {

@@ -11,21 +11,6 @@ interface CursorComparison extends Pick<PullReply, 'removed' | 'diverged' | 'sus
   memberSpaces: (Space & { isOwner: boolean })[];
 }
 
-/** The ids of the `spaces` that never had the tag which `cursor` holds for them. */
-async function listIdsWithUnknownTag(
-  stores: Stores,
-  spaces: readonly Space[],
-  cursor: Cursor,
-): Promise<string[]> {
-  const earlierCommits = spaces.flatMap(({ id, tag }) => {
-    const entry = cursor.get(id);
-    return entry && entry.tag !== tag ? [{ id, tag: entry.tag }] : [];
-  });
-  if (earlierCommits.length === 0) return [];
-  const knownIds = await stores.spaces.listIdsWithCommit(earlierCommits);
-  return earlierCommits.map(({ id }) => id).filter((id) => !knownIds.includes(id));
-}
-
 /**
  * Compares the cursor `since` with the user's spaces. A signed cursor names only states that this
  * database once had, so an unknown commit or membership proves that it was restored from a backup.
@@ -36,7 +21,8 @@ export async function compareCursor(
   since: string,
 ): Promise<CursorComparison> {
   const cursor = decodeCursor(since);
-  const userSpaces = await stores.spaces.listUserSpaces(userId);
+  const tagBySpace = Object.fromEntries([...cursor].map(([id, { tag }]) => [id, tag]));
+  const userSpaces = await stores.spaces.listUserSpaces(userId, tagBySpace);
   const userSpaceById = new Map(userSpaces.map((space) => [space.id, space]));
   const memberSpaces = userSpaces
     .filter(({ leftAt }) => !leftAt)
@@ -47,6 +33,9 @@ export async function compareCursor(
   if (since !== '' && !isCursorSigned(since, signingKey))
     throw new AppError('invalid', 'since: the cursor was not issued to this user');
 
+  const unknownTagIds = memberSpaces
+    .filter(({ id, tag, isTagKnown }) => cursor.has(id) && tagBySpace[id] !== tag && !isTagKnown)
+    .map(({ id }) => id);
   const nonMemberIds = [...cursor.keys()].filter((id) => !userSpaceById.has(id));
   const existingSpaces = nonMemberIds.length > 0 ? await stores.spaces.listSpaces(nonMemberIds) : [];
   const missingOwnedIds = nonMemberIds.filter(
@@ -57,7 +46,7 @@ export async function compareCursor(
     signingKey,
     memberSpaces,
     removed: [...cursor.keys()].filter((id) => userSpaceById.get(id)?.leftAt),
-    diverged: [...(await listIdsWithUnknownTag(stores, memberSpaces, cursor)), ...missingOwnedIds],
+    diverged: [...unknownTagIds, ...missingOwnedIds],
     suspended: nonMemberIds.filter((id) => !missingOwnedIds.includes(id)),
   };
 }

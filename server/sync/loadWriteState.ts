@@ -20,20 +20,19 @@ export interface WriteState {
   context: WriteContext;
 }
 
-/** Locks the user's spaces that `isNeeded` selects, and returns the roles as read under those locks. */
-async function lockMemberSpaces(
+/** Locks the user's spaces in `spaceIds`, or all without it, and returns the roles as read under those locks. */
+async function lockSpacesAndReadRoles(
   stores: Stores,
   userId: string,
-  isNeeded: (spaceId: string) => boolean,
+  spaceIds: readonly string[] | undefined,
 ): Promise<Pick<WriteState, 'lockedSpaces'> & Pick<WorkingSet, 'roles'>> {
-  const lockedSpaces = new Map<string, Space>();
+  // Repeats only if the user joins a space between the two statements.
   for (;;) {
+    const spaces = await stores.spaces.lockMemberSpaces(userId, spaceIds);
+    const lockedSpaces = new Map(spaces.map((space) => [space.id, space]));
     const roles = await listActiveRoles(stores, userId);
-    const unlockedIds = [...roles.keys()].filter(
-      (spaceId) => isNeeded(spaceId) && !lockedSpaces.has(spaceId),
-    );
-    if (unlockedIds.length === 0) return { roles, lockedSpaces };
-    for (const space of await stores.spaces.lockSpaces(unlockedIds)) lockedSpaces.set(space.id, space);
+    const neededIds = spaceIds?.filter((spaceId) => roles.has(spaceId)) ?? [...roles.keys()];
+    if (neededIds.every((spaceId) => lockedSpaces.has(spaceId))) return { roles, lockedSpaces };
   }
 }
 
@@ -56,15 +55,15 @@ export async function loadWriteState(
   mutations: readonly Mutation[],
   now: number,
 ): Promise<WriteState> {
-  const targetSpaceIds = new Set(mutations.map(({ space }) => space));
+  const targetSpaceIds = listUnique(mutations.map(({ space }) => space));
   const relatedIds = mutations.flatMap(listRelatedIds);
   const changesPet = mutations.some(({ type }) => type === 'pet');
   // The pet limit and projections read across spaces.
   const needsAllSpaces = changesPet || relatedIds.length > 0;
-  const { roles, lockedSpaces } = await lockMemberSpaces(
+  const { roles, lockedSpaces } = await lockSpacesAndReadRoles(
     stores,
     user.id,
-    (spaceId) => needsAllSpaces || targetSpaceIds.has(spaceId),
+    needsAllSpaces ? undefined : targetSpaceIds,
   );
 
   const spaceIds = [...lockedSpaces.keys()];
@@ -75,7 +74,7 @@ export async function loadWriteState(
   if (changesPet) rows.push(...(await stores.rows.findRootRows(spaceIds)));
   const rowByKey = new Map(rows.map((row) => [getRowKey(row.space, row.id), row]));
 
-  const usedSpaces = changesPet ? await stores.spaces.listSpaces([...targetSpaceIds]) : [];
+  const usedSpaces = changesPet ? await stores.spaces.listSpaces(targetSpaceIds) : [];
   const foreignKeys = mutations.flatMap((mutation) => listForeignMediaKeys(mutation, user.id));
   const readableKeys =
     foreignKeys.length > 0 ? await stores.media.listKeysVisibleTo(user.id, foreignKeys) : [];

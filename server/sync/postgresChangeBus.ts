@@ -8,7 +8,7 @@ import type { PostgresDatabase } from '../db/postgres';
 import { createLocalChangeBus, type ChangeBus } from './changeBus';
 
 const CHANNEL = 'space_changed';
-const COALESCING_DELAY_MS = 10;
+const COALESCING_DELAY_MS = 50;
 const RETRY_DELAY_MS = SECOND_MS;
 /** A NOTIFY payload holds fewer than 8,000 bytes. */
 const MAX_IDS_PER_NOTIFICATION = 200;

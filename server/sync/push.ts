@@ -17,27 +17,26 @@ export async function pushMutations(
   const errors = new Map<Mutation, ErrorBody>();
   const changedSpaceIds = await server.database.transaction(async (stores) => {
     const state = await loadWriteState(stores, user, mutations, server.getTime());
-    const replayedIds = new Set(
-      await stores.rows.listAcceptedIds(
+    // One statement both detects replays and records the ids. Those of refused mutations are deleted below.
+    const unappliedIds = new Set(
+      await stores.rows.insertAcceptedIds(
         user.id,
         mutations.map(({ id }) => id),
       ),
     );
-    const acceptedIds = new Set<string>();
     const changes = state.stored.fork();
     for (const group of groupBy(mutations, (mutation) => mutation.group ?? mutation).values()) {
-      const unseen = group.filter(({ id }) => !replayedIds.has(id) && !acceptedIds.has(id));
+      const unseen = group.filter(({ id }) => unappliedIds.has(id));
       const error = changes.tryChange((fork) => {
         for (const mutation of unseen) applyMutation(fork, mutation, state.context);
       });
       for (const mutation of unseen) {
         if (error) errors.set(mutation, error);
-        else acceptedIds.add(mutation.id);
+        else unappliedIds.delete(mutation.id);
       }
     }
-    if (acceptedIds.size === 0) return [];
-    await stores.rows.insertAcceptedIds(user.id, [...acceptedIds]);
-    return saveChanges(stores, state, changes);
+    if (unappliedIds.size > 0) await stores.rows.deleteAcceptedIds(user.id, [...unappliedIds]);
+    return changes.changedRows.size > 0 ? saveChanges(stores, state, changes) : [];
   });
   server.changes.publish(changedSpaceIds);
   return mutations.map((mutation) => ({

@@ -3,8 +3,6 @@ import { matchesAny, UNNAMED_STATEMENT, type Connection } from '../db/connection
 import { acceptedMutations, syncRows } from '../db/schema/sync';
 
 const { space, id, type, version, data, stamps } = syncRows;
-const userId = sql.placeholder('userId');
-const mutationIds = sql.placeholder('mutationIds');
 
 export function selectRows(connection: Connection) {
   return connection.select({ space, id, type, version, data, stamps }).from(syncRows);
@@ -50,15 +48,11 @@ export function prepareRowStatements(connection: Connection) {
         },
       })
       .prepare('put_rows'),
-    listAcceptedIds: connection
-      .select({ id: acceptedMutations.id })
-      .from(acceptedMutations)
-      .where(and(eq(acceptedMutations.userId, userId), matchesAny(acceptedMutations.id, mutationIds)))
-      .prepare(UNNAMED_STATEMENT),
     insertAcceptedIds: connection
       .insert(acceptedMutations)
-      .select(sql`select ${userId}, unnest(${mutationIds}::text[])`)
+      .select(sql`select ${sql.placeholder('userId')}, unnest(${sql.placeholder('mutationIds')}::text[])`)
       .onConflictDoNothing()
+      .returning({ id: acceptedMutations.id })
       .prepare('insert_accepted_ids'),
   };
 }

@@ -2,7 +2,7 @@ import type { SyncRow } from '@pawmanac/core/sync/protocol';
 import { and, asc, eq, sql } from 'drizzle-orm';
 import { getOnlyRow, matchesAny, type Connection } from '../db/connection';
 import { media } from '../db/schema/media';
-import { syncRows } from '../db/schema/sync';
+import { acceptedMutations, syncRows } from '../db/schema/sync';
 import { prepareRowStatements, selectRows } from './statements';
 
 type SerializedPage = {
@@ -30,8 +30,9 @@ export interface RowStore {
   putRows(rows: readonly SyncRow[], now: Date): Promise<void>;
   /** The subset of `keys` for which no file is stored. */
   listMissingMediaKeys(keys: readonly string[]): Promise<string[]>;
-  listAcceptedIds(userId: string, mutationIds: readonly string[]): Promise<string[]>;
-  insertAcceptedIds(userId: string, mutationIds: readonly string[]): Promise<void>;
+  /** Returns the `mutationIds` that were not stored before. */
+  insertAcceptedIds(userId: string, mutationIds: readonly string[]): Promise<string[]>;
+  deleteAcceptedIds(userId: string, mutationIds: readonly string[]): Promise<void>;
 }
 
 const { space, id, type, data } = syncRows;
@@ -69,12 +70,14 @@ export function createRowStore(connection: Connection): RowStore {
       const storedKeys = new Set(files.map(({ key }) => key));
       return keys.filter((key) => !storedKeys.has(key));
     },
-    async listAcceptedIds(userId, mutationIds) {
-      const rows = await statements.listAcceptedIds.execute({ userId, mutationIds });
+    async insertAcceptedIds(userId, mutationIds) {
+      const rows = await statements.insertAcceptedIds.execute({ userId, mutationIds });
       return rows.map((row) => row.id);
     },
-    async insertAcceptedIds(userId, mutationIds) {
-      await statements.insertAcceptedIds.execute({ userId, mutationIds });
+    async deleteAcceptedIds(userId, mutationIds) {
+      await connection
+        .delete(acceptedMutations)
+        .where(and(eq(acceptedMutations.userId, userId), matchesAny(acceptedMutations.id, mutationIds)));
     },
   };
 }

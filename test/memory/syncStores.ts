@@ -15,23 +15,27 @@ export function createSpaceStore(tables: Tables): SpaceStore {
     insertSpace: async (id) =>
       tables.insertRow('spaces', id, { id, version: 0, tag: 0, signingKey: randomUUID() }),
     listSpaces,
-    listUserSpaces: async (userId) =>
+    listUserSpaces: async (userId, tagBySpace) =>
       tables
         .listRows('members')
         .filter((member) => member.userId === userId)
-        .map(({ space, role, leftAt }) => ({ ...tables.getTable('spaces').get(space), role, leftAt }))
+        .map(({ space, role, leftAt }) => ({ ...tables.getTable('spaces').get(space), role, leftAt, isTagKnown: tables.getTable('spaceCommits').has(`${space}/${tagBySpace[space]}`) }))
         .sort((left, right) => compareStrings(left.id, right.id)),
     lockSpaces: listSpaces,
+    lockMemberSpaces: (userId, ids) =>
+      listSpaces(
+        tables
+          .listRows('members')
+          .filter((member) => member.userId === userId && !member.leftAt)
+          .map(({ space }) => space)
+          .filter((space) => !ids || ids.includes(space)),
+      ),
     async saveCommits(commits) {
       for (const commit of commits) {
         tables.updateRow('spaces', commit.id, commit);
         tables.insertRow('spaceCommits', `${commit.id}/${commit.tag}`, commit);
       }
     },
-    listIdsWithCommit: async (commits) =>
-      commits
-        .filter(({ id, tag }) => tables.getTable('spaceCommits').has(`${id}/${tag}`))
-        .map(({ id }) => id),
     listMemberships: async (userId) =>
       tables.listRows('members').filter((member) => member.userId === userId),
     listMembers: async (spaceIds) =>
@@ -82,9 +86,9 @@ export function createRowStore(tables: Tables): RowStore {
       }
     },
     listMissingMediaKeys: async (keys) => keys.filter((key) => !tables.getTable('media').has(key)),
-    listAcceptedIds: async (userId, ids) =>
-      ids.filter((id) => tables.getTable('acceptedMutations').has(`${userId}/${id}`)),
     insertAcceptedIds: async (userId, ids) =>
-      ids.forEach((id) => tables.insertRow('acceptedMutations', `${userId}/${id}`, { userId, id })),
+      ids.filter((id) => tables.insertRow('acceptedMutations', `${userId}/${id}`, { userId, id })),
+    deleteAcceptedIds: async (userId, ids) =>
+      ids.forEach((id) => tables.getTable('acceptedMutations').delete(`${userId}/${id}`)),
   };
 }
