@@ -79,19 +79,19 @@ async function runInTransaction<Result>(
   run: (context: ClientContext) => Promise<Result>,
   config?: PgTransactionConfig,
 ): Promise<Result> {
-    const client = await pool.connect();
-    const context = contextByClient.get(client) ?? createClientContext(client);
-    contextByClient.set(client, context);
-    let isBroken = false;
-    try {
-      // `context` sends every statement through `client`, and so inside this transaction.
-      return await context.connection.transaction(() => run(context), config);
-    } catch (error) {
-      isBroken = isTransientError(error);
-      throw error;
-    } finally {
-      client.release(isBroken);
-    }
+  const client = await pool.connect();
+  const context = contextByClient.get(client) ?? createClientContext(client);
+  contextByClient.set(client, context);
+  let isBroken = false;
+  try {
+    // `context` sends every statement through `client`, and so inside this transaction.
+    return await context.connection.transaction(() => run(context), config);
+  } catch (error) {
+    isBroken = isTransientError(error);
+    throw error;
+  } finally {
+    client.release(isBroken);
+  }
 }
 
 /** Connects to the server at `databaseUrl` and applies pending migrations. */

@@ -27,7 +27,10 @@ export function prepareSpaceStatements(connection: Connection) {
     .where(
       and(
         eq(spaceCommits.space, spaces.id),
-        eq(spaceCommits.tag, sql`(${sql.placeholder('tagBySpaceJson')}::jsonb ->> ${spaces.id}::text)::bigint`),
+        eq(
+          spaceCommits.tag,
+          sql`(${sql.placeholder('tagBySpaceJson')}::jsonb ->> ${spaces.id}::text)::bigint`,
+        ),
       ),
     );
 
@@ -49,7 +52,12 @@ export function prepareSpaceStatements(connection: Connection) {
       .for('no key update', { of: spaces })
       .prepare('lock_member_spaces'),
     listUserSpaces: connection
-      .select({ ...getTableColumns(spaces), role: members.role, leftAt: members.leftAt, isTagKnown: exists(matchingCommits).mapWith(Boolean) })
+      .select({
+        ...getTableColumns(spaces),
+        role: members.role,
+        leftAt: members.leftAt,
+        isTagKnown: exists(matchingCommits).mapWith(Boolean),
+      })
       .from(members)
       .innerJoin(spaces, eq(spaces.id, members.space))
       .where(eq(members.userId, userId))

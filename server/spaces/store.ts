@@ -38,7 +38,8 @@ export function createSpaceStore(connection: Connection): SpaceStore {
       return inserted.length > 0;
     },
     listSpaces: (spaceIds) => statements.listSpaces.execute({ spaceIds }),
-    listUserSpaces: (userId, tagBySpace) => statements.listUserSpaces.execute({ userId, tagBySpaceJson: JSON.stringify(tagBySpace) }),
+    listUserSpaces: (userId, tagBySpace) =>
+      statements.listUserSpaces.execute({ userId, tagBySpaceJson: JSON.stringify(tagBySpace) }),
     lockSpaces: (spaceIds) => statements.lockSpaces.execute({ spaceIds }),
     lockMemberSpaces: (userId, spaceIds) => statements.lockMemberSpaces.execute({ userId, spaceIds }),
     async saveCommits(commits) {

@@ -44,6 +44,16 @@ describe.each(BACKENDS)('GET /sync on %s', (backend) => {
     expect(JSON.stringify(await carer.pullPage())).not.toContain(owner.user.email);
   });
 
+  test('a waiting pull returns the pages that remain', async () => {
+    const { cursor } = await owner.pullPage('', '&limit=1');
+    expect((await owner.pullPage(cursor, '&wait=60')).rows).toHaveLength(3);
+  });
+
+  test('a wait that times out returns the same cursor', async () => {
+    const { cursor, members } = await owner.pullPage();
+    expect(await owner.pullPage(cursor, '&wait=0.01')).toMatchObject({ cursor, members, rows: [] });
+  });
+
   test('a waiting pull returns the next change', async () => {
     const waiting = owner.pullPage((await owner.pullPage()).cursor, '&wait=60');
     const record = await owner.createRecord(pet.id);

@@ -26,6 +26,15 @@ describe.each(BACKENDS)('POST /sync on %s', (backend) => {
     expect(await owner.listItems('/pets')).toMatchObject([{ name: 'Second' }]);
   });
 
+  test('a refused mutation can be retried under the same id', async () => {
+    const write = { ...buildRecordWrite(pet.id), id: randomUUID() };
+    await setCarer(server, pet.id, carer, { isRemoved: true });
+    expect(listOutcomes(await carer.pushWrites([write]))).toEqual(['not_found']);
+    await setCarer(server, pet.id, carer);
+    await carer.pushWrites([write]);
+    expect(await owner.listItems('/records')).toMatchObject([{ id: write.row }]);
+  });
+
   test('a bad mutation is refused alone', async () => {
     const results = await owner.pushWrites([
       buildRecordWrite(pet.id, { at: 'soon' }),

@@ -19,7 +19,12 @@ export function createSpaceStore(tables: Tables): SpaceStore {
       tables
         .listRows('members')
         .filter((member) => member.userId === userId)
-        .map(({ space, role, leftAt }) => ({ ...tables.getTable('spaces').get(space), role, leftAt, isTagKnown: tables.getTable('spaceCommits').has(`${space}/${tagBySpace[space]}`) }))
+        .map(({ space, role, leftAt }) => ({
+          ...tables.getTable('spaces').get(space),
+          role,
+          leftAt,
+          isTagKnown: tables.getTable('spaceCommits').has(`${space}/${tagBySpace[space]}`),
+        }))
         .sort((left, right) => compareStrings(left.id, right.id)),
     lockSpaces: listSpaces,
     lockMemberSpaces: (userId, ids) =>

@@ -33,7 +33,11 @@ test('any sequence of additions, edits and moves reads back the latest rows', as
   const rowArbitrary = fc
     .tuple(fc.nat(150), fc.string(), fc.constantFrom('2026-01', '2026-02'))
     .map(([id, text, month]) => buildRow(String(id), text, month));
-  const pageArbitrary = fc.uniqueArray(rowArbitrary, { selector: ({ id }) => id, maxLength: 90, size: 'max' });
+  const pageArbitrary = fc.uniqueArray(rowArbitrary, {
+    selector: ({ id }) => id,
+    maxLength: 90,
+    size: 'max',
+  });
 
   await fc.assert(
     fc.asyncProperty(fc.array(pageArbitrary, { maxLength: 6 }), async (pages) => {

@@ -26,7 +26,10 @@ type RowsStore<Mode extends IDBTransactionMode> = Pick<
 
 const MAX_UNMERGED_ADDITIONS = 32;
 
-async function editBucket(store: RowsStore<'readwrite'>, { key, deletedIds, additions }: BucketEdit): Promise<void> {
+async function editBucket(
+  store: RowsStore<'readwrite'>,
+  { key, deletedIds, additions }: BucketEdit,
+): Promise<void> {
   const additionsKey: AdditionsKey = [...key, 'additions'];
   const unmerged: Bucket = new Map([...((await store.get(additionsKey)) ?? []), ...additions]);
   if (deletedIds.length === 0 && unmerged.size <= MAX_UNMERGED_ADDITIONS) {
@@ -35,7 +38,10 @@ async function editBucket(store: RowsStore<'readwrite'>, { key, deletedIds, addi
   }
   const bucket: Bucket = new Map([...((await store.get(key)) ?? []), ...unmerged]);
   for (const id of deletedIds) if (!additions.has(id)) bucket.delete(id);
-  await Promise.all([store.delete(additionsKey), bucket.size > 0 ? store.put(bucket, key) : store.delete(key)]);
+  await Promise.all([
+    store.delete(additionsKey),
+    bucket.size > 0 ? store.put(bucket, key) : store.delete(key),
+  ]);
 }
 
 async function deleteSpaces(store: RowsStore<'readwrite'>, spaceIds: readonly string[]): Promise<void> {
@@ -74,7 +80,11 @@ export class RowBuckets {
   private listBucketEdits({ rows = [], replacedRows = [] }: StorageChange): BucketEdit[] {
     const editByBucket = new Map<string, BucketEdit>();
     function getEdit(month: string, space: string): BucketEdit {
-      const edit = editByBucket.get(month + space) ?? { key: [month, space], deletedIds: [], additions: new Map() };
+      const edit = editByBucket.get(month + space) ?? {
+        key: [month, space],
+        deletedIds: [],
+        additions: new Map(),
+      };
       editByBucket.set(month + space, edit);
       return edit;
     }
