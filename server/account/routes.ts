@@ -9,6 +9,7 @@ import { Router } from 'express';
 import { CHANGE_EMAIL_PURPOSE, DELETE_ACCOUNT_PURPOSE } from '../auth/codeMail';
 import { consumeCode, sendCode } from '../auth/codes';
 import type { ServerContext } from '../context';
+import { changeSpaces } from '../spaces/commit';
 import { changeEmail } from './changeEmail';
 import { deleteAccount } from './deleteAccount';
 
@@ -16,9 +17,8 @@ export function createAccountRouter(context: ServerContext): Router {
   return Router()
     .post('/auth/sign-out-others', async (_request, response) => {
       const { user, tokenHash } = response.locals;
-      await context.database.stores.account.deleteOtherTokens(user.id, tokenHash);
-      // Ends the other devices' waiting pulls, which then fail with 401.
-      context.changes.publish([user.id]);
+      // The new commit ends the other devices' waiting pulls, which then fail with 401.
+      await changeSpaces(context, [user.id], ({ account }) => account.deleteOtherTokens(user.id, tokenHash));
       response.status(204).end();
     })
     .post('/me/email/code', async (request, response) => {

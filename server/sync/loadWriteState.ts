@@ -67,10 +67,7 @@ export async function loadWriteState(
   );
 
   const spaceIds = [...lockedSpaces.keys()];
-  const rows = await stores.rows.findRows(
-    spaceIds,
-    listUnique([...mutations.map(({ row }) => row), ...relatedIds]),
-  );
+  const rows = await stores.rows.findRows(spaceIds, [...mutations.map(({ row }) => row), ...relatedIds]);
   if (changesPet) rows.push(...(await stores.rows.findRootRows(spaceIds)));
   const rowByKey = new Map(rows.map((row) => [getRowKey(row.space, row.id), row]));
 

@@ -1,4 +1,3 @@
-import type { User } from '@pawmanac/core/accounts/user';
 import type { PullReply } from '@pawmanac/core/sync/protocol';
 import { createTokenError } from '../auth/authenticate';
 import type { ServerContext } from '../context';
@@ -7,6 +6,7 @@ import { compareCursor } from './compareCursor';
 import { decodeCursor, encodeCursor, type Cursor } from './cursor';
 
 interface PullRequest {
+  userId: string;
   tokenHash: string;
   since: string;
   limit: number;
@@ -15,22 +15,16 @@ interface PullRequest {
 /** A reply whose rows are already serialized. */
 export type Page = Omit<PullReply, 'rows' | 'serverTime'> & { rowFragments: string[] };
 
-/** Read again after authentication: the token can end, and the user can change, while a pull waits. */
-async function readTokenUser(stores: Stores, tokenHash: string): Promise<User> {
-  const user = (await stores.auth.findToken(tokenHash))?.user;
-  if (!user) throw await createTokenError(stores, tokenHash);
-  return user;
-}
-
 /** True if `since` holds exactly the user's spaces, each at its latest commit. Reads no rows, so it needs no snapshot. */
-async function isCursorCurrent(stores: Stores, { tokenHash, since }: PullRequest): Promise<boolean> {
-  const user = await readTokenUser(stores, tokenHash);
-  const { memberSpaces, signingKey } = await compareCursor(stores, user.id, since);
+async function isCursorCurrent(stores: Stores, { userId, since }: PullRequest): Promise<boolean> {
+  const { memberSpaces, signingKey } = await compareCursor(stores, userId, since);
   return since === encodeCursor(new Map(memberSpaces.map((space) => [space.id, space])), signingKey);
 }
 
 async function readPage(stores: Stores, { tokenHash, since, limit }: PullRequest): Promise<Page> {
-  const user = await readTokenUser(stores, tokenHash);
+  // Read under the snapshot: the token can end, and the user can change, while a pull waits.
+  const user = (await stores.auth.findToken(tokenHash))?.user;
+  if (!user) throw await createTokenError(stores, tokenHash);
   const {
     cursor: previous,
     signingKey,

@@ -44,7 +44,7 @@ export function createSyncRouter(context: ServerContext): Router {
       response.on('close', () => disconnect.abort());
       const page = await pullPage(
         context,
-        { tokenHash: response.locals.tokenHash, since, limit },
+        { userId: response.locals.user.id, tokenHash: response.locals.tokenHash, since, limit },
         wait * SECOND_MS,
         disconnect.signal,
       );

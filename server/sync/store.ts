@@ -1,9 +1,9 @@
+import { listUnique } from '@pawmanac/core/collections';
 import type { SyncRow } from '@pawmanac/core/sync/protocol';
-import { and, asc, eq, sql } from 'drizzle-orm';
-import { getOnlyRow, matchesAny, type Connection } from '../db/connection';
+import { and, asc, count, eq, gt, sql } from 'drizzle-orm';
+import { getOnlyRow, matchesAny, UNNAMED_STATEMENT, type Connection } from '../db/connection';
 import { media } from '../db/schema/media';
 import { acceptedMutations, syncRows } from '../db/schema/sync';
-import { prepareRowStatements, selectRows } from './statements';
 
 type SerializedPage = {
   /** Comma-separated JSON rows. PostgreSQL serializes them, so that Node parses nothing. */
@@ -35,12 +35,81 @@ export interface RowStore {
   deleteAcceptedIds(userId: string, mutationIds: readonly string[]): Promise<void>;
 }
 
-const { space, id, type, data } = syncRows;
+const { space, id, type, version, data, stamps } = syncRows;
+
+function selectRows(connection: Connection) {
+  return connection.select({ space, id, type, version, data, stamps }).from(syncRows);
+}
+
+/** The statements of every push and pull. Building one costs Node more than running it. */
+function prepareStatements(connection: Connection) {
+  const page = selectRows(connection)
+    .where(and(eq(space, sql.placeholder('spaceId')), gt(version, sql.placeholder('afterVersion'))))
+    .orderBy(asc(version))
+    .limit(sql.placeholder('limit'))
+    .as('page');
+  // The limit forces one primary key probe for each pair. With stale statistics the planner would scan whole spaces.
+  const match = selectRows(connection)
+    .where(and(eq(space, sql`space_id`), eq(id, sql`row_id`)))
+    .limit(1)
+    .as('match');
+
+  return {
+    findRows: connection
+      .select({ row: sql<SyncRow>`row_to_json(match)` })
+      .from(
+        sql`unnest(${sql.placeholder('spaceIds')}::uuid[]) as space_id
+          cross join unnest(${sql.placeholder('ids')}::uuid[]) as row_id`,
+      )
+      .crossJoinLateral(match)
+      .prepare(UNNAMED_STATEMENT),
+    readPage: connection
+      .select({
+        json: sql<string>`coalesce(string_agg(row_to_json(page)::text, ','), '')`,
+        rowCount: count(),
+        lastVersion: sql<number>`coalesce(max(${page.version}), 0)`,
+      })
+      .from(page)
+      .prepare(UNNAMED_STATEMENT),
+    putRows: connection
+      .insert(syncRows)
+      .select(
+        sql`select space, id, type, version, data, stamps,
+          case when data @> '{"deleted": true}' and not data @> '{"purged": true}'
+            then ${sql.placeholder('now')}::timestamptz end
+        from jsonb_to_recordset(${sql.placeholder('rowsJson')})
+          as incoming(space uuid, id uuid, type text, version integer, data jsonb, stamps jsonb)`,
+      )
+      .onConflictDoUpdate({
+        target: [space, id],
+        set: {
+          version: sql`excluded.version`,
+          data: sql`excluded.data`,
+          stamps: sql`excluded.stamps`,
+          deletedAt: sql`case when excluded.deleted_at is not null
+            then coalesce(${syncRows.deletedAt}, excluded.deleted_at) end`,
+        },
+      })
+      .prepare('put_rows'),
+    insertAcceptedIds: connection
+      .insert(acceptedMutations)
+      .select(sql`select ${sql.placeholder('userId')}, unnest(${sql.placeholder('mutationIds')}::text[])`)
+      .onConflictDoNothing()
+      .returning({ id: acceptedMutations.id })
+      .prepare('insert_accepted_ids'),
+  };
+}
 
 export function createRowStore(connection: Connection): RowStore {
-  const statements = prepareRowStatements(connection);
+  const statements = prepareStatements(connection);
   return {
-    findRows: (spaceIds, ids) => statements.findRows.execute({ spaceIds, ids }),
+    async findRows(spaceIds, ids) {
+      const matches = await statements.findRows.execute({
+        spaceIds: listUnique(spaceIds),
+        ids: listUnique(ids),
+      });
+      return matches.map(({ row }) => row);
+    },
     findRootRows: (spaceIds) =>
       selectRows(connection).where(
         sql`(${space}, ${id}) in (select root, root from unnest(${sql.param(spaceIds)}::uuid[]) as root)`,
