@@ -70,9 +70,9 @@ describe.each(BACKENDS)('POST /sync on %s', (backend) => {
   });
 
   test('a pet cannot take an id that is in use', async () => {
-    const stranger = await createAccount(server);
+    const nonMember = await createAccount(server);
     expect(
-      listOutcomes(await stranger.pushWrites([buildPetWrite({}, pet.id), buildPetWrite({}, owner.user.id)])),
+      listOutcomes(await nonMember.pushWrites([buildPetWrite({}, pet.id), buildPetWrite({}, owner.user.id)])),
     ).toEqual(['not_found', 'not_found']);
   });
 
