@@ -5,6 +5,7 @@ import { useMemo, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OverlayProvider } from '@/components/overlays/OverlayProvider';
 import { TabBar } from '@/components/shell/TabBar';
+import { TabScene } from '@/components/shell/TabScene';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { Slot } from '@/components/ui/Slot';
 import { useTheme } from '@/hooks/useTheme';
@@ -27,7 +28,7 @@ function MainTabs(): ReactNode {
         <TabBar tabs={MAIN_TABS} activeIndex={state.index} onSelect={(name) => navigation.navigate(name)} />
       )}
       // The key remounts each tab on a language change, which discards memoized dates and numbers.
-      screenLayout={({ children }) => <ErrorBoundary key={i18n.language}>{children}</ErrorBoundary>}
+      screenLayout={({ children }) => <TabScene><ErrorBoundary key={i18n.language}>{children}</ErrorBoundary></TabScene>}
     >
       {MAIN_TABS.map(({ name, component }) => (
         <Tabs.Screen key={name} name={name} component={component} />

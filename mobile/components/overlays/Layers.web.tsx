@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { Modal } from 'react-native';
 import type { ModalLayerProps } from './layerContract';
@@ -8,6 +8,14 @@ const TOP_LAYER_STYLE = { position: 'fixed', top: 0, left: 0, right: 0, zIndex: 
 
 /** `Modal` traps the focus and handles the Escape key. */
 export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps): ReactNode {
+  // `Modal` reads the opener in an effect, by which time a field with `autoFocus` has the focus.
+  const [opener] = useState(() => document.activeElement);
+  useEffect(
+    () => () => {
+      if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
+    },
+    [opener],
+  );
   return (
     <Modal transparent aria-label={label} onRequestClose={onRequestClose}>
       {children}

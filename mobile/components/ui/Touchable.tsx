@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { getSpaceKeyProps } from './spaceKey';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-label'> {
   /** Required, so that no control is nameless to a screen reader. */
@@ -17,6 +18,7 @@ export function Touchable({
   return (
     <Pressable
       {...pressableProps}
+      {...getSpaceKeyProps(role)}
       role={role}
       aria-label={label}
       disabled={disabled}
