@@ -6,52 +6,42 @@ import { ROW_GAP, SPACING } from '@/constants/tokens';
 import { useToday } from '@/hooks/useClock';
 import { useEntities } from '@/hooks/useEntities';
 import { useFeatures } from '@/hooks/useFeatures';
-import { useOverlays } from '@/hooks/useOverlays';
 import { sortByOrder, type ScreenProps } from '@/lib/features';
+import { joinDetails } from '@/lib/format';
 import { describePet, formatPetAge } from '@/lib/pets/display';
+import { TabScene } from '../shell/TabScene';
 import { StackPage } from '../ui/Page';
-import { RoundButton } from '../ui/RoundButton';
 import { Segments } from '../ui/Segments';
 import { Slot } from '../ui/Slot';
-import { Tag } from '../ui/Tag';
+import { Typography } from '../ui/Typography';
+import { EditPetButton } from './EditPetButton';
 import { MissingPetView } from './MissingPetView';
 
 const Tabs = createBottomTabNavigator();
 
 export function PetDetailView({ route }: ScreenProps<'PetDetail'>): ReactNode {
   const { t } = useTranslation();
-  const { openSheet } = useOverlays();
   const today = useToday();
   const [pet] = useEntities('pet', route.params.petId);
   const tabs = sortByOrder(useFeatures().flatMap(({ petTabs = [] }) => petTabs));
   if (!pet) return <MissingPetView />;
-  const age = formatPetAge(pet, today);
   const tabOptions = tabs.map(({ name, labelKey }) => ({ value: name, label: t(labelKey) }));
 
   return (
     <StackPage
       title={pet.name}
+      avatar={<EditPetButton pet={pet} />}
       details={
-        <>
-          <Tag label={describePet(pet)} />
-          {age ? <Tag label={age} /> : null}
-        </>
+        <Typography variant="small" color="onHero" numberOfLines={2} style={styles.details}>
+          {joinDetails([describePet(pet), formatPetAge(pet, today)])}
+        </Typography>
       }
-      actions={
-        <>
-          <Slot name="petHeaderActions" props={{ pet }} />
-          <RoundButton
-            variant="hero"
-            icon="pencil"
-            label={t('pets.edit')}
-            onPress={() => openSheet('pet', { pet })}
-          />
-        </>
-      }
+      actions={<Slot name="petHeaderActions" props={{ pet }} />}
     >
       <Tabs.Navigator
         backBehavior="none"
         screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         tabBar={({ state, navigation }) => (
           <View style={styles.tabBar}>
             <Segments
@@ -74,4 +64,7 @@ export function PetDetailView({ route }: ScreenProps<'PetDetail'>): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ tabBar: { paddingTop: ROW_GAP, paddingHorizontal: SPACING.md } });
+const styles = StyleSheet.create({
+  details: { flexShrink: 1 },
+  tabBar: { paddingTop: ROW_GAP, paddingHorizontal: SPACING.md },
+});

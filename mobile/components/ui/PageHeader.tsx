@@ -11,12 +11,14 @@ import { Typography } from './Typography';
 export interface PageHeaderProps {
   title: string;
   leading: ReactNode;
+  /** Between `leading` and the title. */
+  avatar?: ReactNode;
   /** Tags under the title. */
   details?: ReactNode;
   actions?: ReactNode;
 }
 
-export function PageHeader({ title, leading, details, actions }: PageHeaderProps): ReactNode {
+export function PageHeader({ title, leading, avatar, details, actions }: PageHeaderProps): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
@@ -27,6 +29,7 @@ export function PageHeader({ title, leading, details, actions }: PageHeaderProps
       </Decoration>
       <Row style={styles.content}>
         {leading}
+        {avatar}
         <Column gap={SPACING.xxs} isFlexible>
           <Typography role="heading" variant="heading" color="onHero" numberOfLines={2}>
             {title}
