@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCollapsedItems } from '@/hooks/useCollapsedItems';
 import { Chip, ChipGroup, type Option } from '../ui/Chip';
 import { Segments } from '../ui/Segments';
 import { Field, type BoundFieldProps } from './Field';
@@ -27,6 +29,8 @@ interface ChipFieldProps<Values extends FieldValues, Value> extends ChoiceFieldP
   /** `optional` clears to null on a second tap; `multiple` holds an array. */
   selection?: 'single' | 'optional' | 'multiple';
   onSelect?: (value: Value) => void;
+  /** Shows only the first and the selected options of a long list until it is expanded. */
+  isCollapsible?: boolean;
   /** Extra chips after the options. */
   children?: ReactNode;
 }
@@ -39,10 +43,18 @@ export function ChipField<Values extends FieldValues, Value>({
   options,
   selection = 'single',
   onSelect,
+  isCollapsible,
   children,
 }: ChipFieldProps<Values, Value>): ReactNode {
+  const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const selectedValues: Value[] = selection === 'multiple' ? field.value : [field.value];
+  // A chip that was selected initially stays visible after it is deselected.
+  const [initialValues] = useState(selectedValues);
+  const { visibleItems, hiddenCount, expandItems } = useCollapsedItems(
+    options,
+    ({ value }) => !isCollapsible || selectedValues.includes(value) || initialValues.includes(value),
+  );
 
   function toggleValue(value: Value): void {
     const wasSelected = selectedValues.includes(value);
@@ -57,7 +69,7 @@ export function ChipField<Values extends FieldValues, Value>({
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       <ChipGroup label={label} role={selection === 'single' ? 'radiogroup' : 'group'}>
-        {options.map((option) => (
+        {visibleItems.map((option) => (
           <Chip
             key={String(option.value)}
             {...option}
@@ -66,6 +78,9 @@ export function ChipField<Values extends FieldValues, Value>({
             onPress={() => toggleValue(option.value)}
           />
         ))}
+        {hiddenCount > 0 && (
+          <Chip icon="dots-horizontal" label={t('actions.showMore', { hiddenCount })} onPress={expandItems} />
+        )}
         {children}
       </ChipGroup>
     </Field>

@@ -40,13 +40,19 @@ export function Field({ label, hint, error, children }: FieldProps): ReactNode {
   );
 }
 
-/** Short fields side by side; they stack when the sheet is too narrow. */
-export function FieldPair({ children }: { children: ReactNode }): ReactNode {
+/** Short fields side by side. They stack in a narrow sheet, unless `isCompact` says that they fit. */
+export function FieldPair({ isCompact, children }: { isCompact?: boolean; children: ReactNode }): ReactNode {
   return (
     <Row gap={ROW_GAP} align="flex-start" isWrapping>
-      {Children.map(children, (child) => child && <View style={styles.half}>{child}</View>)}
+      {Children.map(
+        children,
+        (child) => child && <View style={[styles.half, isCompact && styles.compact]}>{child}</View>,
+      )}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexShrink: 1, flexBasis: 140 } });
+const styles = StyleSheet.create({
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  compact: { flexBasis: 120 },
+});

@@ -1,10 +1,10 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing, ScrollView, View } from 'react-native';
+import { Animated, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, RADIUS, ROW_GAP, SPACING } from '@/constants/tokens';
 import { useCloseSheet } from '@/hooks/useOverlays';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useSheetSlide } from '@/hooks/useSheetSlide';
 import { createStyles } from '@/hooks/useTheme';
 import type { SubjectIconName } from '@/lib/icons';
 import { KeyboardAvoidingFrame } from '../keyboard/KeyboardAvoidingFrame';
@@ -23,25 +23,12 @@ export interface SheetFrameProps {
   footer?: ReactNode;
 }
 
-const ENTRY_OFFSET = 160;
-const ENTRY_DURATION_MS = 180;
-
 export function Sheet({ title, icon, children, footer }: SheetFrameProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const closeSheet = useCloseSheet();
-  const isMotionReduced = useReducedMotion();
-  const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : ENTRY_OFFSET));
-
-  useEffect(() => {
-    Animated.timing(translateY, {
-      toValue: 0,
-      duration: ENTRY_DURATION_MS,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: true,
-    }).start();
-  }, [translateY]);
+  const { translateY, dragHandlers } = useSheetSlide(closeSheet);
 
   return (
     <ModalLayer label={title} onRequestClose={closeSheet}>
@@ -52,18 +39,26 @@ export function Sheet({ title, icon, children, footer }: SheetFrameProps): React
           style={[styles.dismissArea, { minHeight: top + SPACING.lg }]}
         />
         <Animated.View style={[styles.sheet, { paddingBottom: bottom, transform: [{ translateY }] }]}>
-          <Gradient style={styles.head}>
-            <View style={styles.handle} />
-            <Row gap={ROW_GAP}>
-              <SubjectIcon name={icon} size={26} color="onHero" />
-              <Column isFlexible>
-                <Typography role="heading" variant="heading" color="onHero" numberOfLines={2}>
-                  {title}
-                </Typography>
-              </Column>
-              <RoundButton variant="hero" icon="close" label={t('actions.close')} onPress={closeSheet} />
-            </Row>
-          </Gradient>
+          <View {...dragHandlers}>
+            <Gradient style={styles.head}>
+              <View style={styles.handle} />
+              <Row gap={ROW_GAP}>
+                <SubjectIcon name={icon} size={26} color="onHero" />
+                <Column isFlexible>
+                  <Typography
+                    role="heading"
+                    variant="heading"
+                    color="onHero"
+                    numberOfLines={2}
+                    selectable={false}
+                  >
+                    {title}
+                  </Typography>
+                </Column>
+                <RoundButton variant="hero" icon="close" label={t('actions.close')} onPress={closeSheet} />
+              </Row>
+            </Gradient>
+          </View>
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
@@ -86,7 +81,7 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.surface,
   },
-  head: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm, paddingBottom: ROW_GAP },
+  head: { gap: SPACING.xs, paddingHorizontal: SPACING.md, paddingTop: SPACING.sm, paddingBottom: ROW_GAP },
   handle: {
     alignSelf: 'center',
     width: 40,

@@ -71,6 +71,7 @@ export function FeedLogSheet({ feedLog, petId }: SheetProps['feedLog']): ReactNo
           name="petIds"
           label={t('labels.pets')}
           options={pets.map(toPetOption)}
+          isCollapsible
           selection="multiple"
         />
       )}

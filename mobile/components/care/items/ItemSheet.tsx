@@ -79,7 +79,7 @@ export function ItemSheet({ item, prefill }: SheetProps['item']): ReactNode {
   return (
     <FormSheet form={form} icon={CARE_APPEARANCE.item.icon} title={t(item ? 'items.edit' : 'items.add')}>
       <TextField control={control} name="name" label={t('items.name')} />
-      <FieldPair>
+      <FieldPair isCompact>
         <NumberField control={control} name="qty" label={t('items.quantity')} />
         <TextField
           control={control}

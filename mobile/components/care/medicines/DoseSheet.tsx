@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCompleteTasks } from '@/hooks/care/useCompleteTasks';
 import { useSheetForm } from '@/hooks/forms/useSheetForm';
 import { useCurrentMinute } from '@/hooks/useClock';
+import { useEntities } from '@/hooks/useEntities';
 import { pastTimeDefinition } from '@/lib/care/pastTimeForm';
 import type { SheetProps } from '@/lib/features';
 import { joinDetails } from '@/lib/format';
@@ -18,6 +19,7 @@ export function DoseSheet({ medicine, dueAt }: SheetProps['dose']): ReactNode {
   const { t } = useTranslation();
   const { saveCompletions } = useCompleteTasks();
   const now = useCurrentMinute();
+  const [pet] = useEntities('pet', medicine.space);
   const form = useSheetForm({
     draftKey: `dose/${medicine.id}/${dueAt ?? 'new'}`,
     defaultValues: { date: toCalendarDate(dueAt ?? now), time: toWallTime(dueAt ?? now), isGiven: true },
@@ -34,7 +36,7 @@ export function DoseSheet({ medicine, dueAt }: SheetProps['dose']): ReactNode {
   ];
   return (
     <FormSheet form={form} icon="pill" title={t('medicines.logDose')}>
-      <Typography variant="heading">{joinDetails([medicine.name, medicine.dose])}</Typography>
+      <Typography variant="heading">{joinDetails([medicine.name, medicine.dose, pet?.name])}</Typography>
       {dueAt !== undefined && (
         <SegmentField
           control={form.control}

@@ -68,13 +68,12 @@ export function MedicineSheet({ medicine, petId, prefill }: SheetProps['medicine
           name="petIds"
           label={t('labels.pets')}
           options={pets.map(toPetOption)}
+          isCollapsible
           selection="multiple"
         />
       )}
-      <FieldPair>
-        <TextField control={control} name="name" label={t('medicines.name')} />
-        <TextField control={control} name="dose" label={t('medicines.dose')} hint={t('medicines.doseHint')} />
-      </FieldPair>
+      <TextField control={control} name="name" label={t('medicines.name')} />
+      <TextField control={control} name="dose" label={t('medicines.dose')} hint={t('medicines.doseHint')} />
       <SegmentField
         control={control}
         name="isAsNeeded"

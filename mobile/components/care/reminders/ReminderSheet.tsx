@@ -71,6 +71,7 @@ export function ReminderSheet({ reminder, petId, prefill }: SheetProps['reminder
           label={t('labels.pets')}
           hint={t('reminders.petHint')}
           options={pets.map(toPetOption)}
+          isCollapsible
           selection="multiple"
         />
       )}

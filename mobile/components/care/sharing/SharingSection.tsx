@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCollapsedItems } from '@/hooks/useCollapsedItems';
 import { usePets } from '@/hooks/useEntities';
 import { useStoreSelector } from '@/hooks/useSession';
 import { SPECIES_ICONS } from '@/lib/pets/display';
+import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { JoinRow } from '../Shortcuts';
@@ -12,6 +14,7 @@ export function SharingSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const members = useStoreSelector((state) => state.account.members);
+  const { visibleItems, hiddenCount, expandItems } = useCollapsedItems(usePets());
 
   function describeMembers(petId: string): string {
     const count = members.filter((member) => member.petId === petId && !member.leftAt).length;
@@ -20,7 +23,7 @@ export function SharingSection(): ReactNode {
 
   return (
     <Section title={t('sharing.title')}>
-      {usePets().map(({ id, name, species }) => (
+      {visibleItems.map(({ id, name, species }) => (
         <ListRow
           key={id}
           icon={SPECIES_ICONS[species]}
@@ -29,6 +32,14 @@ export function SharingSection(): ReactNode {
           onPress={() => navigation.navigate('Members', { petId: id })}
         />
       ))}
+      {hiddenCount > 0 && (
+        <Button
+          variant="plain"
+          label={t('actions.showMore', { hiddenCount })}
+          onPress={expandItems}
+          isCompact
+        />
+      )}
       <JoinRow />
     </Section>
   );

@@ -27,7 +27,7 @@ export function VetRangeSheet({ pet, type }: SheetProps['vetRange']): ReactNode 
   return (
     <FormSheet form={form} icon="stethoscope" title={t('vitals.range.title', { type: type.name })}>
       <Typography color="muted">{t('vitals.range.instructions', { name: pet.name })}</Typography>
-      <FieldPair>
+      <FieldPair isCompact>
         {fields.map(({ name, labelKey }) => (
           <NumberField
             key={name}

@@ -43,10 +43,11 @@ export function MeasurementSheet(props: SheetProps['measurement']): ReactNode {
           name="petId"
           label={t('labels.pet')}
           options={pets.map(toPetOption)}
+          isCollapsible
           onSelect={selectPet}
         />
       )}
-      <FieldPair>
+      <FieldPair isCompact>
         <NumberField
           control={control}
           name="weightKg"
@@ -60,7 +61,7 @@ export function MeasurementSheet(props: SheetProps['measurement']): ReactNode {
         <DateField control={control} name="date" label={t('labels.date')} />
         <DateField control={control} name="time" label={t('labels.time')} mode="time" isOptional />
       </FieldPair>
-      <FieldPair>
+      <FieldPair isCompact>
         {LENGTH_MEASURES.map((measure) => (
           <NumberField
             key={measure}

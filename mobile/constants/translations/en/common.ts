@@ -12,6 +12,7 @@ export const common = {
     edit: 'Edit',
     retry: 'Try again',
     save: 'Save',
+    showMore: 'Show {{hiddenCount}} more',
     undo: 'Undo',
   },
   labels: {

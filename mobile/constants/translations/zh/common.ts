@@ -14,6 +14,7 @@ export const common: typeof english = {
     edit: '编辑',
     retry: '重试',
     save: '保存',
+    showMore: '显示其余 {{hiddenCount}} 个',
     undo: '撤销',
   },
   labels: {
@@ -33,7 +34,7 @@ export const common: typeof english = {
   authors: { you: '你', unnamed: '一位共养人', unknown: '曾经的共养人' },
   form: {
     draftRestored: '已保留你上次填写的内容。',
-    startOver: '重新填写',
+    startOver: '重新开始',
     checkFields: '请检查标出的项目。',
   },
   validation: {

@@ -1,0 +1,21 @@
+import { useState } from 'react';
+
+const COLLAPSED_ITEM_COUNT = 3;
+const MAX_UNCOLLAPSED_ITEM_COUNT = 5;
+
+/** Reduces a long list to its first items, plus those for which `isAlwaysVisible` is true, until expanded. */
+export function useCollapsedItems<Item>(
+  items: readonly Item[],
+  isAlwaysVisible?: (item: Item) => boolean,
+): { visibleItems: readonly Item[]; hiddenCount: number; expandItems: () => void } {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleItems =
+    isExpanded || items.length <= MAX_UNCOLLAPSED_ITEM_COUNT
+      ? items
+      : items.filter((item, index) => index < COLLAPSED_ITEM_COUNT || isAlwaysVisible?.(item));
+  return {
+    visibleItems,
+    hiddenCount: items.length - visibleItems.length,
+    expandItems: () => setIsExpanded(true),
+  };
+}
