@@ -28,6 +28,13 @@ export function formatTimeZone(timeZone: string): string {
   return timeZone.replace(/^.*\//, '').replace(/_/g, ' ');
 }
 
+/** Separate keys instead of plural forms, because Chinese has no singular form to omit the number in. */
+function describeRepeat(repeat: Exclude<Schedule['repeat'], 'none'>, interval: number): string {
+  return interval === 1
+    ? i18n.t(`schedule.every.${repeat}`)
+    : i18n.t(`schedule.everyInterval.${repeat}`, { interval });
+}
+
 export function describeSchedule({
   times,
   repeat,
@@ -38,11 +45,9 @@ export function describeSchedule({
 }: Schedule): string {
   const end = endDate && i18n.t('schedule.until', { date: formatCalendarDate(endDate) });
   if (times.length === 0) return joinDetails([i18n.t('schedule.asNeeded'), end]);
-  if (repeat === 'hourly') return joinDetails([i18n.t('schedule.every.hourly', { count: interval }), end]);
+  if (repeat === 'hourly') return joinDetails([describeRepeat(repeat, interval), end]);
   return joinDetails([
-    repeat === 'none'
-      ? formatCalendarDate(startDate)
-      : i18n.t(`schedule.every.${repeat}`, { count: interval }),
+    repeat === 'none' ? formatCalendarDate(startDate) : describeRepeat(repeat, interval),
     repeat === 'weekly' && formatCalendarDate(startDate, 'weekday'),
     times.map((time) => formatInstant(toLocalDate(REFERENCE_DATE, time), 'time')).join(', '),
     timeZone !== getDeviceTimeZone() && i18n.t('schedule.zoneTime', { zone: formatTimeZone(timeZone) }),
