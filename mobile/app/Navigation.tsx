@@ -28,7 +28,11 @@ function MainTabs(): ReactNode {
         <TabBar tabs={MAIN_TABS} activeIndex={state.index} onSelect={(name) => navigation.navigate(name)} />
       )}
       // The key remounts each tab on a language change, which discards memoized dates and numbers.
-      screenLayout={({ children }) => <TabScene><ErrorBoundary key={i18n.language}>{children}</ErrorBoundary></TabScene>}
+      screenLayout={({ children }) => (
+        <TabScene>
+          <ErrorBoundary key={i18n.language}>{children}</ErrorBoundary>
+        </TabScene>
+      )}
     >
       {MAIN_TABS.map(({ name, component }) => (
         <Tabs.Screen key={name} name={name} component={component} />

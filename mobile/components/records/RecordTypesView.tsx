@@ -39,6 +39,7 @@ export function RecordTypesView(): ReactNode {
           title={t('recordTypes.own')}
           actions={
             <Button
+              variant="secondary"
               icon="add"
               label={t('recordTypes.add')}
               onPress={() => openSheet('recordType', {})}

@@ -47,7 +47,7 @@ export function TabBar({ tabs, activeIndex, onSelect }: TabBarProps): ReactNode 
                 color={color}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.3}
-                style={isActive && styles.activeLabel}
+                style={[styles.label, isActive && styles.activeLabel]}
               >
                 {t(labelKey)}
               </Typography>
@@ -67,7 +67,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
   },
-  tabs: { ...CONTENT_COLUMN, flexDirection: 'row' },
+  tabs: { ...CONTENT_COLUMN, flexDirection: 'row', paddingHorizontal: SPACING.xs },
   tab: {
     flex: 1,
     height: 72,
@@ -88,6 +88,8 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     borderColor: colors.tint,
     backgroundColor: colors.brand,
   },
+  // At 320 points the longest label is wider than its tab.
+  label: { width: '115%', maxWidth: '115%', textAlign: 'center' },
   activeLabel: { fontWeight: '800' },
   dot: { width: 4, height: 4, borderRadius: RADIUS.pill },
   activeDot: { backgroundColor: colors.accent },

@@ -69,7 +69,12 @@ export function Button({
         onPress={handlePress}
         onPressIn={() => animateScale(PRESSED_SCALE)}
         onPressOut={() => animateScale(1)}
-        style={[styles.button, styles[variant], isCompact && styles.compact]}
+        style={[
+          styles.button,
+          styles[variant],
+          isCompact && styles.compact,
+          isFlexible && styles.narrowPadding,
+        ]}
       >
         {isBusy ? <Spinner color={color} /> : icon && <ControlIcon name={icon} color={color} size={18} />}
         <Typography variant={isCompact ? 'label' : 'strong'} color={color} isCentered style={styles.label}>
@@ -97,6 +102,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
     borderRadius: RADIUS.row,
   },
   compact: { minHeight: MIN_TOUCH_SIZE, gap: SPACING.xs, paddingHorizontal: 14, borderRadius: RADIUS.pill },
+  narrowPadding: { paddingHorizontal: SPACING.sm },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.brand },
   secondary: { backgroundColor: colors.tint },

@@ -50,7 +50,7 @@ export function StackPage({ children, ...headerProps }: Omit<PageProps, 'leading
   );
 }
 
-/** The padded, scrolling content of a page. Long lists use FlashList with `PAGE_LIST_PADDING` instead. */
+/** The padded, scrolling content of a page. Long lists use `PageList` instead. */
 export function PageScroll({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }): ReactNode {
   return (
     <ScrollView

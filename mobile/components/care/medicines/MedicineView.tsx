@@ -60,7 +60,7 @@ function MedicinePage({ medicine, agenda }: { medicine: Entity<'medicine'>; agen
   return (
     <StackPage
       title={medicine.name}
-      details={pet && <Tag label={pet.name} />}
+      details={pet && <Tag icon="paw" label={pet.name} />}
       actions={
         canChange && (
           <RoundButton

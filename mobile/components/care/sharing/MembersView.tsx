@@ -123,7 +123,7 @@ export function MembersView({ route }: ScreenProps<'Members'>): ReactNode {
   const [pet] = useEntities('pet', route.params.petId);
   const isLoading = useArePetsLoading();
   return (
-    <StackPage title={t('sharing.title')} details={pet && <Tag label={pet.name} />}>
+    <StackPage title={t('sharing.title')} details={pet && <Tag icon="paw" label={pet.name} />}>
       <PageScroll>
         {pet && <PetMembers pet={pet} />}
         {!pet && isLoading && <LoadingRows />}
