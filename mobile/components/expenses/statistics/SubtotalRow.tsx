@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/tokens';
 import { joinDetails } from '@/lib/format';
 import { formatPercent } from '@/lib/percent';
+import { Column } from '../../ui/Layout';
 import { Touchable } from '../../ui/Touchable';
 import { Typography } from '../../ui/Typography';
 
@@ -20,21 +21,23 @@ export function SubtotalRow({ marker, name, fraction, amount, onPress }: Subtota
   return (
     <Touchable label={joinDetails([name, percent, amount])} onPress={onPress} style={styles.row}>
       {marker}
-      <Typography numberOfLines={2} style={styles.name}>
-        {name}
-      </Typography>
-      <Typography variant="caption" color="muted">
-        {percent}
-      </Typography>
-      <Typography variant="strong" style={styles.amount}>
-        {amount}
-      </Typography>
+      <Column gap={0} isFlexible>
+        <Typography numberOfLines={2}>{name}</Typography>
+        <Typography variant="caption" color="muted">
+          {percent}
+        </Typography>
+      </Column>
+      <Typography variant="strong">{amount}</Typography>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  name: { flex: 1 },
-  amount: { minWidth: 72, textAlign: 'right' },
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
 });

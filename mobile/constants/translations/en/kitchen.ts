@@ -175,7 +175,7 @@ export const kitchen = {
     },
     plan: {
       action: 'Fit to pets',
-      title: 'Fit the batch to your pets',
+      title: 'Fit to your pets',
       days: 'Days',
       portions: 'Daily portions',
       addWeight: 'Add weight',

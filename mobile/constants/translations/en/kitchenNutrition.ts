@@ -32,7 +32,7 @@ export const nutrition = {
   noFigure: 'Can’t be assessed',
   minimum: 'Minimum {{min}}',
   bounds: 'Range {{min}}–{{max}}',
-  noTarget: 'The profile sets no range',
+  noTarget: 'No set range',
   units: { g: 'g', mg: 'mg', ug: 'µg', iu: 'IU', ratio: ': 1' },
   hints: {
     vitamin_a_rae: 'From IU, multiply by 0.3.',
