@@ -45,6 +45,7 @@ export function ExpenseSheet(props: SheetProps['expense']): ReactNode {
           label={t('labels.pets')}
           hint={petIds.length > 1 ? t('expenses.fields.splitHint', { petCount: petIds.length }) : undefined}
           options={petOptions}
+          isCollapsible
           selection="multiple"
         />
       )}
