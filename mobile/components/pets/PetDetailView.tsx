@@ -33,7 +33,7 @@ export function PetDetailView({ route }: ScreenProps<'PetDetail'>): ReactNode {
       avatar={<EditPetButton pet={pet} />}
       details={
         <Typography variant="small" color="onHero" numberOfLines={2} style={styles.details}>
-          {joinDetails([describePet(pet), formatPetAge(pet, today)])}
+          {joinDetails([formatPetAge(pet, today), describePet(pet)])}
         </Typography>
       }
       actions={<Slot name="petHeaderActions" props={{ pet }} />}
