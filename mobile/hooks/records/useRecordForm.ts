@@ -1,6 +1,7 @@
 import { toInstant } from '@pawmanac/core/dates/calendarDate';
 import { BUILT_IN_TYPE_IDS } from '@pawmanac/core/records/builtInTypes';
 import { buildWritesForPets } from '@pawmanac/core/sync/writes';
+import { useCallback } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { SheetProps } from '@/lib/features';
@@ -11,12 +12,13 @@ import {
   type RecordFormValues,
 } from '@/lib/records/recordForm';
 import type { RecordTypeOption } from '@/lib/records/recordTypes';
+import { selectEntities } from '@/redux/selectors/entities';
 import { useNextDue } from '../care/useNextDue';
 import { useSheetForm, type SheetSubmission } from '../forms/useSheetForm';
 import type { ValidatedForm } from '../forms/useValidatedForm';
 import { useDefaultPetId } from '../pets/useDefaultPetId';
-import { useEntities } from '../useEntities';
 import { useOverlays } from '../useOverlays';
+import { useStoreSelector } from '../useSession';
 import { useWrites } from '../useWrites';
 import { useRecordTypes } from './useRecordTypes';
 
@@ -26,33 +28,35 @@ interface RecordForm {
   selectType: (typeId: string) => void;
 }
 
+type EditedRecord = SheetProps['record']['record'];
+
+/** A record keeps its value field even if its type has since dropped it. */
+function getEditableType(type: RecordTypeOption, record: EditedRecord): RecordTypeOption {
+  return record?.typeId === type.id && record.value !== null ? { ...type, hasValue: true } : type;
+}
+
+function getInitialUnit({ id, units, defaultUnit }: RecordTypeOption, record: EditedRecord): string {
+  if (record?.typeId === id && record.value !== null) return record.unit ?? defaultUnit;
+  return units[0] ?? '';
+}
+
 export function useRecordForm({ record, petId, typeId, date }: SheetProps['record']): RecordForm {
   const { t } = useTranslation();
   const { createId, saveWrites } = useWrites();
   const { showToast } = useOverlays();
   const { buildFollowUpToast } = useNextDue();
   const types = useRecordTypes();
-  const records = useEntities('record');
-  const defaultPetId = useDefaultPetId(records[0]?.space);
+  const lastUsedPetId = useStoreSelector((state) => selectEntities(state, 'record')[0]?.space);
+  const defaultPetId = useDefaultPetId(lastUsedPetId);
 
-  /** A record keeps its value field even if its type has since dropped it. */
-  function getType(id: string): RecordTypeOption {
-    const type = types.getType(id);
-    return record?.typeId === id && record.value !== null ? { ...type, hasValue: true } : type;
-  }
-
-  function getInitialUnit({ id, units, defaultUnit }: RecordTypeOption): string {
-    if (record?.typeId === id && record.value !== null) return record.unit ?? defaultUnit;
-    return units[0] ?? '';
-  }
-
+  const getType = (id: string): RecordTypeOption => getEditableType(types.getType(id), record);
   const initialType = getType(record?.typeId ?? typeId ?? BUILT_IN_TYPE_IDS.note);
   const form = useSheetForm({
-    draftKey: `record/${record?.id ?? petId ?? 'new'}`,
+    draftKey: `record/${record?.id ?? petId ?? 'new'}/${typeId ?? 'any'}`,
     defaultValues: createRecordFormValues(record, {
       petId: petId ?? defaultPetId,
       typeId: initialType.id,
-      unit: getInitialUnit(initialType),
+      unit: getInitialUnit(initialType, record),
       date,
     }),
     definition: recordFormDefinition,
@@ -70,12 +74,18 @@ export function useRecordForm({ record, petId, typeId, date }: SheetProps['recor
     },
   });
 
+  const { setValue } = form;
+  const selectType = useCallback(
+    (id: string) => {
+      setValue('typeId', id);
+      setValue('unit', getInitialUnit(types.getType(id), record));
+    },
+    [setValue, types, record],
+  );
+
   return {
     form,
     selectedType: getType(useWatch({ control: form.control, name: 'typeId' })),
-    selectType(id) {
-      form.setValue('typeId', id);
-      form.setValue('unit', getInitialUnit(getType(id)));
-    },
+    selectType,
   };
 }
