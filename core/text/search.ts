@@ -1,8 +1,10 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 const WORD_CHARACTER = /[a-z0-9\u00df-\u052f]/;
 
 /** Folds case, accents and character width. */
 export function normalizeText(text: string): string {
+  if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase();
   return text.normalize('NFKD').replace(COMBINING_MARKS, '').toLowerCase();
 }
 
@@ -28,11 +30,12 @@ export function searchItems<Item>(
 ): readonly Item[] {
   const terms = normalizeText(query).split(/\s+/).filter(Boolean);
   if (terms.length === 0) return items;
+  let matches = items;
+  for (const term of terms) matches = matches.filter((item) => getNormalizedText(item).includes(term));
   const wordStartMatches: Item[] = [];
   const innerMatches: Item[] = [];
-  for (const item of items) {
+  for (const item of matches) {
     const text = getNormalizedText(item);
-    if (!terms.every((term) => text.includes(term))) continue;
     if (terms.every((term) => matchesWordStart(text, term))) wordStartMatches.push(item);
     else innerMatches.push(item);
   }

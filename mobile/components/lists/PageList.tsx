@@ -28,6 +28,9 @@ export interface PageListProps<Item> extends Pick<FlashListProps<Item>, Forwarde
   ref?: RefObject<FlashListRef<Item> | null>;
 }
 
+/** FlashList's default on phones. In a browser it is twice this, and every update renders the extra rows. */
+const DRAW_DISTANCE = 250;
+
 /** A page's long list: recycled rows that scroll together with `header` and `footer`. */
 export function PageList<Item>({
   items,
@@ -73,6 +76,7 @@ export function PageList<Item>({
       ListFooterComponent={footer ? <View>{footer}</View> : undefined}
       ListEmptyComponent={emptyNotice}
       onEndReached={loadNextPage}
+      drawDistance={DRAW_DISTANCE}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ ...PAGE_LIST_PADDING, paddingTop }}

@@ -9,7 +9,7 @@ import { formatCalendarDate } from '@/lib/format';
 import { getFirstWeekday } from '@/lib/timeline/firstWeekday';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
-import { RoundButton } from '../ui/RoundButton';
+import { PeriodStepper } from '../ui/PeriodStepper';
 import { Typography } from '../ui/Typography';
 import { CalendarDay } from './CalendarDay';
 
@@ -44,15 +44,11 @@ export function MonthCalendar({ selectedDate, dottedDates, onSelect }: MonthCale
 
   return (
     <Card style={styles.card}>
-      <Row>
-        <RoundButton icon="chevron-back" label={t('calendar.previousMonth')} onPress={() => stepMonth(-1)} />
-        <Column isFlexible>
+      <PeriodStepper previous={{ label: t('calendar.previousMonth'), onPress: () => stepMonth(-1) }} next={{ label: t('calendar.nextMonth'), onPress: () => stepMonth(1) }}>
           <Typography role="heading" variant="heading" color="heading" isCentered>
             {formatCalendarDate(selectedDate, 'monthAndYear')}
           </Typography>
-        </Column>
-        <RoundButton icon="chevron-forward" label={t('calendar.nextMonth')} onPress={() => stepMonth(1)} />
-      </Row>
+</PeriodStepper>
       <Row aria-hidden gap={0}>
         {weekdayDates.map((date) => (
           <Column key={date} isFlexible>

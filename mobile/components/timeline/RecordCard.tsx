@@ -1,5 +1,5 @@
 import type { Entity } from '@pawmanac/core/entities/entity';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '@/constants/tokens';
 import { useEntities } from '@/hooks/useEntities';
@@ -18,11 +18,7 @@ interface RecordCardProps {
   showsPetName: boolean;
 }
 
-export const RecordCard = memo(function RecordCard({
-  record,
-  type,
-  showsPetName,
-}: RecordCardProps): ReactNode {
+export function RecordCard({ record, type, showsPetName }: RecordCardProps): ReactNode {
   const { openSheet } = useOverlays();
   const [pet] = useEntities('pet', record.space);
   const authorName = useAuthorName(record.authorId);
@@ -54,6 +50,6 @@ export const RecordCard = memo(function RecordCard({
       <MediaGrid mediaKeys={record.mediaKeys} documentNames={record.documentNames} />
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({ summary: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' } });

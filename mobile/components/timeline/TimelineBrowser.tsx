@@ -1,24 +1,24 @@
+import { groupBy } from '@pawmanac/core/collections';
+import { toCalendarDate } from '@pawmanac/core/dates/calendarDate';
 import { compareNewestFirst } from '@pawmanac/core/entities/history';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ROW_GAP, SPACING } from '@/constants/tokens';
 import { useRecordTypes } from '@/hooks/records/useRecordTypes';
-import { CARE_KINDS, isCareKind, useCareEntries } from '@/hooks/timeline/useCareEntries';
+import { isCareKind, useCareEntries } from '@/hooks/timeline/useCareEntries';
 import { useTimelineEntries } from '@/hooks/timeline/useTimelineEntries';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
 import { useOverlays } from '@/hooks/useOverlays';
-import { CARE_APPEARANCE } from '@/lib/care/display';
-import { groupMonthByDay } from '@/lib/timeline/groupMonthByDay';
 import { HistoryBanner } from '../sync/HistoryBanner';
-import { ChipFilter } from '../ui/Chip';
 import { SearchInput } from '../ui/Input';
 import { Column, Row } from '../ui/Layout';
 import { RoundButton } from '../ui/RoundButton';
 import { EmptyTimeline } from './EmptyTimeline';
 import { MonthCalendar } from './MonthCalendar';
-import { TimelineList } from './TimelineList';
+import { TimelineList, type TimelineEntry } from './TimelineList';
+import { TypeFilter } from './TypeFilter';
 
 /** Search, filters, and the timeline or calendar of one pet, or of all pets. */
 export function TimelineBrowser({
@@ -38,19 +38,15 @@ export function TimelineBrowser({
   // Undefined while the timeline shows instead of the calendar.
   const [calendarDate, setCalendarDate] = useState<string>();
 
-  const records = useTimelineEntries({ petId, typeId, query }, types);
-  const careEntries = useCareEntries({ petId, typeId, query }, calendarDate !== undefined);
-  const entries = useMemo(() => [...records, ...careEntries], [records, careEntries]);
   const month = calendarDate?.slice(0, 7);
-  const entriesByDay = useMemo(() => (month ? groupMonthByDay(entries, month) : undefined), [entries, month]);
-  const typeOptions = types.options
-    .filter(({ isArchived }) => !isArchived)
-    .map(({ id, name, icon, tone }) => ({ value: id, label: name, icon, tone }));
-  const careOptions = CARE_KINDS.map((kind) => ({
-    value: kind,
-    label: t(`agenda.kinds.${kind}`),
-    ...CARE_APPEARANCE[kind],
-  }));
+  const filter = { petId, typeId, month, query: useDeferredValue(query) };
+  const records: readonly TimelineEntry[] = useTimelineEntries(filter, types);
+  const careEntries = useCareEntries(filter);
+  const entries = useMemo(() => records.concat(careEntries), [records, careEntries]);
+  const entriesByDay = useMemo(
+    () => (month ? groupBy(entries, ({ at }) => toCalendarDate(at)) : undefined),
+    [entries, month],
+  );
   const addRecord = (): void =>
     openSheet('record', { petId, typeId: isCareKind(typeId) ? undefined : typeId, date: calendarDate });
   const isFiltered = query.trim() !== '' || typeId !== undefined;
@@ -66,12 +62,7 @@ export function TimelineBrowser({
   const header = (
     <Column gap={0}>
       {petFilter}
-      <ChipFilter
-        label={t('records.fields.type')}
-        options={[{ value: undefined, label: t('records.allTypes') }, ...typeOptions, ...careOptions]}
-        value={typeId}
-        onChange={setTypeId}
-      />
+      <TypeFilter types={types} typeId={typeId} onChange={setTypeId} />
       {(isFiltered || calendarDate !== undefined) && <HistoryBanner />}
       {calendarDate !== undefined && (
         <MonthCalendar
@@ -104,7 +95,7 @@ export function TimelineBrowser({
         entries={visibleEntries}
         types={types}
         showsPetName={petId === undefined}
-        scrollResetKey={`${query}/${calendarDate === undefined}`}
+        scrollResetKey={`${filter.query}/${calendarDate === undefined}`}
         header={header}
         emptyNotice={
           <EmptyTimeline

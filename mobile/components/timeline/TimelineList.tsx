@@ -1,7 +1,7 @@
 import { toCalendarDate } from '@pawmanac/core/dates/calendarDate';
 import type { Entity } from '@pawmanac/core/entities/entity';
 import { getRowKey } from '@pawmanac/core/sync/protocol';
-import { type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { RecordTypes } from '@/hooks/records/useRecordTypes';
 import { getCareKind } from '@/hooks/timeline/useCareEntries';
 import { useToday } from '@/hooks/useClock';
@@ -12,7 +12,7 @@ import { CompletionCard, FeedLogCard } from './CareCards';
 import { RecordCard } from './RecordCard';
 import { TimelineRow } from './TimelineRow';
 
-type TimelineEntry = Entity<'record' | 'completion' | 'feedLog'>;
+export type TimelineEntry = Entity<'record' | 'completion' | 'feedLog'>;
 
 interface TimelineListProps extends Pick<
   PageListProps<TimelineEntry>,
@@ -23,6 +23,37 @@ interface TimelineListProps extends Pick<
   showsPetName: boolean;
 }
 
+interface EntryRowProps extends Pick<TimelineListProps, 'types' | 'showsPetName'> {
+  entry: TimelineEntry;
+  isFirstOfDay: boolean;
+  today: string;
+}
+
+const EntryRow = memo(function EntryRow({
+  entry,
+  types,
+  showsPetName,
+  isFirstOfDay,
+  today,
+}: EntryRowProps): ReactNode {
+  const { icon, tone } =
+    entry.type === 'record' ? types.getType(entry.typeId) : CARE_APPEARANCE[getCareKind(entry)];
+  return (
+    <TimelineRow
+      at={entry.at}
+      heading={isFirstOfDay ? formatRelativeDay(toCalendarDate(entry.at), today) : undefined}
+      icon={icon}
+      tone={tone}
+    >
+      {entry.type === 'record' && (
+        <RecordCard record={entry} type={types.getType(entry.typeId)} showsPetName={showsPetName} />
+      )}
+      {entry.type === 'completion' && <CompletionCard completion={entry} showsPetName={showsPetName} />}
+      {entry.type === 'feedLog' && <FeedLogCard feedLog={entry} showsPetName={showsPetName} />}
+    </TimelineRow>
+  );
+});
+
 export function TimelineList({ entries, types, showsPetName, ...listProps }: TimelineListProps): ReactNode {
   const today = useToday();
 
@@ -30,21 +61,14 @@ export function TimelineList({ entries, types, showsPetName, ...listProps }: Tim
     const date = toCalendarDate(entry.at);
     const previousEntry = entries[index - 1];
     const isFirstOfDay = !previousEntry || toCalendarDate(previousEntry.at) !== date;
-    const { icon, tone } =
-      entry.type === 'record' ? types.getType(entry.typeId) : CARE_APPEARANCE[getCareKind(entry)];
     return (
-      <TimelineRow
-        at={entry.at}
-        heading={isFirstOfDay ? formatRelativeDay(date, today) : undefined}
-        icon={icon}
-        tone={tone}
-      >
-        {entry.type === 'record' && (
-          <RecordCard record={entry} type={types.getType(entry.typeId)} showsPetName={showsPetName} />
-        )}
-        {entry.type === 'completion' && <CompletionCard completion={entry} showsPetName={showsPetName} />}
-        {entry.type === 'feedLog' && <FeedLogCard feedLog={entry} showsPetName={showsPetName} />}
-      </TimelineRow>
+      <EntryRow
+        entry={entry}
+        types={types}
+        showsPetName={showsPetName}
+        isFirstOfDay={isFirstOfDay}
+        today={today}
+      />
     );
   }
 

@@ -1,6 +1,7 @@
 import type { Entity } from '@pawmanac/core/entities/entity';
 import { cacheNormalizedText, searchItems } from '@pawmanac/core/text/search';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
+import { sliceByMonth } from '@/lib/timeline/sliceByMonth';
 import { selectEntities } from '@/redux/selectors/entities';
 import { useStoreSelector } from '../useSession';
 import type { TimelineFilter } from './useTimelineEntries';
@@ -29,12 +30,8 @@ export function getCareKind(entry: CareEntry): (typeof CARE_KINDS)[number] {
  * Doses, meals and completed reminders. They would bury the records in the plain timeline, so they
  * are listed only in the calendar, in a search and under their own filters.
  */
-export function useCareEntries(
-  { petId, typeId, query }: TimelineFilter,
-  isCalendar: boolean,
-): readonly CareEntry[] {
-  const deferredQuery = useDeferredValue(query);
-  const isListed = typeId === undefined ? isCalendar || deferredQuery.trim() !== '' : isCareKind(typeId);
+export function useCareEntries({ petId, typeId, query, month }: TimelineFilter): readonly CareEntry[] {
+  const isListed = typeId === undefined ? month !== undefined || query.trim() !== '' : isCareKind(typeId);
   const completions = useStoreSelector((state) =>
     isListed ? selectEntities(state, 'completion', petId) : NO_ENTRIES,
   );
@@ -42,9 +39,8 @@ export function useCareEntries(
     isListed ? selectEntities(state, 'feedLog', petId) : NO_ENTRIES,
   );
   return useMemo(() => {
-    const entries = [...completions, ...feedLogs].filter(
-      (entry) => typeId === undefined || getCareKind(entry) === typeId,
-    );
-    return searchItems(entries, deferredQuery, getSearchText);
-  }, [completions, feedLogs, typeId, deferredQuery]);
+    const entries = sliceByMonth<CareEntry>(completions, month).concat(sliceByMonth(feedLogs, month));
+    const candidates = typeId ? entries.filter((entry) => getCareKind(entry) === typeId) : entries;
+    return searchItems(candidates, query, getSearchText);
+  }, [completions, feedLogs, month, typeId, query]);
 }

@@ -12,7 +12,7 @@ const NO_ENTITIES: readonly never[] = [];
 
 /** Memoized by bucket identity, so that a save re-sorts one month. */
 const mergeBuckets = weakMapMemoize((...buckets: (readonly Entity[])[]): readonly Entity[] =>
-  buckets.flat().sort(compareNewestFirst),
+  ([] as Entity[]).concat(...buckets).sort(compareNewestFirst),
 );
 
 function collectEntities(typeBuckets: TypeBuckets, spaceIds: readonly string[]): readonly Entity[] {
