@@ -18,6 +18,7 @@ export function SortablePetList({ pets, scrollRef }: PetListProps): ReactNode {
   const animatedScrollRef = useAnimatedRef<ScrollView>();
   const pressSuppressedUntil = useRef(0);
   const data = useMemo(() => [...pets], [pets]);
+  const isSortable = pets.length > 1;
   const isCompact = pets.length > MAX_FULL_SIZE_CARDS;
 
   // Not a layout effect: that would run before the ref of the enclosing ScrollView is attached.
@@ -44,7 +45,9 @@ export function SortablePetList({ pets, scrollRef }: PetListProps): ReactNode {
         rowGap={ROW_GAP}
         renderItem={renderPet}
         scrollableRef={animatedScrollRef}
-        sortEnabled={pets.length > 1}
+        sortEnabled={isSortable}
+        // Auto scroll runs a callback on every frame until the first drag ends.
+        autoScrollEnabled={isSortable}
         overDrag="vertical"
         activeItemScale={1.03}
         itemEntering={null}
