@@ -44,11 +44,14 @@ export function MonthCalendar({ selectedDate, dottedDates, onSelect }: MonthCale
 
   return (
     <Card style={styles.card}>
-      <PeriodStepper previous={{ label: t('calendar.previousMonth'), onPress: () => stepMonth(-1) }} next={{ label: t('calendar.nextMonth'), onPress: () => stepMonth(1) }}>
-          <Typography role="heading" variant="heading" color="heading" isCentered>
-            {formatCalendarDate(selectedDate, 'monthAndYear')}
-          </Typography>
-</PeriodStepper>
+      <PeriodStepper
+        previous={{ label: t('calendar.previousMonth'), onPress: () => stepMonth(-1) }}
+        next={{ label: t('calendar.nextMonth'), onPress: () => stepMonth(1) }}
+      >
+        <Typography role="heading" variant="heading" color="heading" isCentered>
+          {formatCalendarDate(selectedDate, 'monthAndYear')}
+        </Typography>
+      </PeriodStepper>
       <Row aria-hidden gap={0}>
         {weekdayDates.map((date) => (
           <Column key={date} isFlexible>

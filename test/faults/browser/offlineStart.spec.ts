@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { MINUTE_MS } from '@pawmanac/core/limits';
 import type { Page } from '@playwright/test';
 import { getButton, getVisibleText, openTab } from '../../journeys/support/actions';
 import { test as base, expect } from '../../journeys/support/fixtures';
@@ -67,8 +68,29 @@ async function deployUpdatedBuild(projectDirectory: string) {
   });
 }
 
+function dispatchVisibilityChange(page: Page) {
+  return page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}
+
+/** Pauses the page's clock until `applyUpdate`, so that the toast cannot time out. */
+async function showUpdateOffer(page: Page, projectDirectory: string) {
+  await deployUpdatedBuild(projectDirectory);
+  await page.clock.pauseAt(Date.now() + MINUTE_MS);
+  await dispatchVisibilityChange(page);
+  await expect(getButton(page, 'Reload')).toBeVisible();
+}
+
+function activateWaitingWorker(page: Page) {
+  return page.evaluate(async () => {
+    const { waiting } = await navigator.serviceWorker.ready;
+    waiting.postMessage({ type: 'SKIP_WAITING' });
+    await new Promise((resolve) => navigator.serviceWorker.addEventListener('controllerchange', resolve));
+  });
+}
+
 async function applyUpdate(page: Page) {
   await Promise.all([page.waitForEvent('load'), getButton(page, 'Reload').click()]);
+  await page.clock.resume();
 }
 
 test('the app starts offline and shows its pets', async ({ page, server }) => {
@@ -126,14 +148,13 @@ test('a tab that stays open is offered an updated build when it becomes visible'
 }) => {
   await deployUpdatedBuild(projectDirectory);
 
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await dispatchVisibilityChange(page);
 
   await expect(getVisibleText(page, 'A new version is ready.')).toBeVisible();
 });
 
 test('Reload applies an updated build and keeps the diary', async ({ page, projectDirectory }) => {
-  await deployUpdatedBuild(projectDirectory);
-  await page.reload();
+  await showUpdateOffer(page, projectDirectory);
 
   await applyUpdate(page);
 
@@ -141,14 +162,9 @@ test('Reload applies an updated build and keeps the diary', async ({ page, proje
   expect(await page.evaluate(() => window.isUpdatedBuild)).toBe(true);
 });
 
-test('Reload applies an updated build that another tab has already applied', async ({
-  page,
-  projectDirectory,
-}) => {
-  await deployUpdatedBuild(projectDirectory);
-  const otherTab = await openAnotherTab(page);
-  await expect(getButton(page, 'Reload')).toBeVisible();
-  await applyUpdate(otherTab);
+test('Reload applies an updated build that another tab has activated', async ({ page, projectDirectory }) => {
+  await showUpdateOffer(page, projectDirectory);
+  await activateWaitingWorker(page);
 
   await applyUpdate(page);
 
