@@ -7,8 +7,10 @@ import {
   chooseOption,
   fillField,
   getButton,
+  getGroup,
   getHeading,
   getSheet,
+  getTextbox,
   getVisibleText,
   listAxeViolations,
   openTab,
@@ -18,7 +20,7 @@ import { createReminder, getCareRow, getDateInDays, MIDDAY_TIME_ZONE } from './s
 import { CAMERA_ALLOWED, configureFakeCamera, lookUpCode, showBarcodeToCamera } from './support/drugs';
 import { expect, test } from './support/fixtures';
 import { addMeasurement, listPointCenters } from './support/health';
-import { CHICKEN_BREAST, getGroup, getTextbox, pickFood } from './support/kitchen';
+import { CHICKEN_BREAST, pickFood } from './support/kitchen';
 import { addPet, dragPetToTop, listPetNames } from './support/pets';
 
 configureFakeCamera();

@@ -5,6 +5,7 @@ import {
   disconnectApi,
   fillField,
   getButton,
+  getGroup,
   getSheet,
   listAxeViolations,
   openTab,
@@ -14,7 +15,6 @@ import {
 import { expect, test } from './support/fixtures';
 
 const listRows = (page: Page) => page.getByTestId('expense-item').filter({ visible: true });
-const getCard = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 
 function createExpense(account: TestAccount, petIds: string[], fields = {}) {
   return account.createResource('/expenses', {
@@ -210,7 +210,7 @@ test('tapping a slice shows its entries', async ({ account, openApp }) => {
 test('with a pet filter, the statistics use that pet’s portions', async ({ account, openApp }) => {
   const page = await openYearStatistics(account, openApp);
   await chooseOption(page, 'Miso');
-  await expect(getCard(page, 'By category').getByRole('button')).toHaveText([
+  await expect(getGroup(page, 'By category').getByRole('button')).toHaveText([
     'Food60%£15.00',
     'Vet40%£10.00',
   ]);

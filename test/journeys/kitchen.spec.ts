@@ -2,22 +2,16 @@ import {
   chooseOption,
   fillField,
   getButton,
+  getGroup,
   getSheet,
+  getTextbox,
   getVisibleText,
   listAxeViolations,
   openTab,
   saveSheet,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
-import {
-  CHICKEN_BREAST,
-  createRecipe,
-  enterTypedFood,
-  getGroup,
-  getTextbox,
-  pickFood,
-  WHITE_RICE,
-} from './support/kitchen';
+import { CHICKEN_BREAST, createRecipe, enterTypedFood, pickFood, WHITE_RICE } from './support/kitchen';
 
 // The nutrition figures are worked out from the tables in server/kitchen/nutrition.test.ts.
 const CHICKEN_AND_RICE = [

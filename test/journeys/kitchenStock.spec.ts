@@ -3,6 +3,7 @@ import {
   disconnectApi,
   fillField,
   getButton,
+  getGroup,
   getSheet,
   getVisibleText,
   listAxeViolations,
@@ -10,7 +11,7 @@ import {
   saveSheet,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { createRecipe, getGroup } from './support/kitchen';
+import { createRecipe } from './support/kitchen';
 
 const CHICKEN = { name: 'Chicken', grams: 600, pricePerKg: 20, stockG: 500 };
 

@@ -1,6 +1,13 @@
-import { chooseOption, disconnectApi, getButton, getVisibleText, listAxeViolations } from './support/actions';
+import {
+  chooseOption,
+  disconnectApi,
+  getButton,
+  getTextbox,
+  getVisibleText,
+  listAxeViolations,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
-import { CHICKEN_BREAST, createRecipe, getTextbox } from './support/kitchen';
+import { CHICKEN_BREAST, createRecipe } from './support/kitchen';
 
 test('the taboo list is searched by a Chinese alias while offline', async ({ openApp, account, server }) => {
   const page = await openApp(account, 'kitchen/taboos');

@@ -13,6 +13,14 @@ export function getHeading(scope: Page | Locator, name: string) {
   return scope.getByRole('heading', { name, exact: true });
 }
 
+export function getGroup(scope: Page | Locator, name: string) {
+  return scope.getByRole('group', { name, exact: true });
+}
+
+export function getTextbox(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
 export function getVisibleText(scope: Page | Locator, text: string | RegExp) {
   return scope.getByText(text, { exact: true }).filter({ visible: true });
 }

@@ -1,5 +1,5 @@
 import { createIngredientFromFood } from '@pawmanac/core/kitchen/ingredients';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { TestAccount } from '../../support/account';
 import { fillField, getButton } from './actions';
 
@@ -30,14 +30,6 @@ export async function createRecipe(
     ...fields,
   });
   return { ...recipe, screenPath: `kitchen/recipes/${recipe.id}` };
-}
-
-export function getGroup(scope: Page | Locator, name: string) {
-  return scope.getByRole('group', { name, exact: true });
-}
-
-export function getTextbox(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
 }
 
 /** Opens the form of the food named `query`. */
