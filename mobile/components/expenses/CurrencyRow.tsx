@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrency } from '@/hooks/expenses/useCurrency';
+import { useCurrency } from '@/hooks/useCurrency';
 import { useOverlays } from '@/hooks/useOverlays';
 import { useUpdateSettings } from '@/hooks/useSettings';
 import { ListRow } from '../ui/ListRow';

@@ -1,8 +1,8 @@
 import { UNIT_OPTIONS } from '@pawmanac/core/units/preferences';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '@/hooks/health/useUnits';
 import { useUpdateSettings } from '@/hooks/useSettings';
+import { useUnits } from '@/hooks/useUnits';
 import { Field, FieldPair } from '../sheets/Field';
 import { Card } from '../ui/Card';
 import { Segments } from '../ui/Segments';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '@/hooks/health/useUnits';
 import { useEntities } from '@/hooks/useEntities';
 import { useOverlays } from '@/hooks/useOverlays';
 import { useStoreSelector } from '@/hooks/useSession';
+import { useUnits } from '@/hooks/useUnits';
 import { joinDetails } from '@/lib/format';
 import { listBuiltInOptions, toCustomOption, type RecordTypeOption } from '@/lib/records/recordTypes';
 import { Button } from '../ui/Button';

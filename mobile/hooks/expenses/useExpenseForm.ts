@@ -11,12 +11,12 @@ import { useSheetForm, type SheetSubmission } from '../forms/useSheetForm';
 import type { ValidatedForm } from '../forms/useValidatedForm';
 import { useDefaultPetId } from '../pets/useDefaultPetId';
 import { useToday } from '../useClock';
+import { useCurrency } from '../useCurrency';
 import { useEntities, usePets } from '../useEntities';
 import { useOverlays } from '../useOverlays';
 import { useStoreSelector } from '../useSession';
 import { useWrites } from '../useWrites';
 import { useCategories } from './useCategories';
-import { useCurrency } from './useCurrency';
 import { usePetNameLookup } from './useLedger';
 
 export interface ExpenseFormValues {

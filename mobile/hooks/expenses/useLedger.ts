@@ -2,8 +2,8 @@ import { restrictToPet, type LedgerEntry } from '@pawmanac/core/expenses/ledger'
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectExpensePetNames, selectLedger } from '@/redux/selectors/expenses';
+import { useCurrency } from '../useCurrency';
 import { useStoreSelector } from '../useSession';
-import { useCurrency } from './useCurrency';
 
 /** Every visible expense, newest first. With `petId`, each is reduced to that pet's portion. */
 export function useLedger(petId?: string): readonly LedgerEntry[] {

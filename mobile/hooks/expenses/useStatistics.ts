@@ -5,8 +5,8 @@ import { calculateStatistics, type PeriodStatistics } from '@pawmanac/core/expen
 import { sumByCurrency } from '@pawmanac/core/expenses/totals';
 import { useMemo, useState } from 'react';
 import { useToday } from '../useClock';
+import { useCurrency } from '../useCurrency';
 import { usePets } from '../useEntities';
-import { useCurrency } from './useCurrency';
 import { useLedger } from './useLedger';
 
 interface ExpenseStatistics {

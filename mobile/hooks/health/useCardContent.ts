@@ -5,8 +5,8 @@ import { formatMeasure } from '@/lib/health/display';
 import { useCurrentMinute, useToday } from '../useClock';
 import { useEntities } from '../useEntities';
 import { useMediaUri } from '../useMediaUri';
+import { useUnits } from '../useUnits';
 import { useLatestWeightKg } from './useLatestWeightKg';
-import { useUnits } from './useUnits';
 
 export const EMPTY_CARD_DETAILS: EntityData<'cardDetails'> = {
   contact: '',

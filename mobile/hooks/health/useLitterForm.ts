@@ -10,9 +10,9 @@ import {
 import { useSheetForm, type SheetSubmission } from '../forms/useSheetForm';
 import type { ValidatedForm } from '../forms/useValidatedForm';
 import { useOverlays } from '../useOverlays';
+import { useUnits } from '../useUnits';
 import { useWrites } from '../useWrites';
 import type { LitterMember } from './useLitter';
-import { useUnits } from './useUnits';
 
 const NO_LENGTHS = { lengthCm: null, widthCm: null, shoulderCm: null };
 

@@ -17,8 +17,8 @@ import type { ValidatedForm } from '../forms/useValidatedForm';
 import { useDefaultPetId } from '../pets/useDefaultPetId';
 import { useEntities, usePets } from '../useEntities';
 import { useOverlays } from '../useOverlays';
+import { useUnits } from '../useUnits';
 import { useWrites } from '../useWrites';
-import { useUnits } from './useUnits';
 
 interface MeasurementForm {
   form: ValidatedForm<MeasurementFormValues> & SheetSubmission;

@@ -10,9 +10,9 @@ import type { ValidatedForm } from '../forms/useValidatedForm';
 import { useRecordTypes } from '../records/useRecordTypes';
 import { useToday } from '../useClock';
 import { useEntities } from '../useEntities';
+import { useUnits } from '../useUnits';
 import { useBreedRange } from './useBreedRange';
 import { useRangeContext } from './useRangeContext';
-import { useUnits } from './useUnits';
 
 function usePetDiary(pet: Entity<'pet'>): PetDiary {
   return {

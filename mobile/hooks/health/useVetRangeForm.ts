@@ -10,7 +10,8 @@ import { formatNumberField, parseNumberField } from '@/lib/forms/numberField';
 import { useSheetForm, type SheetSubmission } from '../forms/useSheetForm';
 import type { ValidatedForm } from '../forms/useValidatedForm';
 import { useEntities } from '../useEntities';
-import { useCloseSheet, useOverlays } from '../useOverlays';
+import { useCloseSheet } from '../useOverlays';
+import { useUndoToast } from '../useUndoToast';
 import { useWrites } from '../useWrites';
 import { useRangeContext } from './useRangeContext';
 
@@ -25,7 +26,7 @@ interface VetRangeForm {
 export function useVetRangeForm({ pet, type }: SheetProps['vetRange']): VetRangeForm {
   const { t } = useTranslation();
   const { saveWrites, trySaveWrites } = useWrites();
-  const { showToast } = useOverlays();
+  const showUndoToast = useUndoToast();
   const closeSheet = useCloseSheet();
   const existing = useEntities('vitalRange', pet.id).find(({ typeId }) => typeId === type.id);
   const ranges = findVitalRanges(type, useRangeContext(pet));
@@ -64,10 +65,7 @@ export function useVetRangeForm({ pet, type }: SheetProps['vetRange']): VetRange
     const undoWrite = buildRangeWrite({ typeId, unit, low, high, diastolicLow, diastolicHigh });
     if (!(await trySaveWrites([buildRangeWrite({ typeId, unit, ...NO_BOUNDS })]))) return;
     closeSheet();
-    showToast({
-      message: t('vitals.range.removed'),
-      action: { label: t('actions.undo'), onPress: () => void trySaveWrites([undoWrite]) },
-    });
+    showUndoToast(t('vitals.range.removed'), [undoWrite]);
   }
 
   return { form, removeRange: vetRanges && removeRange };

@@ -11,9 +11,9 @@ import { useState } from 'react';
 import { formatNumberField } from '@/lib/forms/numberField';
 import { readWeightField } from '@/lib/kitchen/calculatorForm';
 import { useLatestWeightKg } from '../health/useLatestWeightKg';
-import { useUnits } from '../health/useUnits';
 import { useToday } from '../useClock';
 import { usePets } from '../useEntities';
+import { useUnits } from '../useUnits';
 
 interface PetInputs extends FeedingProfile {
   weightText: string;

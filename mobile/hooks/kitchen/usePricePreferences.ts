@@ -1,7 +1,7 @@
 import type { PricePreferences } from '@/lib/kitchen/priceField';
-import { useCurrency } from '../expenses/useCurrency';
-import { useUnits } from '../health/useUnits';
+import { useCurrency } from '../useCurrency';
 import { useSettings } from '../useSettings';
+import { useUnits } from '../useUnits';
 
 /** The price unit follows the weight unit until the user chooses one. */
 export function usePricePreferences(): PricePreferences {

@@ -3,10 +3,10 @@ import {
   type DeletedDescription,
   type RestorableEntity,
 } from '@/lib/ownership/describeDeleted';
-import { useCurrency } from '../expenses/useCurrency';
-import { useUnits } from '../health/useUnits';
 import { useRecordTypes } from '../records/useRecordTypes';
+import { useCurrency } from '../useCurrency';
 import { useEntities, usePets } from '../useEntities';
+import { useUnits } from '../useUnits';
 
 export function useDescribeDeleted(): (entity: RestorableEntity) => DeletedDescription {
   const pets = usePets();

@@ -5,8 +5,8 @@ import { formatQuantity } from '@/lib/format';
 import type { ControlIconName } from '@/lib/icons';
 import { formatPetAge } from '@/lib/pets/display';
 import { useLatestWeightKg } from '../health/useLatestWeightKg';
-import { useUnits } from '../health/useUnits';
 import { useToday } from '../useClock';
+import { useUnits } from '../useUnits';
 
 const NO_VALUE = '–';
 

@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listBuiltInOptions, toCustomOption, type RecordTypeOption } from '@/lib/records/recordTypes';
 import { selectDeletedEntities } from '@/redux/selectors/entities';
-import { useUnits } from '../health/useUnits';
 import { useEntities } from '../useEntities';
 import { useStoreSelector } from '../useSession';
+import { useUnits } from '../useUnits';
 
 export interface RecordTypes {
   /** Built-in types, then custom ones by name, archived ones included. */

@@ -19,16 +19,16 @@ import { getListName, type ExportListType } from '@/lib/spreadsheets/lists';
 import { selectEntities } from '@/redux/selectors/entities';
 import type { RootState } from '@/redux/store';
 import { deviceFiles } from '@/services/files/deviceFiles';
-import { useCurrency } from '../expenses/useCurrency';
 import { usePetNameLookup } from '../expenses/useLedger';
-import { useUnits } from '../health/useUnits';
 import { useStock } from '../kitchen/useStock';
 import { useRecordTypes } from '../records/useRecordTypes';
 import { useToday } from '../useClock';
+import { useCurrency } from '../useCurrency';
 import { usePets } from '../useEntities';
 import { getAuthorName } from '../useMembers';
 import { useOverlays } from '../useOverlays';
 import { useSession, useStoreSelector } from '../useSession';
+import { useUnits } from '../useUnits';
 
 function writeList(
   state: RootState,

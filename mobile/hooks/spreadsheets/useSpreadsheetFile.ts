@@ -8,8 +8,8 @@ import { useState } from 'react';
 import { describeFileError } from '@/lib/spreadsheets/display';
 import { deviceFiles } from '@/services/files/deviceFiles';
 import { pickDocument } from '@/services/files/pickDocument';
-import { useCurrency } from '../expenses/useCurrency';
-import { useUnits } from '../health/useUnits';
+import { useCurrency } from '../useCurrency';
+import { useUnits } from '../useUnits';
 
 export interface SpreadsheetFile {
   name: string;

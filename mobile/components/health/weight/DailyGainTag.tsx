@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useUnits } from '@/hooks/health/useUnits';
+import { useUnits } from '@/hooks/useUnits';
 import { formatDailyGain } from '@/lib/health/display';
 import { Tag } from '../../ui/Tag';
 

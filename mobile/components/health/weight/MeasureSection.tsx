@@ -5,8 +5,8 @@ import { getPeriodRange, TREND_PERIODS, type TrendPeriod } from '@pawmanac/core/
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBreedRange } from '@/hooks/health/useBreedRange';
-import { useUnits } from '@/hooks/health/useUnits';
 import { useToday } from '@/hooks/useClock';
+import { useUnits } from '@/hooks/useUnits';
 import { formatMeasure, formatMeasuredAt } from '@/lib/health/display';
 import { Segments } from '../../ui/Segments';
 import { TrendCard, type PointDescription } from '../charts/TrendCard';

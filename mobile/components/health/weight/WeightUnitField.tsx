@@ -2,7 +2,7 @@ import { listUnique } from '@pawmanac/core/collections';
 import type { ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '@/hooks/health/useUnits';
+import { useUnits } from '@/hooks/useUnits';
 import { SegmentField } from '../../sheets/ChoiceFields';
 import type { BoundFieldProps } from '../../sheets/Field';
 

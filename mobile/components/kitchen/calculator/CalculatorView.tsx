@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedCalculator } from '@/hooks/kitchen/useFeedCalculator';
 import { useFoodEnergy } from '@/hooks/kitchen/useFoodEnergy';
-import { useUndoToast } from '@/hooks/kitchen/useUndoToast';
+import { useUndoToast } from '@/hooks/useUndoToast';
 import { useWrites } from '@/hooks/useWrites';
 import { formatPortion } from '@/lib/kitchen/display';
 import { toPetOption } from '@/lib/pets/display';

@@ -1,7 +1,7 @@
 import { calculateRecipeBill, sumGrams, type ResolvedLine } from '@pawmanac/core/kitchen/recipes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrency } from '@/hooks/expenses/useCurrency';
+import { useCurrency } from '@/hooks/useCurrency';
 import { joinDetails } from '@/lib/format';
 import { formatBillCost, formatGrams } from '@/lib/kitchen/display';
 import { Banner } from '../../ui/Banner';

@@ -3,10 +3,10 @@ import { calculateRecipeBill, getRecipeSpecies } from '@pawmanac/core/kitchen/re
 import { sortToxicFirst, type Taboo } from '@pawmanac/core/kitchen/tabooMatcher';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrency } from '@/hooks/expenses/useCurrency';
 import { useResolvedLines } from '@/hooks/kitchen/useIngredients';
 import { getTabooMatcher } from '@/hooks/kitchen/useTabooMatcher';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCurrency } from '@/hooks/useCurrency';
 import { joinDetails } from '@/lib/format';
 import { formatBillCost, KIND_ICONS } from '@/lib/kitchen/display';
 import { describeHarm, getFlagTone } from '@/lib/kitchen/tabooDisplay';

@@ -1,5 +1,5 @@
 import { DEVICE_CURRENCY } from '@/lib/money';
-import { useSettings } from '../useSettings';
+import { useSettings } from './useSettings';
 
 /** The ISO 4217 code that new amounts are entered in. */
 export function useCurrency(): string {

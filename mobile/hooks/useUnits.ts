@@ -1,7 +1,7 @@
 import { getRegionUnits, type UnitPreferences } from '@pawmanac/core/units/preferences';
 import { getLocales } from 'expo-localization';
 import { useMemo } from 'react';
-import { useSettings } from '../useSettings';
+import { useSettings } from './useSettings';
 
 const REGION_UNITS = getRegionUnits(getLocales()[0].regionCode);
 
