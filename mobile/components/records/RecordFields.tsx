@@ -34,6 +34,7 @@ export const RecordFields = memo(function RecordFields({
           name="petIds"
           label={t('labels.pets')}
           options={pets.map(toPetOption)}
+          isCollapsible
           selection="multiple"
         />
       )}
