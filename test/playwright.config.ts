@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './support/chromium';
 
@@ -5,7 +6,7 @@ export default defineConfig({
   testDir: 'journeys',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: Math.min(4, Math.max(2, availableParallelism() - 1)),
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
