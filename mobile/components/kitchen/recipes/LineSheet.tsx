@@ -80,7 +80,7 @@ export function LineSheet({
         />
       )}
       <TabooWarnings foods={[food]} species={species} />
-      <FieldPair>
+      <FieldPair isCompact>
         <NumberField
           control={control}
           name="grams"
