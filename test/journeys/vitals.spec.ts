@@ -58,6 +58,20 @@ test('blood pressure has two lines', async ({ account, openApp }) => {
   await expect(page.getByTestId('chart-value')).toContainText('140/85 mmHg');
 });
 
+test('an unsaved reading does not appear in the form of another vital', async ({ account, openApp }) => {
+  const pet = await createPetWithReadings(account, bloodGlucose, [{ value: 6 }]);
+  await account.createRecord(pet.id, { typeId: temperature, value: 38.5 });
+  const page = await openApp(account, `pets/${pet.id}/vitals`);
+  await chooseOption(page, 'Blood glucose');
+  await getButton(page, 'Add reading').click();
+  await fillField(page, 'Value', '5.5');
+  await page.keyboard.press('Escape');
+  await chooseOption(page, 'Body temperature');
+  await getButton(page, 'Add reading').click();
+
+  await expect(page.getByLabel('Value', { exact: true })).toHaveValue('');
+});
+
 test('a record of a custom numeric type opens its chart', async ({ account, openApp }) => {
   const type = await account.createResource('/record-types', { name: 'Water', hasValue: true, unit: 'ml' });
   const pet = await createPetWithReadings(account, type.id, [{ value: 180 }, { value: 240 }]);
