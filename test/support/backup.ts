@@ -1,11 +1,5 @@
-import pg from 'pg';
+import { runQueries } from './database';
 import type { TestServer } from './server';
-
-export async function runQueries(databaseUrl: string, run: (client: pg.Client) => Promise<unknown>) {
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
-  await run(client).finally(() => client.end());
-}
 
 /** Parents before children. */
 const DIARY_TABLES = [

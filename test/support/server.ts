@@ -15,8 +15,7 @@ import { createDevApp } from '../../dev/server/devApp';
 import { createDirectoryBlobStore } from '../../dev/server/directoryBlobStore';
 import { startMailCatcher } from '../../dev/server/mailCatcher';
 import { createMemoryDatabase } from '../memory/database';
-import { runQueries } from './backup';
-import { createTemporaryDatabase } from './database';
+import { createTemporaryDatabase, runQueries } from './database';
 import { createFaultInjector, type FaultSelector } from './faults';
 
 export const BACKENDS = ['memory', 'postgres'] as const;
