@@ -43,12 +43,10 @@ export function createPostStore(connection: Connection): PostStore {
           .insert(postMedia)
           .values(mediaKeys.map((key, sortIndex) => ({ key, postId: post.id, sortIndex })));
       if (indexTerms.length > 0)
-        await connection
-          .insert(questionTerms)
-          .values({
-            postSequence: inserted.sequence,
-            terms: sql`array_to_tsvector(${sql.param(indexTerms)})`,
-          });
+        await connection.insert(questionTerms).values({
+          postSequence: inserted.sequence,
+          terms: sql`array_to_tsvector(${sql.param(indexTerms)})`,
+        });
     },
     async lockPost(id) {
       const [post] = await connection.select().from(posts).where(eq(posts.id, id)).for('no key update');
