@@ -129,13 +129,20 @@ describe.each(BACKENDS)('account on %s', (backend) => {
       await account.createResource('/items', { name: marker });
       await account.createResource('/ingredients', { name: marker });
       await account.createResource('/invites', { petId: pet.id });
-      await account.createResource('/posts', { kind: 'question', text: marker, mediaKeys: [key] });
+      // The search index stores fragments of a question, which are shorter than the marker.
+      const indexedFragment = '鼹鼠';
+      await account.createResource('/posts', {
+        kind: 'question',
+        text: `${marker} ${indexedFragment}`,
+        mediaKeys: [key],
+      });
       await account.uploadFile(photo);
 
       const texts = [
         account.user.email,
         account.user.displayName,
         marker,
+        indexedFragment,
         photo.subarray(-40).toString('hex'),
       ];
       const scanTables = () =>
@@ -143,7 +150,8 @@ describe.each(BACKENDS)('account on %s', (backend) => {
       expect(await scanTables()).toEqual([
         ['users'],
         ['users'],
-        ['posts', 'question_terms', 'sync_rows'],
+        ['posts', 'sync_rows'],
+        ['posts', 'question_terms'],
         ['blob_chunks'],
       ]);
       await deleteAccount();
