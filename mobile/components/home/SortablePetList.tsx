@@ -1,5 +1,5 @@
 import type { Entity } from '@pawmanac/core/entities/entity';
-import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type ScrollView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAnimatedRef } from 'react-native-reanimated';
@@ -18,7 +18,7 @@ export function SortablePetList({ pets, scrollRef }: PetListProps): ReactNode {
   const animatedScrollRef = useAnimatedRef<ScrollView>();
   const pressSuppressedUntil = useRef(0);
   const data = useMemo(() => [...pets], [pets]);
-  const isSortable = pets.length > 1;
+  const [hasDragStarted, setHasDragStarted] = useState(false);
   const isCompact = pets.length > MAX_FULL_SIZE_CARDS;
 
   // Not a layout effect: that would run before the ref of the enclosing ScrollView is attached.
@@ -45,9 +45,9 @@ export function SortablePetList({ pets, scrollRef }: PetListProps): ReactNode {
         rowGap={ROW_GAP}
         renderItem={renderPet}
         scrollableRef={animatedScrollRef}
-        sortEnabled={isSortable}
-        // Auto scroll runs a callback on every frame until the first drag ends.
-        autoScrollEnabled={isSortable}
+        sortEnabled={pets.length > 1}
+        // Auto scroll runs a callback on every frame from the moment it is enabled until a drag ends.
+        autoScrollEnabled={hasDragStarted}
         overDrag="vertical"
         activeItemScale={1.03}
         itemEntering={null}
@@ -55,6 +55,7 @@ export function SortablePetList({ pets, scrollRef }: PetListProps): ReactNode {
         itemsLayoutTransitionMode="reorder"
         onDragStart={() => {
           pressSuppressedUntil.current = Infinity;
+          setHasDragStarted(true);
           playTapFeedback();
         }}
         onDragEnd={({ data: reordered, fromIndex, toIndex }) => {
