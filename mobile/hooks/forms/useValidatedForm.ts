@@ -23,6 +23,7 @@ export interface FormOptions<Values extends FieldValues, Schema extends z.ZodObj
 
 export interface Submission {
   submit: () => void;
+  /** True once a submission has taken long enough to show progress. */
   isSubmitting: boolean;
   hasFieldErrors: boolean;
   /** Why `onSubmit` failed, as a sentence. */
@@ -32,6 +33,9 @@ export interface Submission {
 export type ValidatedForm<Values extends FieldValues> = Submission &
   Pick<UseFormReturn<Values>, 'control' | 'setValue' | 'getValues' | 'reset'>;
 
+/** A local save ends sooner, so its form closes without rendering a spinner. */
+const PROGRESS_DELAY_MS = 150;
+
 export function useValidatedForm<Values extends FieldValues, Schema extends z.ZodObject>({
   defaultValues,
   definition,
@@ -39,10 +43,11 @@ export function useValidatedForm<Values extends FieldValues, Schema extends z.Zo
   onSubmit,
 }: FormOptions<Values, Schema>): ValidatedForm<Values> {
   const [submitError, setSubmitError] = useState<string>();
+  const [isSubmitting, setIsSubmitting] = useState(false);
   // A ref rather than state, because the second tap of a double tap can come before the next render.
   const isSubmitPending = useRef(false);
 
-  const { control, setValue, getValues, reset, handleSubmit, formState } = useForm<Values>({
+  const { control, setValue, getValues, reset, clearErrors, handleSubmit, formState } = useForm<Values>({
     defaultValues: defaultValues as DefaultValues<Values>,
     resolver(values) {
       const result = validateInput(definition, toInput(values));
@@ -54,18 +59,29 @@ export function useValidatedForm<Values extends FieldValues, Schema extends z.Zo
     },
   });
 
+  const hasFieldErrors = Object.keys(formState.errors).length > 0;
+  // `handleSubmit` renders the form at each of its steps, so only invalid values go through it.
+  const showFieldErrors = handleSubmit(() => undefined);
+
   async function submitValues(values: Values): Promise<void> {
     const result = validateInput(definition, toInput(values));
-    if (result.ok) await onSubmit(result.data, values);
+    if (!result.ok) return showFieldErrors();
+    if (hasFieldErrors) clearErrors();
+    await onSubmit(result.data, values);
   }
 
   function submit(): void {
     if (isSubmitPending.current) return;
     isSubmitPending.current = true;
     setSubmitError(undefined);
-    handleSubmit(submitValues)()
+    const progressTimer = setTimeout(() => setIsSubmitting(true), PROGRESS_DELAY_MS);
+    submitValues(getValues())
       .catch((error: unknown) => setSubmitError(describeError(error)))
-      .finally(() => (isSubmitPending.current = false));
+      .finally(() => {
+        clearTimeout(progressTimer);
+        setIsSubmitting(false);
+        isSubmitPending.current = false;
+      });
   }
 
   return {
@@ -75,7 +91,7 @@ export function useValidatedForm<Values extends FieldValues, Schema extends z.Zo
     reset,
     submit,
     submitError,
-    isSubmitting: formState.isSubmitting,
-    hasFieldErrors: Object.keys(formState.errors).length > 0,
+    isSubmitting,
+    hasFieldErrors,
   };
 }
