@@ -9,6 +9,14 @@ export function groupBy<Item, Key>(items: Iterable<Item>, getKey: (item: Item) =
   return groups;
 }
 
+export function mapValues<Key extends string, Value, Result>(
+  record: Record<Key, Value>,
+  mapValue: (value: Value) => Result,
+): Record<Key, Result> {
+  const entries = Object.entries<Value>(record).map(([key, value]) => [key, mapValue(value)]);
+  return Object.fromEntries(entries) as Record<Key, Result>;
+}
+
 export function listUnique<Item>(items: Iterable<Item>): Item[] {
   return [...new Set(items)];
 }

@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { ColorName, Tone } from '@/constants/themes';
 import { useTheme } from '@/hooks/useTheme';
 import type { ControlIconName, SubjectIconName } from '@/lib/icons';
@@ -17,20 +17,20 @@ function useIconColor(color: ColorName, tone: Tone | undefined): string {
   return tone ? tones[tone].foreground : colors[color];
 }
 
-export function ControlIcon({
+export const ControlIcon = memo(function ControlIcon({
   name,
   size = 20,
   color = 'text',
   tone,
 }: IconProps<ControlIconName>): ReactNode {
   return <Ionicons aria-hidden name={name} size={size} color={useIconColor(color, tone)} />;
-}
+});
 
-export function SubjectIcon({
+export const SubjectIcon = memo(function SubjectIcon({
   name,
   size = 20,
   color = 'text',
   tone,
 }: IconProps<SubjectIconName>): ReactNode {
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={useIconColor(color, tone)} />;
-}
+});

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName, Tone } from '@/constants/themes';
 import { TEXT_VARIANTS } from '@/constants/tokens';
-import { useTheme } from '@/hooks/useTheme';
+import { useTextColorStyle } from './textColors';
 
 interface TypographyProps extends TextProps {
   variant?: keyof typeof TEXT_VARIANTS;
@@ -12,7 +12,7 @@ interface TypographyProps extends TextProps {
   isCentered?: boolean;
 }
 
-export function Typography({
+export const Typography = memo(function Typography({
   variant = 'body',
   color = 'text',
   tone,
@@ -20,18 +20,8 @@ export function Typography({
   style,
   ...textProps
 }: TypographyProps): ReactNode {
-  const { colors, tones } = useTheme();
-  return (
-    <Text
-      {...textProps}
-      style={[
-        styles[variant],
-        isCentered && styles.centered,
-        { color: tone ? tones[tone].foreground : colors[color] },
-        style,
-      ]}
-    />
-  );
-}
+  const colorStyle = useTextColorStyle(color, tone);
+  return <Text {...textProps} style={[styles[variant], isCentered && styles.centered, colorStyle, style]} />;
+});
 
 const styles = StyleSheet.create({ ...TEXT_VARIANTS, centered: { textAlign: 'center' } });
