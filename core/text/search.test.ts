@@ -1,5 +1,6 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { normalizeText, searchItems } from './search';
+import { createSearchIndex, normalizeText, searchIndexes, searchItems } from './search';
 
 test.each([
   ['pate', 'PÂTÉ'],
@@ -12,4 +13,27 @@ test.each([
 
 test('word-start matches come first', () => {
   expect(searchItems(['Heart rate', 'Ear drops'], 'ear', normalizeText)).toEqual(['Ear drops', 'Heart rate']);
+});
+
+test('a term does not match across two items', () => {
+  expect(searchItems(['ear', 'drops'], 'eardrops', normalizeText)).toEqual([]);
+});
+
+test('a word-start match in a later index comes before an inner match in an earlier one', () => {
+  const indexes = [['Heart rate'], ['Ear drops']].map((texts) => createSearchIndex(texts, String));
+  expect([...searchIndexes(indexes, 'ear')]).toEqual(['Ear drops', 'Heart rate']);
+});
+
+test('indexes yield exactly the items that contain every term', () => {
+  const texts = fc.array(fc.string({ unit: fc.constantFrom('a', 'B', 'É', 'ﬁ', '虫', ' ', '\n') }));
+  const terms = fc.array(fc.constantFrom('a', 'ab', 'e', 'fi', '虫'), { minLength: 1, maxLength: 2 });
+  fc.assert(
+    fc.property(fc.array(texts), terms, (groups, queryTerms) => {
+      const indexes = groups.map((group) => createSearchIndex(group, String));
+      const expected = groups
+        .flat()
+        .filter((text) => queryTerms.every((term) => normalizeText(text).includes(term)));
+      expect([...searchIndexes(indexes, queryTerms.join(' '))].sort()).toEqual(expected.sort());
+    }),
+  );
 });

@@ -8,38 +8,85 @@ export function normalizeText(text: string): string {
   return text.normalize('NFKD').replace(COMBINING_MARKS, '').toLowerCase();
 }
 
+/** Items with their normalized texts, which are joined so that one `indexOf` skips many items. */
+export interface SearchIndex<Item> {
+  items: readonly Item[];
+  /** Each item's text ends with a line feed, which no search term contains. */
+  text: string;
+  /** For each item, the offset in `text` just after its line feed. */
+  endOffsets: readonly number[];
+}
+
+function joinTexts<Item>(items: readonly Item[], normalizedTexts: readonly string[]): SearchIndex<Item> {
+  let offset = 0;
+  const endOffsets = normalizedTexts.map(({ length }) => (offset += length + 1));
+  return { items, text: `${normalizedTexts.join('\n')}\n`, endOffsets };
+}
+
+export function createSearchIndex<Item>(
+  items: readonly Item[],
+  getText: (item: Item) => string,
+): SearchIndex<Item> {
+  const normalizedTexts = items.map((item) => normalizeText(getText(item)));
+  return joinTexts(items, normalizedTexts);
+}
+
+/** The items whose text contains `term`, each with that text. */
+function findCandidates<Item>(
+  { items, text, endOffsets }: SearchIndex<Item>,
+  term: string,
+): { item: Item; text: string }[] {
+  const candidates: { item: Item; text: string }[] = [];
+  let matchOffset = text.indexOf(term);
+  if (matchOffset < 0) return candidates;
+  let startOffset = 0;
+  items.forEach((item, index) => {
+    const endOffset = endOffsets[index] ?? text.length;
+    if (matchOffset >= startOffset && matchOffset < endOffset) {
+      candidates.push({ item, text: text.slice(startOffset, endOffset) });
+      matchOffset = text.indexOf(term, endOffset);
+    }
+    startOffset = endOffset;
+  });
+  return candidates;
+}
+
 function matchesWordStart(normalizedText: string, term: string): boolean {
   for (
     let index = normalizedText.indexOf(term);
     index >= 0;
     index = normalizedText.indexOf(term, index + 1)
   ) {
-    if (!WORD_CHARACTER.test(normalizedText.charAt(index - 1))) return true;
+    if (index === 0 || !WORD_CHARACTER.test(normalizedText.charAt(index - 1))) return true;
   }
   return false;
 }
 
 /**
- * Returns the items that contain every term of `query`, word-start matches first and otherwise in
- * input order. `getNormalizedText` returns `normalizeText` output, so that callers can cache it.
+ * Yields the items that contain every term of `query`, word-start matches first and otherwise in input
+ * order. A caller that stops early leaves the later indexes unread.
  */
+export function* searchIndexes<Item>(indexes: Iterable<SearchIndex<Item>>, query: string): Generator<Item> {
+  const terms = normalizeText(query).split(/\s+/).filter(Boolean);
+  const innerMatches: Item[] = [];
+  for (const index of indexes) {
+    for (const { item, text } of findCandidates(index, terms[0] ?? '')) {
+      if (terms.every((term) => matchesWordStart(text, term))) yield item;
+      else if (terms.every((term) => text.includes(term))) innerMatches.push(item);
+    }
+  }
+  yield* innerMatches;
+}
+
+/** `searchIndexes` for a short list. `getNormalizedText` returns `normalizeText` output, which callers can cache. */
 export function searchItems<Item>(
   items: readonly Item[],
   query: string,
   getNormalizedText: (item: Item) => string,
 ): readonly Item[] {
-  const terms = normalizeText(query).split(/\s+/).filter(Boolean);
-  if (terms.length === 0) return items;
-  let matches = items;
-  for (const term of terms) matches = matches.filter((item) => getNormalizedText(item).includes(term));
-  const wordStartMatches: Item[] = [];
-  const innerMatches: Item[] = [];
-  for (const item of matches) {
-    const text = getNormalizedText(item);
-    if (terms.every((term) => matchesWordStart(text, term))) wordStartMatches.push(item);
-    else innerMatches.push(item);
-  }
-  return wordStartMatches.concat(innerMatches);
+  if (query.trim() === '') return items;
+  const normalizedTexts = items.map((item) => getNormalizedText(item));
+  return [...searchIndexes([joinTexts(items, normalizedTexts)], query)];
 }
 
 /** Wraps `getText` so that each immutable item is normalized once. */

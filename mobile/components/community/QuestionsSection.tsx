@@ -6,7 +6,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/tokens';
-import { useDebouncedValue } from '@/hooks/community/useDebouncedValue';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useOpenComposer } from '@/hooks/community/useOpenComposer';
 import { Banner } from '../ui/Banner';
 import { ChipFilter } from '../ui/Chip';

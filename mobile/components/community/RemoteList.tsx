@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, RefreshControl, View } from 'react-native';
 import { RADIUS, ROW_GAP, SPACING } from '@/constants/tokens';
-import { useDebouncedValue } from '@/hooks/community/useDebouncedValue';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { createStyles, useTheme } from '@/hooks/useTheme';
 import { PageList, type PageListProps } from '../lists/PageList';
 import { RequestNotice, StaleContentBanner, type RequestState } from './RequestNotice';

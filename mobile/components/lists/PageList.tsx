@@ -2,13 +2,14 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 import { SPACING } from '@/constants/tokens';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePagedItems } from '@/hooks/usePagedItems';
 import { Column } from '../ui/Layout';
 import { PAGE_LIST_PADDING } from '../ui/Page';
 import { ListCell } from './ListCell';
 import { RecycledRow } from './RecycledRow';
 
-type ForwardedPropName = 'getItemType' | 'keyboardDismissMode' | 'onEndReached' | 'refreshControl';
+type ForwardedPropName = 'keyboardDismissMode' | 'onEndReached' | 'refreshControl';
 
 export interface PageListProps<Item> extends Pick<FlashListProps<Item>, ForwardedPropName> {
   items: readonly Item[];
@@ -30,6 +31,10 @@ export interface PageListProps<Item> extends Pick<FlashListProps<Item>, Forwarde
 
 /** FlashList's default on phones. In a browser it is twice this, and every update renders the extra rows. */
 const DRAW_DISTANCE = 250;
+/** When the content is replaced, as by a search, rows outside the viewport wait this long. */
+const OFFSCREEN_ROW_DELAY_MS = 200;
+/** FlashList also renders its pooled rows on each update. */
+const MAX_POOLED_ROWS = 1;
 
 /** A page's long list: recycled rows that scroll together with `header` and `footer`. */
 export function PageList<Item>({
@@ -50,6 +55,8 @@ export function PageList<Item>({
   const defaultRef = useRef<FlashListRef<Item>>(null);
   const listRef = ref ?? defaultRef;
   const { pagedItems, loadNextPage } = usePagedItems(items, pageSize);
+  const firstKey = items[0] === undefined ? undefined : getKey(items[0]);
+  const isContentSettled = useDebouncedValue(firstKey, OFFSCREEN_ROW_DELAY_MS) === firstKey;
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
@@ -76,7 +83,8 @@ export function PageList<Item>({
       ListFooterComponent={footer ? <View>{footer}</View> : undefined}
       ListEmptyComponent={emptyNotice}
       onEndReached={loadNextPage}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={isContentSettled ? DRAW_DISTANCE : 0}
+      maxItemsInRecyclePool={MAX_POOLED_ROWS}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ ...PAGE_LIST_PADDING, paddingTop }}

@@ -1,17 +1,15 @@
-import { addCalendarDays, toCalendarDate, toLocalDate } from '@pawmanac/core/dates/calendarDate';
+import { toCalendarDate, toLocalDate } from '@pawmanac/core/dates/calendarDate';
 import { addMonths } from 'date-fns/addMonths';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+import { Calendar, LocaleConfig } from 'react-native-calendars';
 import { SPACING } from '@/constants/tokens';
-import { formatCalendarDate } from '@/lib/format';
+import { formatInstant } from '@/lib/format';
+import { getLanguage } from '@/lib/i18n';
 import { getFirstWeekday } from '@/lib/timeline/firstWeekday';
 import { Card } from '../ui/Card';
-import { Column, Row } from '../ui/Layout';
-import { PeriodStepper } from '../ui/PeriodStepper';
-import { Typography } from '../ui/Typography';
 import { CalendarDay } from './CalendarDay';
+import { CalendarHeader } from './CalendarHeader';
 
 interface MonthCalendarProps {
   selectedDate: string;
@@ -19,56 +17,46 @@ interface MonthCalendarProps {
   onSelect: (date: string) => void;
 }
 
-const REFERENCE_SUNDAY = '2023-01-01';
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
-/** The library's header is replaced by ours, which is translated and has labelled buttons. */
-function EmptyHeader(): null {
-  return null;
+/** `Calendar` announces each new month to screen readers with these names. */
+function localizeMonthNames(): void {
+  const language = getLanguage();
+  const monthNames = Array.from({ length: 12 }, (_, monthIndex) =>
+    formatInstant(new Date(2023, monthIndex), 'month'),
+  );
+  LocaleConfig.locales[language] = { ...LocaleConfig.locales[''], monthNames };
+  LocaleConfig.defaultLocale = language;
 }
 
 export function MonthCalendar({ selectedDate, dottedDates, onSelect }: MonthCalendarProps): ReactNode {
-  const { t } = useTranslation();
-  const firstDay = getFirstWeekday();
-  const weekdayDates = Array.from({ length: 7 }, (_, index) =>
-    addCalendarDays(REFERENCE_SUNDAY, firstDay + index),
-  );
+  const [firstDay] = useState(getFirstWeekday);
+  useEffect(localizeMonthNames, []);
   const markedDates = Object.fromEntries(
     [...dottedDates, selectedDate].map((date) => [
       date,
       { marked: dottedDates.includes(date), selected: date === selectedDate },
     ]),
   );
-  const stepMonth = (monthCount: number): void =>
+
+  /** `Calendar` holds the shown month in its own state. Changing both in one event renders the grid once. */
+  function stepMonth(monthCount: number, showMonth: () => void): void {
+    showMonth();
     onSelect(toCalendarDate(addMonths(toLocalDate(selectedDate, '12:00'), monthCount)));
+  }
 
   return (
     <Card style={styles.card}>
-      <PeriodStepper
-        previous={{ label: t('calendar.previousMonth'), onPress: () => stepMonth(-1) }}
-        next={{ label: t('calendar.nextMonth'), onPress: () => stepMonth(1) }}
-      >
-        <Typography role="heading" variant="heading" color="heading" isCentered>
-          {formatCalendarDate(selectedDate, 'monthAndYear')}
-        </Typography>
-      </PeriodStepper>
-      <Row aria-hidden gap={0}>
-        {weekdayDates.map((date) => (
-          <Column key={date} isFlexible>
-            <Typography variant="overline" color="muted" isCentered>
-              {formatCalendarDate(date, 'weekday')}
-            </Typography>
-          </Column>
-        ))}
-      </Row>
       <Calendar
-        initialDate={`${selectedDate.slice(0, 7)}-01`}
+        current={selectedDate}
         firstDay={firstDay}
         hideExtraDays
         markedDates={markedDates}
-        customHeader={EmptyHeader}
+        customHeader={CalendarHeader}
         dayComponent={CalendarDay}
         onDayPress={({ dateString }) => onSelect(dateString)}
+        onPressArrowLeft={(showMonth) => stepMonth(-1, showMonth)}
+        onPressArrowRight={(showMonth) => stepMonth(1, showMonth)}
         theme={CALENDAR_THEME}
         style={styles.grid}
       />
@@ -77,6 +65,6 @@ export function MonthCalendar({ selectedDate, dottedDates, onSelect }: MonthCale
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, marginTop: SPACING.xs, padding: SPACING.sm },
-  grid: { paddingLeft: 0, paddingRight: 0 },
+  card: { marginTop: SPACING.xs, padding: SPACING.sm },
+  grid: { gap: SPACING.xs, paddingLeft: 0, paddingRight: 0 },
 });

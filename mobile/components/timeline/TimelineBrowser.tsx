@@ -1,24 +1,27 @@
 import { groupBy } from '@pawmanac/core/collections';
 import { toCalendarDate } from '@pawmanac/core/dates/calendarDate';
 import { compareNewestFirst } from '@pawmanac/core/entities/history';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ROW_GAP, SPACING } from '@/constants/tokens';
 import { useRecordTypes } from '@/hooks/records/useRecordTypes';
-import { isCareKind, useCareEntries } from '@/hooks/timeline/useCareEntries';
 import { useTimelineEntries } from '@/hooks/timeline/useTimelineEntries';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
 import { useOverlays } from '@/hooks/useOverlays';
+import { isCareKind } from '@/lib/timeline/entries';
 import { HistoryBanner } from '../sync/HistoryBanner';
 import { SearchInput } from '../ui/Input';
 import { Column, Row } from '../ui/Layout';
 import { RoundButton } from '../ui/RoundButton';
 import { EmptyTimeline } from './EmptyTimeline';
 import { MonthCalendar } from './MonthCalendar';
-import { TimelineList, type TimelineEntry } from './TimelineList';
+import { SearchIndexer } from './SearchIndexer';
+import { TimelineList } from './TimelineList';
 import { TypeFilter } from './TypeFilter';
+
+const PAGE_SIZE = 50;
 
 /** Search, filters, and the timeline or calendar of one pet, or of all pets. */
 export function TimelineBrowser({
@@ -37,12 +40,12 @@ export function TimelineBrowser({
   const [typeId, setTypeId] = useState<string>();
   // Undefined while the timeline shows instead of the calendar.
   const [calendarDate, setCalendarDate] = useState<string>();
+  const [pageCount, setPageCount] = useState(1);
 
   const month = calendarDate?.slice(0, 7);
-  const filter = { petId, typeId, month, query: useDeferredValue(query) };
-  const records: readonly TimelineEntry[] = useTimelineEntries(filter, types);
-  const careEntries = useCareEntries(filter);
-  const entries = useMemo(() => records.concat(careEntries), [records, careEntries]);
+  // The calendar needs a whole month for its dots.
+  const limit = month ? Infinity : pageCount * PAGE_SIZE;
+  const entries = useTimelineEntries({ petId, typeId, month, query, limit }, types);
   const entriesByDay = useMemo(
     () => (month ? groupBy(entries, ({ at }) => toCalendarDate(at)) : undefined),
     [entries, month],
@@ -57,6 +60,10 @@ export function TimelineBrowser({
   function clearFilters(): void {
     setQuery('');
     setTypeId(undefined);
+  }
+
+  function loadNextPage(): void {
+    if (entries.length === limit) setPageCount(pageCount + 1);
   }
 
   const header = (
@@ -95,7 +102,8 @@ export function TimelineBrowser({
         entries={visibleEntries}
         types={types}
         showsPetName={petId === undefined}
-        scrollResetKey={`${filter.query}/${calendarDate === undefined}`}
+        scrollResetKey={`${query}/${calendarDate === undefined}`}
+        onEndReached={loadNextPage}
         header={header}
         emptyNotice={
           <EmptyTimeline
@@ -106,6 +114,7 @@ export function TimelineBrowser({
         }
       />
       <RoundButton variant="floating" icon="add" label={t('records.add')} onPress={addRecord} />
+      <SearchIndexer types={types} />
     </>
   );
 }

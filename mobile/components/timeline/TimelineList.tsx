@@ -1,58 +1,20 @@
 import { toCalendarDate } from '@pawmanac/core/dates/calendarDate';
-import type { Entity } from '@pawmanac/core/entities/entity';
 import { getRowKey } from '@pawmanac/core/sync/protocol';
-import { memo, type ReactNode } from 'react';
-import type { RecordTypes } from '@/hooks/records/useRecordTypes';
-import { getCareKind } from '@/hooks/timeline/useCareEntries';
+import type { ReactNode } from 'react';
 import { useToday } from '@/hooks/useClock';
-import { CARE_APPEARANCE } from '@/lib/care/display';
-import { formatRelativeDay } from '@/lib/format';
+import type { RecordTypes } from '@/lib/records/recordTypes';
+import type { TimelineEntry } from '@/lib/timeline/entries';
 import { PageList, type PageListProps } from '../lists/PageList';
-import { CompletionCard, FeedLogCard } from './CareCards';
-import { RecordCard } from './RecordCard';
-import { TimelineRow } from './TimelineRow';
-
-export type TimelineEntry = Entity<'record' | 'completion' | 'feedLog'>;
+import { EntryRow } from './EntryRow';
 
 interface TimelineListProps extends Pick<
   PageListProps<TimelineEntry>,
-  'scrollResetKey' | 'header' | 'emptyNotice'
+  'scrollResetKey' | 'header' | 'emptyNotice' | 'onEndReached'
 > {
   entries: readonly TimelineEntry[];
   types: RecordTypes;
   showsPetName: boolean;
 }
-
-interface EntryRowProps extends Pick<TimelineListProps, 'types' | 'showsPetName'> {
-  entry: TimelineEntry;
-  isFirstOfDay: boolean;
-  today: string;
-}
-
-const EntryRow = memo(function EntryRow({
-  entry,
-  types,
-  showsPetName,
-  isFirstOfDay,
-  today,
-}: EntryRowProps): ReactNode {
-  const { icon, tone } =
-    entry.type === 'record' ? types.getType(entry.typeId) : CARE_APPEARANCE[getCareKind(entry)];
-  return (
-    <TimelineRow
-      at={entry.at}
-      heading={isFirstOfDay ? formatRelativeDay(toCalendarDate(entry.at), today) : undefined}
-      icon={icon}
-      tone={tone}
-    >
-      {entry.type === 'record' && (
-        <RecordCard record={entry} type={types.getType(entry.typeId)} showsPetName={showsPetName} />
-      )}
-      {entry.type === 'completion' && <CompletionCard completion={entry} showsPetName={showsPetName} />}
-      {entry.type === 'feedLog' && <FeedLogCard feedLog={entry} showsPetName={showsPetName} />}
-    </TimelineRow>
-  );
-});
 
 export function TimelineList({ entries, types, showsPetName, ...listProps }: TimelineListProps): ReactNode {
   const today = useToday();
@@ -77,8 +39,8 @@ export function TimelineList({ entries, types, showsPetName, ...listProps }: Tim
       {...listProps}
       items={entries}
       getKey={({ space, id }) => getRowKey(space, id)}
-      getItemType={({ type }) => type}
       renderRow={renderRow}
+      pageSize={Infinity}
       paddingTop={0}
       rowGap={0}
     />

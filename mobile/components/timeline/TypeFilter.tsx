@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RecordTypes } from '@/hooks/records/useRecordTypes';
-import { CARE_KINDS } from '@/hooks/timeline/useCareEntries';
 import { CARE_APPEARANCE } from '@/lib/care/display';
+import type { RecordTypes } from '@/lib/records/recordTypes';
+import { CARE_KINDS } from '@/lib/timeline/entries';
 import { ChipFilter } from '../ui/Chip';
 
 interface TypeFilterProps {

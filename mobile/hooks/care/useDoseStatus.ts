@@ -12,8 +12,10 @@ import { useStoreSelector } from '../useSession';
 /** Shared by every row that shows a dose of the same medicine. */
 const findCachedDoubleIds = weakMapMemoize(findPossibleDoubleIds);
 
-export function useIsPossibleDouble({ id, space, taskId }: Completion): boolean {
+export function useIsPossibleDouble(completion: Completion | undefined): boolean {
   return useStoreSelector((state) => {
+    if (!completion) return false;
+    const { id, space, taskId } = completion;
     const medicine = selectEntities(state, 'medicine', space).find((candidate) => candidate.id === taskId);
     return (
       medicine !== undefined &&

@@ -1,38 +1,25 @@
-import type { Entity } from '@pawmanac/core/entities/entity';
-import { cacheNormalizedText, searchItems } from '@pawmanac/core/text/search';
 import { useMemo } from 'react';
-import { formatRecordValue } from '@/lib/records/display';
-import { sliceByMonth } from '@/lib/timeline/sliceByMonth';
-import type { RecordTypes } from '../records/useRecordTypes';
-import { useEntities } from '../useEntities';
+import type { RecordTypes } from '@/lib/records/recordTypes';
+import { isCareKind, type TimelineEntry } from '@/lib/timeline/entries';
+import { filterTimeline, type TimelineFilter } from '@/lib/timeline/filterTimeline';
+import { selectMonthLists } from '@/redux/selectors/entities';
+import { selectTimelineLists } from '@/redux/selectors/timeline';
+import { useStoreSelector } from '../useSession';
 
-export interface TimelineFilter {
-  petId: string | undefined;
-  typeId: string | undefined;
-  query: string;
-  /** `YYYY-MM` while the calendar shows. */
-  month: string | undefined;
-}
-
-/** Newest first; with a query, word-start matches lead. */
+/**
+ * Doses, meals and completed reminders would bury the records in the plain timeline, so they are
+ * listed only in the calendar, in a search and under their own filters.
+ */
 export function useTimelineEntries(
-  { petId, typeId, query, month }: TimelineFilter,
-  { getType }: RecordTypes,
-): readonly Entity<'record'>[] {
-  const records = useEntities('record', petId);
-  const getSearchText = useMemo(
-    () =>
-      cacheNormalizedText((record: Entity<'record'>) => {
-        const type = getType(record.typeId);
-        const value = record.excretion ? formatRecordValue(record, type) : record.value;
-        const documentNames = record.documentNames ? Object.values(record.documentNames).join(' ') : '';
-        return `${type.name} ${record.text} ${value ?? ''} ${documentNames}`;
-      }),
-    [getType],
+  { petId, typeId, query, month, limit }: TimelineFilter,
+  types: RecordTypes,
+): readonly TimelineEntry[] {
+  const includesCare = typeId === undefined ? month !== undefined || query.trim() !== '' : isCareKind(typeId);
+  const monthLists = useStoreSelector((state) =>
+    includesCare ? selectTimelineLists(state) : selectMonthLists(state, 'record'),
   );
-  return useMemo(() => {
-    const monthRecords = sliceByMonth(records, month);
-    const candidates = typeId ? monthRecords.filter((record) => record.typeId === typeId) : monthRecords;
-    return searchItems(candidates, query, getSearchText);
-  }, [records, month, typeId, query, getSearchText]);
+  return useMemo(
+    () => filterTimeline(monthLists, { petId, typeId, query, month, limit }, types),
+    [monthLists, petId, typeId, query, month, limit, types],
+  );
 }

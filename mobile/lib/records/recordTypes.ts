@@ -21,6 +21,12 @@ export interface RecordTypeOption {
   isArchived: boolean;
 }
 
+export interface RecordTypes {
+  /** Built-in types, then custom ones by name, archived ones included. */
+  options: RecordTypeOption[];
+  getType: (typeId: string) => RecordTypeOption;
+}
+
 const APPEARANCE_BY_KEY: Record<BuiltInTypeKey, Pick<RecordTypeOption, 'icon' | 'tone'>> = {
   vaccine: { icon: 'needle', tone: 'vaccine' },
   checkUp: { icon: 'stethoscope', tone: 'care' },

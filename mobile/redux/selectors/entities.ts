@@ -8,14 +8,23 @@ import { NO_MONTH } from '@/services/storage/contract';
 import { DELETED_BUCKET, type TypeBuckets } from '../diarySlice';
 import type { RootState } from '../store';
 
+/** A list for each month, newest first. A month's list keeps its identity until one of its entities changes. */
+export type MonthLists<Item> = readonly (readonly Item[])[];
+
+interface Collection<Item> {
+  monthLists: MonthLists<Item>;
+  entities: readonly Item[];
+}
+
 const NO_ENTITIES: readonly never[] = [];
+const EMPTY_COLLECTION: Collection<never> = { monthLists: [], entities: NO_ENTITIES };
 
 /** Memoized by bucket identity, so that a save re-sorts one month. */
 const mergeBuckets = weakMapMemoize((...buckets: (readonly Entity[])[]): readonly Entity[] =>
   ([] as Entity[]).concat(...buckets).sort(compareNewestFirst),
 );
 
-function collectEntities(typeBuckets: TypeBuckets, spaceIds: readonly string[]): readonly Entity[] {
+function collectEntities(typeBuckets: TypeBuckets, spaceIds: readonly string[]): Collection<Entity> {
   const spaces = spaceIds.map((spaceId) => typeBuckets[spaceId] ?? {});
   const months = listUnique(spaces.flatMap(Object.keys))
     .filter((bucket) => bucket !== DELETED_BUCKET)
@@ -24,7 +33,7 @@ function collectEntities(typeBuckets: TypeBuckets, spaceIds: readonly string[]):
   const monthLists = months.map((month) =>
     mergeBuckets(...spaces.map((buckets) => buckets[month] ?? NO_ENTITIES)),
   );
-  return ([] as Entity[]).concat(...monthLists);
+  return { monthLists, entities: ([] as Entity[]).concat(...monthLists) };
 }
 
 /** The user's private space and the space of each pet that is not deleted. */
@@ -44,15 +53,31 @@ const getCollector = weakMapMemoize(
     ),
 );
 
+function selectCollection<Type extends EntityType>(
+  state: RootState,
+  type: Type,
+  spaceId: string | undefined,
+): Collection<Entity<Type>> {
+  const typeBuckets = state.diary.buckets[type];
+  if (!typeBuckets) return EMPTY_COLLECTION;
+  return getCollector(selectVisibleSpaceIds(state), type, spaceId)(typeBuckets) as Collection<Entity<Type>>;
+}
+
+/** The live entities of all visible spaces, by month. */
+export function selectMonthLists<Type extends EntityType>(
+  state: RootState,
+  type: Type,
+): MonthLists<Entity<Type>> {
+  return selectCollection(state, type, undefined).monthLists;
+}
+
 /** Live entities, newest first, of one space or all visible ones. The list keeps its identity until they change. */
 export function selectEntities<Type extends EntityType>(
   state: RootState,
   type: Type,
   spaceId?: string,
 ): readonly Entity<Type>[] {
-  const typeBuckets = state.diary.buckets[type];
-  if (!typeBuckets) return NO_ENTITIES;
-  return getCollector(selectVisibleSpaceIds(state), type, spaceId)(typeBuckets) as readonly Entity<Type>[];
+  return selectCollection(state, type, spaceId).entities;
 }
 
 export function selectDeletedEntities<Type extends EntityType>(

@@ -1,0 +1,85 @@
+import { toCalendarDate } from '@pawmanac/core/dates/calendarDate';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE } from '@/constants/tokens';
+import { useIsPossibleDouble } from '@/hooks/care/useDoseStatus';
+import { useEntryCaption } from '@/hooks/timeline/useEntryCaption';
+import { useOpenEntry } from '@/hooks/timeline/useOpenEntry';
+import { formatRelativeDay, joinDetails } from '@/lib/format';
+import type { RecordTypes } from '@/lib/records/recordTypes';
+import { describeEntry } from '@/lib/timeline/describeEntry';
+import type { TimelineEntry } from '@/lib/timeline/entries';
+import { MediaGrid } from '../media/MediaGrid';
+import { Touchable } from '../ui/Touchable';
+import { Typography } from '../ui/Typography';
+import { TimelineRow } from './TimelineRow';
+
+interface EntryRowProps {
+  entry: TimelineEntry;
+  types: RecordTypes;
+  showsPetName: boolean;
+  isFirstOfDay: boolean;
+  today: string;
+}
+
+/** One component for every kind of entry, so that the list can recycle any row for any other. */
+export const EntryRow = memo(function EntryRow({
+  entry,
+  types,
+  showsPetName,
+  isFirstOfDay,
+  today,
+}: EntryRowProps): ReactNode {
+  const { t } = useTranslation();
+  const record = entry.type === 'record' ? entry : undefined;
+  const isPossibleDouble = useIsPossibleDouble(entry.type === 'completion' ? entry : undefined);
+  const caption = useEntryCaption(entry, showsPetName);
+  const openEntry = useOpenEntry(entry);
+  const { icon, tone, title, value } = describeEntry(entry, types);
+  const status = joinDetails([value, isPossibleDouble && t('medicines.possibleDouble')]);
+
+  const summary = (
+    <>
+      <Typography variant="strong" numberOfLines={2}>
+        {title}
+      </Typography>
+      {status ? (
+        <Typography variant={record ? 'strong' : 'label'} tone={isPossibleDouble ? 'danger' : tone}>
+          {status}
+        </Typography>
+      ) : null}
+      {record?.text ? <Typography numberOfLines={3}>{record.text}</Typography> : null}
+      {caption ? (
+        <Typography variant="caption" color="muted" numberOfLines={1}>
+          {caption}
+        </Typography>
+      ) : null}
+    </>
+  );
+  return (
+    <TimelineRow
+      at={entry.at}
+      heading={isFirstOfDay ? formatRelativeDay(toCalendarDate(entry.at), today) : undefined}
+      icon={icon}
+      tone={tone}
+    >
+      {openEntry ? (
+        <Touchable
+          label={joinDetails([title, status, record?.text, caption])}
+          onPress={openEntry}
+          style={styles.summary}
+        >
+          {summary}
+        </Touchable>
+      ) : (
+        <View style={styles.summary}>{summary}</View>
+      )}
+      {record && record.mediaKeys.length > 0 && (
+        <MediaGrid mediaKeys={record.mediaKeys} documentNames={record.documentNames} />
+      )}
+    </TimelineRow>
+  );
+});
+
+const styles = StyleSheet.create({ summary: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' } });
