@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OverlayProvider } from '@/components/overlays/OverlayProvider';
+import { PreloadedTab } from '@/components/shell/PreloadedTab';
 import { TabBar } from '@/components/shell/TabBar';
 import { TabScene } from '@/components/shell/TabScene';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
@@ -23,14 +24,16 @@ function MainTabs(): ReactNode {
   const { i18n } = useTranslation();
   return (
     <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, lazy: false }}
       tabBar={({ state, navigation }) => (
         <TabBar tabs={MAIN_TABS} activeIndex={state.index} onSelect={(name) => navigation.navigate(name)} />
       )}
       // The key remounts each tab on a language change, which discards memoized dates and numbers.
-      screenLayout={({ children }) => (
+      screenLayout={({ route, children }) => (
         <TabScene>
-          <ErrorBoundary key={i18n.language}>{children}</ErrorBoundary>
+          <PreloadedTab tabIndex={MAIN_TABS.findIndex(({ name }) => name === route.name)}>
+            <ErrorBoundary key={i18n.language}>{children}</ErrorBoundary>
+          </PreloadedTab>
         </TabScene>
       )}
     >

@@ -1,5 +1,12 @@
 import { waitForDelay } from '@pawmanac/core/async';
-import { createElement, useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import {
+  createElement,
+  startTransition,
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
 
 const PRELOAD_INTERVAL_MS = 20;
 
@@ -24,7 +31,7 @@ export function createLazyComponent<Props extends object>(
     useEffect(() => {
       if (!state.component)
         loadComponent().then(
-          (component) => setState({ component }),
+          (component) => startTransition(() => setState({ component })),
           (error: Error) => setState({ error }),
         );
     }, [state.component]);

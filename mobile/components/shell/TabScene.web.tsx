@@ -1,14 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { CSSProperties, ReactNode } from 'react';
 
-const SCENE_STYLE = { display: 'contents' };
+const ACTIVE_STYLE: CSSProperties = {
+  display: 'flex',
+  flexDirection: 'column',
+  flex: 1,
+  contain: 'strict',
+  // The navigator toggles this inherited property, which would restyle every element of the tab.
+  pointerEvents: 'auto',
+};
+const INACTIVE_STYLE: CSSProperties = { ...ACTIVE_STYLE, contentVisibility: 'hidden' };
 
-/** An inactive tab stays in the DOM behind the active one; `inert` removes it from the tab order. */
+/** An inactive tab stays in the DOM and keeps its layout, but is neither painted nor focusable. */
 export function TabScene({ children }: { children: ReactNode }): ReactNode {
-  const isFocused = useIsFocused();
-  return (
-    <div inert={!isFocused} style={SCENE_STYLE}>
-      {children}
-    </div>
-  );
+  return <div style={useIsFocused() ? ACTIVE_STYLE : INACTIVE_STYLE}>{children}</div>;
 }
