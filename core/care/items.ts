@@ -1,5 +1,6 @@
 import { compareStrings } from '../collections';
 import type { Entity } from '../entities/entity';
+import type { EntityData } from '../entities/schemas';
 import { addRepeatUnits } from './recurrence';
 
 type Item = Entity<'item'>;
@@ -9,7 +10,11 @@ export type ItemStatus = 'good' | 'dueSoon' | 'expired' | 'usedUp';
 const AFTER_ALL_DATES = '9999';
 
 /** The last day on which the item is good: the printed date, or sooner once it is opened. */
-export function getExpiryDate({ expiresAt, openedAt, useWithinDays }: Item): string | undefined {
+export function getExpiryDate({
+  expiresAt,
+  openedAt,
+  useWithinDays,
+}: EntityData<'item'>): string | undefined {
   const openedExpiry =
     openedAt && useWithinDays !== null ? addRepeatUnits(openedAt, 'daily', useWithinDays) : null;
   return [expiresAt, openedExpiry].filter((date) => date !== null).sort()[0];

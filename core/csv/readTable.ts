@@ -17,8 +17,15 @@ export interface Table {
 
 type ColumnNamePredicate = (name: string) => boolean;
 
+interface TextPosition {
+  offset: number;
+  lineNumber: number;
+}
+
 interface ParsedRows {
   rows: TableRow[];
+  /** Where the next row starts. */
+  end: TextPosition;
   quoteErrorLineNumber?: number;
 }
 
@@ -31,7 +38,9 @@ interface HeaderCandidate {
 }
 
 const SEPARATORS = [',', ';', '\t', '|'];
+const TEXT_START: TextPosition = { offset: 0, lineNumber: 1 };
 const HEADER_SEARCH_ROW_COUNT = 50;
+const BATCH_ROW_COUNT = 4000;
 /** Bounds the time spent on empty rows. A full Excel sheet has 1,048,576. */
 const MAX_LINE_COUNT = 2_000_000;
 
@@ -48,22 +57,25 @@ function countLineBreaks(cells: readonly string[]): number {
 }
 
 /** Stops after `maxRowCount` non-empty rows, or at the first unbalanced quote. */
-function parseRows(text: string, separator: string, maxRowCount: number): ParsedRows {
-  const parsed: ParsedRows = { rows: [] };
-  let lineNumber = 1;
-  Papa.parse<string[]>(text, {
+function parseRows(text: string, separator: string, maxRowCount: number, start = TEXT_START): ParsedRows {
+  const parsed: ParsedRows = { rows: [], end: start };
+  Papa.parse<string[]>(text.slice(start.offset), {
     delimiter: separator,
     newline: '\n',
     // Fast mode splits the whole text before the first step.
     fastMode: false,
-    step({ data: rawCells, errors }, parser) {
+    step({ data: rawCells, errors, meta }, parser) {
+      const { lineNumber } = parsed.end;
       if (lineNumber > MAX_LINE_COUNT) throw new TableError('tooManyRows');
       const cells = rawCells.map((cell) => unescapeFormula(cell.trim()));
       while (cells.at(-1) === '') cells.pop();
       if (cells.length > 0) parsed.rows.push({ lineNumber, cells });
+      parsed.end = {
+        offset: start.offset + meta.cursor,
+        lineNumber: lineNumber + 1 + countLineBreaks(rawCells),
+      };
       if (errors.length > 0) parsed.quoteErrorLineNumber = lineNumber;
       if (errors.length > 0 || parsed.rows.length >= maxRowCount) parser.abort();
-      lineNumber += 1 + countLineBreaks(rawCells);
     },
   });
   return parsed;
@@ -106,20 +118,40 @@ function findHeader(text: string, isKnownName: ColumnNamePredicate): HeaderCandi
   )[0];
 }
 
+function* parseRowBatches(text: string, header: HeaderCandidate): Generator<TableRow[]> {
+  let position = TEXT_START;
+  let rowCount = 0;
+  while (position.offset < text.length) {
+    const parsed = parseRows(text, header.separator, BATCH_ROW_COUNT, position);
+    if (parsed.quoteErrorLineNumber) throw new TableError('unbalancedQuote', parsed.quoteErrorLineNumber);
+    const rows = parsed.rows.filter(({ lineNumber }) => lineNumber > header.row.lineNumber);
+    rowCount += rows.length;
+    if (rowCount > LIMITS.importRows) throw new TableError('tooManyRows');
+    position = parsed.end;
+    yield rows;
+  }
+}
+
 /**
- * Reads delimited UTF-8 text, or throws a `TableError`. `isKnownName` identifies the header row and the
- * separator. Rows above the header and empty rows are dropped, and every line break becomes LF.
+ * Opens delimited UTF-8 text, whose rows are parsed as `rowBatches` is iterated. Either step can throw a
+ * `TableError`. `isKnownName` identifies the header row and the separator. Rows above the header and empty
+ * rows are dropped, and every line break becomes LF.
  */
-export function readTable(bytes: Uint8Array, isKnownName: ColumnNamePredicate): Table {
+export function openTable(
+  bytes: Uint8Array,
+  isKnownName: ColumnNamePredicate,
+): { header: string[]; rowBatches: Iterable<TableRow[]> } {
   if (bytes.length > LIMITS.importBytes) throw new TableError('tooLarge');
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  // Papa Parse would drop a byte-order mark at the start of a batch without counting it in its cursor.
+  const text = decodeText(bytes).replace(/\r\n?/g, '\n').replaceAll('\uFEFF', '');
   const header = findHeader(text, isKnownName);
   if (!header) throw new TableError('empty');
-
-  const parsed = parseRows(text, header.separator, HEADER_SEARCH_ROW_COUNT + LIMITS.importRows + 1);
-  if (parsed.quoteErrorLineNumber) throw new TableError('unbalancedQuote', parsed.quoteErrorLineNumber);
   if (header.row.cells.length > MAX_COLUMN_COUNT) throw new TableError('tooManyColumns');
-  const rows = parsed.rows.filter(({ lineNumber }) => lineNumber > header.row.lineNumber);
-  if (rows.length > LIMITS.importRows) throw new TableError('tooManyRows');
-  return { header: header.row.cells, rows };
+  return { header: header.row.cells, rowBatches: parseRowBatches(text, header) };
+}
+
+/** Like `openTable`, with every row parsed at once. */
+export function readTable(bytes: Uint8Array, isKnownName: ColumnNamePredicate): Table {
+  const { header, rowBatches } = openTable(bytes, isKnownName);
+  return { header, rows: [...rowBatches].flat() };
 }

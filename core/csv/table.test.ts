@@ -27,6 +27,14 @@ test('line numbers count titles, empty rows and line breaks in cells', () => {
   expect(rows.map(({ lineNumber }) => lineNumber)).toEqual([3, 6]);
 });
 
+test('rows keep their cells and line numbers across batches', () => {
+  const indexes = Array.from({ length: 10_000 }, (_, index) => index);
+  const { rows } = readText(`food,minKg\n${indexes.map((index) => `\uFEFF"a\nb",${index}`).join('\n')}`);
+  expect(rows).toEqual(
+    indexes.map((index) => ({ lineNumber: 2 + 2 * index, cells: ['a\nb', String(index)] })),
+  );
+});
+
 test('an unbalanced quote is reported with its line number', () => {
   expect(() => readText('food,minKg\na,1\n"b,2\nc,3')).toThrow(/^Line 3/);
 });

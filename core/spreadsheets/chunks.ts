@@ -14,3 +14,11 @@ export async function processInChunks<Item>(
     await processChunk(items.slice(startIndex, startIndex + CHUNK_SIZE));
   }
 }
+
+export function forEachInChunks<Item>(
+  items: readonly Item[],
+  processItem: (item: Item) => void,
+  signal?: AbortSignal,
+): Promise<void> {
+  return processInChunks(items, (chunk) => chunk.forEach(processItem), signal);
+}

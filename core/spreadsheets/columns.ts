@@ -1,124 +1,116 @@
 import { normalizeHeader } from '../csv/headers';
-import { LIMITS } from '../limits';
-import { isKnownUnit } from './cells/units';
+import { splitHeader } from './cells/splitHeader';
+import { FIELD_SYNONYMS, type ColumnField, type ColumnIndexes } from './fields';
+import { acceptsQualifier } from './fieldUnits';
+import type { ListDefinition } from './lists/definition';
+import { getList } from './lists/registry';
+import { LIST_TYPES, type ListType } from './model';
+import type { Vocabulary } from './vocabulary';
 
-export const LIST_TYPES = ['expense', 'measurement', 'record'] as const;
-export type ListType = (typeof LIST_TYPES)[number];
+type Header = readonly string[];
+type FieldSet = Pick<ListDefinition, 'fields' | 'synonyms'>;
 
-/** Space-separated `normalizeHeader` values, best match first. */
-const HEADER_NAMES = {
-  date: 'date datetime transactiondate purchasedate paymentdate expensedate visitdate datepaid paidon timestamp day when 日期 交易时间 记录时间 datum fecha data',
-  time: 'time timeofday 时间 uhrzeit zeit hora heure',
-  pet: 'pet pets petname animal cat dog 宠物 宠物名 宠物名称 tier haustier mascota name 名字',
-  note: 'note notes text description details comment comments memo remarks item 备注 说明 内容 notiz beschreibung nota',
-  amount:
-    'amount total cost totalcost amountpaid spent paid sum price 金额 支出 花费 费用 价格 betrag preis importe montant',
-  currency: 'currency 货币 币种 wahrung moneda devise',
-  category: 'category expensetype type 分类 类别 类型 kategorie categoria categorie',
-  weight: 'weight bodyweight kg lb lbs grams 体重 重量 gewicht peso poids',
-  length: 'length bodylength 体长 身长',
-  width: 'width bodywidth 体宽',
-  shoulder: 'shoulderheight shoulder height 肩高',
-  unit: 'unit units 单位 einheit unidad unite',
-  recordType: 'type recordtype event category 类型 记录类型 类别 typ tipo',
-  value: 'value reading result systolic 数值 读数 收缩压 wert valor valeur',
-  diastolic: 'diastolic 舒张压',
-  excretionKind: 'urineorfeces 尿液或粪便',
-  consistency: 'consistency 性状',
-  color: 'color colour 颜色',
-};
-
-export type ColumnField = keyof typeof HEADER_NAMES;
-export type ColumnIndexes = Partial<Record<ColumnField, number>>;
-
-export const FIELDS_BY_LIST_TYPE: Record<ListType, readonly ColumnField[]> = {
-  expense: ['date', 'amount', 'currency', 'category', 'pet', 'note'],
-  measurement: ['date', 'time', 'pet', 'weight', 'unit', 'length', 'width', 'shoulder'],
-  record: [
-    'date',
-    'time',
-    'pet',
-    'recordType',
-    'note',
-    'value',
-    'diastolic',
-    'unit',
-    'excretionKind',
-    'consistency',
-    'color',
-  ],
-};
-
-export const LENGTH_FIELDS: readonly ColumnField[] = ['length', 'width', 'shoulder'];
-const MEASURE_FIELDS: readonly ColumnField[] = ['weight', ...LENGTH_FIELDS];
-export const NUMBER_FIELDS: readonly ColumnField[] = ['amount', 'value', 'diastolic', ...MEASURE_FIELDS];
-
-const TRAILING_BRACKETS = /^(.+?)[([](.+)[)\]]$/;
-
-/** Splits `Weight (kg)`, `weight_kg`, `weightKg` or `Weight in kg` into the name and its qualifier. */
-export function splitHeader(header: string): { name: string; qualifier: string } {
-  const text = header.normalize('NFKC').slice(0, LIMITS.nameLength);
-  const [, name, qualifier] = TRAILING_BRACKETS.exec(text) ?? [];
-  if (name && qualifier) return { name, qualifier: qualifier.trim() };
-  const words = text.replace(/([a-z])([A-Z])/g, '$1 $2').split(/ in |[\s_,/-]+/);
-  const lastWord = words.pop() ?? '';
-  return isKnownUnit(lastWord)
-    ? { name: words.join(' ') || text, qualifier: lastWord }
-    : { name: text, qualifier: '' };
-}
-
-function findFieldColumn(header: readonly string[], field: ColumnField): number | undefined {
-  // An unknown qualifier, as in `Amount (cents)`, may change the scale, so the user maps such a column.
-  const names = header
-    .map(splitHeader)
-    .map(({ name, qualifier }) =>
-      NUMBER_FIELDS.includes(field) && field !== 'value' && qualifier && !isKnownUnit(qualifier)
-        ? ''
-        : normalizeHeader(name),
-    );
-  return HEADER_NAMES[field]
-    .split(' ')
-    .map((name) => names.indexOf(name))
-    .find((index) => index >= 0);
-}
-
-const knownNames = new Set(Object.values(HEADER_NAMES).flatMap((names) => names.split(' ')));
-
-export function isKnownColumnName(header: string): boolean {
-  return knownNames.has(normalizeHeader(splitHeader(header).name));
-}
-
-export function matchColumns(header: readonly string[], listType: ListType): ColumnIndexes {
-  const columns: ColumnIndexes = Object.fromEntries(
-    FIELDS_BY_LIST_TYPE[listType].map((field) => [field, findFieldColumn(header, field)]),
+/** `normalizeHeader` values, best match first. */
+function listFieldNames(
+  field: ColumnField,
+  { synonyms }: FieldSet,
+  vocabularies: readonly Vocabulary[],
+): string[] {
+  const translations = vocabularies.map(({ columnNames }) => normalizeHeader(columnNames[field]));
+  const otherNames = [FIELD_SYNONYMS[field], synonyms?.[field]].flatMap((names) =>
+    names ? names.split(' ') : [],
   );
-  return columns.date === undefined
-    ? { ...columns, date: findFieldColumn(header, 'time'), time: undefined }
-    : columns;
+  return [...translations, ...otherNames];
 }
 
-export function inferListType(header: readonly string[]): ListType {
-  if (findFieldColumn(header, 'amount') !== undefined) return 'expense';
-  return MEASURE_FIELDS.some((field) => findFieldColumn(header, field) !== undefined)
-    ? 'measurement'
-    : 'record';
+/** Gives each column to at most one field: the one among whose names it ranks highest. */
+function assignColumns(
+  header: Header,
+  fieldSet: FieldSet,
+  vocabularies: readonly Vocabulary[],
+): ColumnIndexes {
+  const parsedHeader = header.map((text) => {
+    const { name, qualifier } = splitHeader(text);
+    return { fullName: normalizeHeader(text), name: normalizeHeader(name), qualifier };
+  });
+  const matches = fieldSet.fields.flatMap((field) => {
+    const fieldNames = listFieldNames(field, fieldSet, vocabularies);
+    return parsedHeader.flatMap(({ fullName, name, qualifier }, index) => {
+      const rank = fieldNames.findIndex(
+        (fieldName) => fieldName === fullName || (fieldName === name && acceptsQualifier(field, qualifier)),
+      );
+      return rank < 0 ? [] : [{ field, index, rank }];
+    });
+  });
+  const columns: ColumnIndexes = {};
+  for (const { field, index } of matches.sort((left, right) => left.rank - right.rank)) {
+    if (!Object.values(columns).includes(index)) columns[field] ??= index;
+  }
+  return columns;
 }
 
-/** Besides the date, a list needs at least one of these columns. */
-const CONTENT_FIELDS_BY_LIST_TYPE: Record<ListType, readonly ColumnField[]> = {
-  expense: ['amount'],
-  measurement: MEASURE_FIELDS,
-  record: ['note', 'recordType', 'value'],
-};
+export function createColumnNamePredicate(vocabularies: readonly Vocabulary[]): (text: string) => boolean {
+  const knownNames = new Set(
+    LIST_TYPES.map(getList).flatMap((list) =>
+      list.fields.flatMap((field) => listFieldNames(field, list, vocabularies)),
+    ),
+  );
+  return (text) => knownNames.has(normalizeHeader(splitHeader(text).name));
+}
+
+export function hasColumn(
+  header: Header,
+  fields: readonly ColumnField[],
+  vocabularies: readonly Vocabulary[],
+): boolean {
+  return Object.keys(assignColumns(header, { fields }, vocabularies)).length > 0;
+}
+
+/** In a dated list without a date column, a column named `Time` holds the dates. */
+export function matchColumns(
+  header: Header,
+  listType: ListType,
+  vocabularies: readonly Vocabulary[],
+): ColumnIndexes {
+  const list = getList(listType);
+  const columns = assignColumns(header, list, vocabularies);
+  if (columns.date !== undefined || !list.fields.includes('date')) return columns;
+  return {
+    ...columns,
+    date: assignColumns(header, { fields: ['time'] }, vocabularies).time,
+    time: undefined,
+  };
+}
 
 /** A required field that `columns` does not map, if any. */
 export function findMissingField(columns: ColumnIndexes, listType: ListType): ColumnField | undefined {
-  if (columns.date === undefined) return 'date';
-  const contentFields = CONTENT_FIELDS_BY_LIST_TYPE[listType];
-  return contentFields.some((field) => columns[field] !== undefined) ? undefined : contentFields[0];
+  const { requiredFields } = getList(listType);
+  return requiredFields.find((fields) => fields.every((field) => columns[field] === undefined))?.[0];
 }
 
 /** The named columns of `header` that `columns` maps to no field. */
-export function listUnusedColumnNames(header: readonly string[], columns: ColumnIndexes): string[] {
+export function listUnusedColumnNames(header: Header, columns: ColumnIndexes): string[] {
   return header.filter((name, index) => name && !Object.values(columns).includes(index));
+}
+
+/** Prefers a list that has its required columns, then the one that uses most columns, then a dated one. */
+export function inferListType(header: Header, vocabularies: readonly Vocabulary[]): ListType {
+  const candidates = LIST_TYPES.filter((listType) =>
+    hasColumn(header, getList(listType).distinctiveFields, vocabularies),
+  ).map((listType) => {
+    const columns = matchColumns(header, listType, vocabularies);
+    return {
+      listType,
+      isComplete: findMissingField(columns, listType) === undefined,
+      unusedCount: listUnusedColumnNames(header, columns).length,
+      isDated: columns.date !== undefined,
+    };
+  });
+  const [best] = candidates.sort(
+    (left, right) =>
+      Number(right.isComplete) - Number(left.isComplete) ||
+      left.unusedCount - right.unusedCount ||
+      Number(right.isDated) - Number(left.isDated),
+  );
+  return best?.listType ?? 'record';
 }

@@ -1,46 +1,7 @@
-import { toCalendarDate, toWallTime } from '../dates/calendarDate';
 import type { Entity } from '../entities/entity';
-import { normalizeCategory } from '../expenses/categories';
 import { deriveId } from '../ids';
-import type { ListType } from './columns';
-import type { ImportContext, ImportEntry } from './model';
-
-/** Coarse enough to survive an export in other units. */
-const MEASURE_DIGITS = 6;
-
-function listIdentifyingValues({ type, data }: ImportEntry, defaultCurrency: string): unknown[] {
-  switch (type) {
-    case 'expense':
-      return [
-        data.date,
-        data.amount,
-        data.currency ?? defaultCurrency,
-        normalizeCategory(data.category),
-        [...data.petIds].sort(),
-        data.note.split(/\s+/),
-      ];
-    case 'measurement':
-      return [
-        data.date,
-        data.time,
-        [data.weightKg, data.lengthCm, data.widthCm, data.shoulderCm].map((value) =>
-          value?.toPrecision(MEASURE_DIGITS),
-        ),
-      ];
-    case 'record': {
-      const { kind, consistency, color } = data.excretion ?? {};
-      return [
-        data.typeId,
-        toCalendarDate(data.at),
-        toWallTime(data.at),
-        data.value,
-        data.diastolic,
-        [kind, consistency, color],
-        data.text.split(/\s+/),
-      ];
-    }
-  }
-}
+import { getList } from './lists/registry';
+import type { ImportContext, ImportEntry, ImportOptions, ListType } from './model';
 
 /**
  * Pairs a file's entries with entities already in the diary, one to one, so that two identical rows in one
@@ -48,30 +9,36 @@ function listIdentifyingValues({ type, data }: ImportEntry, defaultCurrency: str
  */
 export class DuplicateIndex {
   private readonly context: ImportContext;
-  private readonly defaultCurrency: string;
+  private readonly options: ImportOptions;
   private readonly unpairedIdsByFingerprint = new Map<string, Set<string>>();
   private readonly nextOrdinalByFingerprint = new Map<string, number>();
+  private readonly tieBreakKeys = new Set<string>();
 
-  constructor(context: ImportContext, defaultCurrency: string) {
+  constructor(context: ImportContext, options: ImportOptions) {
     this.context = context;
-    this.defaultCurrency = defaultCurrency;
+    this.options = options;
   }
 
   addExistingEntity(entity: Entity<ListType>): void {
-    const fingerprint = this.createFingerprint({
-      type: entity.type,
-      space: entity.space,
-      data: entity,
-    } as ImportEntry);
+    const entry = { type: entity.type, space: entity.space, data: entity } as ImportEntry;
+    const fingerprint = this.createFingerprint(entry);
     const ids = this.unpairedIdsByFingerprint.get(fingerprint) ?? new Set();
     this.unpairedIdsByFingerprint.set(fingerprint, ids.add(entity.id));
+    const tieBreakKey = this.createTieBreakKey(entry);
+    if (tieBreakKey) this.tieBreakKeys.add(tieBreakKey);
+  }
+
+  /** False if no entity has the tie-break values of `entry`. Such entries must be allocated after the others. */
+  hasPriority(entry: ImportEntry): boolean {
+    const tieBreakKey = this.createTieBreakKey(entry);
+    return tieBreakKey === undefined || this.tieBreakKeys.has(tieBreakKey);
   }
 
   /** The id to create `entry` under, or undefined if the diary already has it. */
   allocateId(entry: ImportEntry): string | undefined {
     const fingerprint = this.createFingerprint(entry);
     const unpairedIds = this.unpairedIdsByFingerprint.get(fingerprint) ?? new Set();
-    const { id, ordinal, isLive } = this.findNextId(entry.space, fingerprint);
+    const { id, ordinal, isLive } = this.findNextId(entry, fingerprint);
     const [equalEntityId] = unpairedIds;
     if (!isLive && equalEntityId) {
       unpairedIds.delete(equalEntityId);
@@ -83,7 +50,12 @@ export class DuplicateIndex {
   }
 
   /** Skips the ids of deleted rows, because a purged id can never be written again. */
-  private findNextId(space: string, fingerprint: string): { id: string; ordinal: number; isLive: boolean } {
+  private findNextId(
+    { type, space }: ImportEntry,
+    fingerprint: string,
+  ): { id: string; ordinal: number; isLive: boolean } {
+    // A pet's id is its random space id: the device keeps no row of a removed space to rule a derived id out.
+    if (type === 'pet') return { id: space, ordinal: 0, isLive: false };
     for (let ordinal = this.nextOrdinalByFingerprint.get(fingerprint) ?? 0; ; ordinal++) {
       const id = deriveId('import', this.context.userId, fingerprint, ordinal);
       const row = this.context.findRow(space, id);
@@ -91,7 +63,13 @@ export class DuplicateIndex {
     }
   }
 
-  private createFingerprint(entry: ImportEntry): string {
-    return JSON.stringify([entry.type, entry.space, ...listIdentifyingValues(entry, this.defaultCurrency)]);
+  private createFingerprint({ type, space, data }: ImportEntry): string {
+    const values = getList(type).listIdentifyingValues(data, this.options);
+    return JSON.stringify([type, type === 'pet' ? null : space, ...values]);
+  }
+
+  private createTieBreakKey(entry: ImportEntry): string | undefined {
+    const values = getList(entry.type).listTieBreakValues?.(entry.data);
+    return values && this.createFingerprint(entry) + JSON.stringify(values);
   }
 }

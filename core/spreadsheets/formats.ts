@@ -1,10 +1,11 @@
 import { listUnique } from '../collections';
 import type { TableRow } from '../csv/readTable';
 import { parseNumber, type DecimalMark } from '../numbers/parseNumber';
+import { unescapeNumericText } from './cells/numericText';
 import { DATE_ORDERS, parseDate, type DateOrder, type DateReadings } from './cells/parseDate';
 import { splitQuantity } from './cells/splitQuantity';
-import { processInChunks } from './chunks';
-import { NUMBER_FIELDS, type ColumnField, type ColumnIndexes } from './columns';
+import { forEachInChunks } from './chunks';
+import { DATE_FIELDS, NUMBER_FIELDS, type ColumnField, type ColumnIndexes } from './fields';
 
 export interface AmbiguousDate {
   cell: string;
@@ -13,7 +14,7 @@ export interface AmbiguousDate {
 
 interface DateFormat {
   readingsByCell: ReadonlyMap<string, DateReadings>;
-  /** The orders that the column allows. */
+  /** The orders that all of the date columns allow. */
   orders: readonly DateOrder[];
   /** A cell whose date differs between `orders`. */
   ambiguousDate: AmbiguousDate | undefined;
@@ -32,7 +33,8 @@ export interface ColumnFormats {
 }
 
 function listDistinctCells(rows: readonly TableRow[], columnIndex: number | undefined): string[] {
-  return columnIndex === undefined ? [] : listUnique(rows.map(({ cells }) => cells[columnIndex] ?? ''));
+  if (columnIndex === undefined) return [];
+  return listUnique(rows.map(({ cells }) => unescapeNumericText(cells[columnIndex] ?? '')));
 }
 
 function findAmbiguousDate(
@@ -48,11 +50,7 @@ function findAmbiguousDate(
 
 async function inferDateFormat(cells: readonly string[], signal?: AbortSignal): Promise<DateFormat> {
   const readingsByCell = new Map<string, DateReadings>();
-  await processInChunks(
-    cells,
-    (chunk) => chunk.forEach((cell) => readingsByCell.set(cell, parseDate(cell))),
-    signal,
-  );
+  await forEachInChunks(cells, (cell) => readingsByCell.set(cell, parseDate(cell)), signal);
   const validReadings = [...readingsByCell.values()].filter((readings) =>
     DATE_ORDERS.some((order) => readings[order]),
   );
@@ -82,17 +80,18 @@ async function inferNumberFormat(cells: readonly string[], signal?: AbortSignal)
     if (!parsed.ok && parsed.reason === 'ambiguous') ambiguousNumber ??= numberText;
   }
 
-  await processInChunks(cells, (chunk) => chunk.forEach(inspectCell), signal);
+  await forEachInChunks(cells, inspectCell, signal);
   return decimalMarks.size === 1 ? { decimalMark: [...decimalMarks][0] } : { ambiguousNumber };
 }
 
-/** Infers the date order and each number column's decimal mark from all of the column's cells. */
+/** Infers one date order for the file, and each number column's decimal mark, from all of their cells. */
 export async function inferFormats(
   rows: readonly TableRow[],
   columns: ColumnIndexes,
   signal?: AbortSignal,
 ): Promise<ColumnFormats> {
-  const date = await inferDateFormat(listDistinctCells(rows, columns.date), signal);
+  const dateCells = DATE_FIELDS.flatMap((field) => listDistinctCells(rows, columns[field]));
+  const date = await inferDateFormat(dateCells, signal);
   const numbers = new Map<ColumnField, NumberFormat>();
   for (const field of NUMBER_FIELDS)
     numbers.set(field, await inferNumberFormat(listDistinctCells(rows, columns[field]), signal));

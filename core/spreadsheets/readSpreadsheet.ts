@@ -1,21 +1,28 @@
-import { readTable, type Table } from '../csv/readTable';
+import { waitForDelay } from '../async';
+import { openTable, type Table, type TableRow } from '../csv/readTable';
 import { TableError } from '../csv/tableError';
-import { parseDate } from './cells/parseDate';
+import { isDate } from './cells/parseDate';
+import { splitHeader } from './cells/splitHeader';
 import { isKnownUnit } from './cells/units';
-import { isKnownColumnName, matchColumns, splitHeader } from './columns';
-
-function isDate(cell: string): boolean {
-  return Object.values(parseDate(cell)).some(Boolean);
-}
+import { createColumnNamePredicate, hasColumn } from './columns';
+import type { Vocabulary } from './vocabulary';
 
 function removeBrackets(cell: string): string {
   return cell.replace(/[()[\]]/g, '');
 }
 
+/** A data row has a digit in its date or, in a list without dates, starts with a name, as in `Litter,,kg`. */
+function isUnitsRow(cells: readonly string[], hasDateColumn: boolean): boolean {
+  const hasData = hasDateColumn
+    ? cells.some((cell) => /\d/.test(cell))
+    : cells[0] !== '' || cells.some((cell) => /^\d/.test(cell));
+  return !hasData && cells.some(isKnownUnit);
+}
+
 /** Moves a row of units under the header, such as `,,lb`, into the column names. */
-function mergeUnitsRow(table: Table): Table {
+function mergeUnitsRow(table: Table, hasDateColumn: boolean): Table {
   const units = table.rows[0]?.cells.map(removeBrackets) ?? [];
-  if (!units.some(isKnownUnit) || units.some((unit) => /\d/.test(unit))) return table;
+  if (!isUnitsRow(units, hasDateColumn)) return table;
   return {
     header: table.header.map((header, index) =>
       units[index] ? `${splitHeader(header).name.trim()} (${units[index]})` : header,
@@ -24,11 +31,20 @@ function mergeUnitsRow(table: Table): Table {
   };
 }
 
-/** Reads a table of dated entries, or throws a `TableError`. */
-export function readSpreadsheet(bytes: Uint8Array): Table {
-  const table = mergeUnitsRow(readTable(bytes, isKnownColumnName));
-  const hasDateColumn = matchColumns(table.header, 'record').date !== undefined;
-  if (!hasDateColumn && table.header.some(isDate)) throw new TableError('noHeader');
+/** Reads a list's table without blocking the screen, or rejects with a `TableError`. */
+export async function readSpreadsheet(
+  bytes: Uint8Array,
+  vocabularies: readonly Vocabulary[],
+): Promise<Table> {
+  const { header, rowBatches } = openTable(bytes, createColumnNamePredicate(vocabularies));
+  const hasDateColumn = hasColumn(header, ['date', 'time'], vocabularies);
+  if (!hasDateColumn && header.some(isDate)) throw new TableError('noHeader');
+  const rows: TableRow[] = [];
+  for (const batch of rowBatches) {
+    if (rows.length > 0) await waitForDelay(0);
+    rows.push(...batch);
+  }
+  const table = mergeUnitsRow({ header, rows }, hasDateColumn);
   if (table.rows.length === 0) throw new TableError('empty');
   return table;
 }

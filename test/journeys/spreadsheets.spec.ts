@@ -1,10 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { toEntity } from '@pawmanac/core/entities/entity';
 import { LIMITS } from '@pawmanac/core/limits';
 import type { Page } from '@playwright/test';
-import { createAccount, type TestAccount } from '../support/account';
-import { buildCareWrite } from '../support/care';
+import { createAccount, setCarer, type TestAccount } from '../support/account';
+import { buildCareWrite, buildMedicineWrite } from '../support/care';
+import type { TestServer } from '../support/server';
 import {
   chooseFiles,
   chooseOption,
@@ -117,8 +118,8 @@ test('the list, a column, a pet and a unit can be corrected', async ({ account, 
   const [, dog] = await createPets(account);
   const page = await openApp(account, 'import');
   await chooseContent(page, 'Date,Pet,Scale\n2026-03-01,Bisky,10');
-  await chooseOption(page, 'Weights');
   for (const [rowName, choice] of [
+    ['Import as · Records', 'Weights'],
     ['Weight · Choose', 'Scale'],
     ['Bisky · Choose', 'Biscuit'],
     ['Weights in · kg', 'lb'],
@@ -155,54 +156,126 @@ test('a file past the size limit is refused', async ({ account, openApp }) => {
   await expect(page.getByRole('alert')).toContainText('larger than 20 MB');
 });
 
-test('exported expenses import into a new account unchanged', async ({ server, account, openApp }) => {
-  const fields = { amount: '30.05', currency: 'CNY', date: '2026-03-01', category: '猫饭', note: '=1+1' };
-  await account.createResource('/expenses', {
-    ...fields,
-    petIds: (await createPets(account)).map(({ id }) => id),
-  });
-  const page = await openApp(account, 'profile');
-  await getButton(page, /^Export as CSV/).click();
-  const exportedFile = await exportList(page, 'Expenses');
-
-  const newAccount = await createAccount(server);
-  const petIds = (await createPets(newAccount)).map(({ id }) => id);
-  const newPage = await openApp(newAccount, 'profile');
-  await getButton(newPage, /^Import from CSV/).click();
-  await chooseContent(newPage, exportedFile);
-  await confirmImport(newPage, '1 entry');
-  await expect.poll(() => newAccount.listItems('/expenses')).toMatchObject([{ ...fields, petIds }]);
+test('an unknown pet is reported once for all of its rows', async ({ account, openApp }) => {
+  await account.createPet();
+  const page = await openApp(account, 'import');
+  await chooseContent(page, `Date,Amount,Pet\n${'2026-03-01,5,Tofu\n'.repeat(8)}`);
+  await expect(page.getByText('no pet is called “Tofu”')).toHaveText([/^Lines 2, 3, 4 and 5 more:/]);
 });
 
-test('each care and kitchen list exports its rows', async ({ account, openApp }) => {
-  const pet = await account.createPet();
-  const at = '2026-03-01T07:30:00+08:00';
-  await account.createResource('/feed-logs', { petId: pet.id, at, food: '=1+1', grams: 30.5 });
-  const dose = { taskType: 'medicine', taskId: randomUUID(), at, title: 'Insulin', dose: '2 units' };
-  await account.pushWrites([buildCareWrite('completion', pet.id, dose)]);
-  await account.createResource('/reminders', {
-    title: 'Buy litter',
-    fireAt: at,
-    timeZone: 'Asia/Shanghai',
-    repeat: 'daily',
-  });
-  await account.createResource('/items', { name: 'Kibble', category: 'dryFood', expiresAt: '2099-01-01' });
-  await account.createResource('/ingredients', {
-    name: '鸡肉',
-    pricePerKg: 20,
-    currency: 'CNY',
-    stockG: 500,
-  });
-  const page = await openApp(account, 'profile', { timezoneId: 'Asia/Shanghai' });
-  await getButton(page, /^Export as CSV/).click();
+test('pets past the free limit are left out, with a way to Premium', async ({ account, openApp }) => {
+  const page = await openApp(account, 'import');
+  await chooseFiles(page, 'Choose a file', getSamplePath('pets.csv'));
+  await expect(page.getByText('Line 4: 年糕 needs Premium.')).toBeVisible();
+  await expect(getButton(page, 'See Premium')).toBeVisible();
+  await confirmImport(page, '2 entries');
+  await expect.poll(() => account.listItems('/pets')).toHaveLength(2);
+});
 
-  for (const [listName, expectedRow] of [
-    ['Meals', "2026-03-01,07:30,Miso,'=1+1,30.5,You"],
-    ['Doses and done reminders', '2026-03-01,07:30,Miso,Insulin,2 units,Given,,You'],
-    ['Reminders', 'Buy litter,,2026-03-01,Every day'],
-    ['Items', 'Kibble,Dry food,1,,,2099-01-01'],
-    ['Ingredients', '鸡肉,20.00,CNY,500,,,,'],
-  ]) {
-    expect((await exportList(page, listName)).toString()).toContain(expectedRow);
+test('a recipe’s ingredient can be matched to one in the pantry', async ({ account, openApp }) => {
+  const { id } = await account.createResource('/ingredients', { name: 'Pumpkin' });
+  const page = await openApp(account, 'import');
+  await chooseContent(page, '食谱,食材,用量\n南瓜泥,南瓜,300');
+  await getButton(page, '南瓜 · Add as new').click();
+  await chooseOption(getSheet(page), 'Pumpkin');
+  await expect(page.getByText('Pumpkin 300 g')).toBeVisible();
+  await confirmImport(page, '1 entry');
+  await expect.poll(() => account.listItems('/recipes')).toMatchObject([{ lines: [{ ingredientId: id }] }]);
+});
+
+test.describe('a diary with one entry in every list', () => {
+  const at = '2026-03-01T08:00:00.000Z';
+  const FIELDS = {
+    pet: { name: '年糕', species: 'cat', chipNo: '012345678901234' },
+    expense: { amount: '30.05', currency: 'CNY', date: '2026-03-01', category: '猫饭', note: '=1+1' },
+    measurement: { date: '2026-03-01', weightKg: 4.125 },
+    record: { at, text: 'Ate well,\n"twice"' },
+    feedLog: { at, food: 'Pâté', grams: 30.5 },
+    medicine: {
+      name: 'Insulin',
+      dose: '1/2',
+      timeZone: 'Europe/London',
+      startDate: '2026-02-01',
+      times: ['08:00'],
+    },
+    completion: { taskType: 'medicine', at, dueAt: at, title: 'Insulin', dose: '1/2' },
+    reminder: { title: 'Buy litter', fireAt: at, timeZone: 'America/New_York', repeat: 'weekly' },
+    item: { name: 'Kibble', category: 'dryFood', expiresAt: '2099-01-01' },
+    ingredient: { name: '鸡肉', pricePerKg: '20.00', currency: 'CNY', kcalPer100g: 121, fatPer100g: null },
+    recipe: { name: '猫饭', kind: 'catRice', servings: 7 },
+  };
+  /** Doses and recipes come before the medicines and ingredients that they refer to. */
+  const LIST_NAMES = [
+    'Pets',
+    'Expenses',
+    'Weights',
+    'Records',
+    'Meals',
+    'Doses and done reminders',
+    'Medicines',
+    'Reminders',
+    'Items',
+    'Recipes',
+    'Ingredients',
+  ];
+
+  async function createEntries(server: TestServer, account: TestAccount) {
+    const { id: petId } = await account.createPet(FIELDS.pet);
+    await account.createResource('/expenses', { ...FIELDS.expense, petIds: [petId] });
+    await account.createResource('/measurements', { ...FIELDS.measurement, petId });
+    await account.createRecord(petId, FIELDS.record);
+    await account.createResource('/feed-logs', { ...FIELDS.feedLog, petId });
+    await account.createResource('/reminders', FIELDS.reminder);
+    await account.createResource('/items', FIELDS.item);
+    const ingredient = await account.createResource('/ingredients', { ...FIELDS.ingredient, stockG: 500 });
+    await account.createResource('/recipes', {
+      ...FIELDS.recipe,
+      lines: [{ ingredientId: ingredient.id, grams: 300 }],
+    });
+    const medicine = buildMedicineWrite(petId, FIELDS.medicine);
+    await account.pushWrites([medicine]);
+    const carer = await createAccount(server, { displayName: 'Sam' });
+    await setCarer(server, petId, carer);
+    await carer.pushWrites([
+      buildCareWrite('completion', petId, { ...FIELDS.completion, taskId: medicine.row }),
+    ]);
   }
+
+  async function pullEntities(account: TestAccount) {
+    const { rows } = await account.pullPage();
+    return Object.groupBy(rows.map(toEntity), ({ type }) => type);
+  }
+
+  test('is exported, and imported into a new account in another time zone', async ({
+    server,
+    account,
+    openApp,
+  }) => {
+    await createEntries(server, account);
+    const page = await openApp(account, 'profile', { timezoneId: 'Asia/Shanghai' });
+    await getButton(page, /^Export as CSV/).click();
+    const newAccount = await createAccount(server);
+    const newPage = await openApp(newAccount, 'profile', { timezoneId: 'America/Denver' });
+    await getButton(newPage, /^Import from CSV/).click();
+
+    for (const listName of LIST_NAMES) {
+      await chooseContent(newPage, await exportList(page, listName));
+      await confirmImport(newPage, '1 entry');
+      await getButton(newPage, 'Import another file').click();
+    }
+
+    const expectedEntities = Object.entries(FIELDS).map(([type, fields]) => [
+      type,
+      [{ ...fields, authorId: newAccount.user.id }],
+    ]);
+    await expect.poll(() => pullEntities(newAccount)).toMatchObject(Object.fromEntries(expectedEntities));
+    const entities = await pullEntities(newAccount);
+    const ingredientId = entities.ingredient[0].id;
+    expect(entities).toMatchObject({
+      expense: [{ petIds: [entities.pet[0].id] }],
+      completion: [{ taskId: entities.medicine[0].id }],
+      recipe: [{ lines: [{ ingredientId, grams: 300 }] }],
+      stockMovement: [{ ingredientId, kind: 'count', grams: 500 }],
+    });
+  });
 });

@@ -20,6 +20,7 @@ const MONTH_NAMES =
 /** Groups: Chinese half of the day, hours, minutes, `a` or `p`, UTC offset. */
 const TIME_PATTERN =
   /t?(上午|下午)?\s*(\d+):(\d\d)(?::\d\d(?:\.\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(z|utc|[+-]\d\d:?\d\d)?$/;
+const BARE_HOUR = /^(\d\d?)\s*([ap]\.?m\.?)$/;
 const WEEKDAYS_AND_FILLER_WORDS = /\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\b(?:of|at)\b|(?:星期|周)./g;
 const ORDINAL_NUMBER = /(\d)(?:st|nd|rd|th)\b/g;
 const DATE_SEPARATORS = /[\s.,/\-–'()年月日号]+/;
@@ -86,6 +87,10 @@ export function parseDate(cell: string): DateReadings {
   };
 }
 
+export function isDate(cell: string): boolean {
+  return Object.values(parseDate(cell)).some(Boolean);
+}
+
 /** Reads the time at the end of `cell`, dropping its seconds. Undefined if there is no valid one. */
 export function parseTime(cell: string): ParsedTime | undefined {
   const [, chineseHalf, hourText, minutes, englishHalf, offset] =
@@ -99,4 +104,11 @@ export function parseTime(cell: string): ParsedTime | undefined {
     wallTime: `${String(hours).padStart(2, '0')}:${minutes}`,
     utcOffset: offset?.replace(/z|utc/, 'Z').replace(/(\d\d)(\d\d)/, '$1:$2'),
   };
+}
+
+/** Reads a cell that holds one time, such as `8:30` or `8 pm`, optionally after a date. */
+export function parseTimeOfDay(cell: string): ParsedTime | undefined {
+  const text = normalizeCell(cell).replace(BARE_HOUR, '$1:00$2');
+  const hasOtherText = text.replace(TIME_PATTERN, '') !== '' && !isDate(text);
+  return hasOtherText ? undefined : parseTime(text);
 }

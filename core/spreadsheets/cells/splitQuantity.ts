@@ -23,3 +23,8 @@ export function splitQuantity(cell: string): QuantityParts {
   const [, sign = '', prefix = '', digits = '', suffix = ''] = match ?? [];
   return { prefix, numberText: sign + digits, suffix: suffix.trim() };
 }
+
+/** Reads a number such as `1.5E-07`, as spreadsheets write very small and very large ones. */
+export function parseExponential(cell: string): number | undefined {
+  return /^-?\d([.,]\d+)?e[+-]\d+$/i.test(cell) ? Number(cell.replace(',', '.')) : undefined;
+}

@@ -1,13 +1,14 @@
 import { listUnique } from '../../collections';
 import type { Entity } from '../../entities/entity';
-import { ALL_PETS, PET_SEPARATOR } from '../names';
+import { ALL_PETS, NO_PET } from '../nameMatchers';
+import { PET_SEPARATOR } from '../names';
 import { RowError } from './rowError';
 import type { ImportScope, RowReader } from './rowReader';
 
 const TYPED_SEPARATORS = /[,&+/|、，；]| and /i;
 
-function splitPetNames(cell: string, { matchers, options }: ImportScope): string[] {
-  if (!cell || options.listType === 'measurement' || matchers.pet.isKnownName(cell)) return [cell];
+function splitPetNames(cell: string, { matchers, petCardinality }: ImportScope): string[] {
+  if (!cell || petCardinality === 'one' || matchers.pet.isKnownName(cell)) return [cell];
   return cell
     .split(cell.includes(PET_SEPARATOR) ? PET_SEPARATOR : TYPED_SEPARATORS)
     .map((name) => name.trim())
@@ -27,6 +28,6 @@ export function readPets(row: RowReader, scope: ImportScope): Entity<'pet'>[] {
       value === ALL_PETS ? status !== 'deceased' : id === value,
     ),
   );
-  if (pets.length === 0) throw new RowError('missingPet', 'pet', cell);
+  if (pets.length === 0 && !values.includes(NO_PET)) throw new RowError('missingPet', 'pet', cell);
   return listUnique(pets);
 }

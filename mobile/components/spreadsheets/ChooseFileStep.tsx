@@ -1,5 +1,5 @@
 import { LIMITS, MEGABYTE } from '@pawmanac/core/limits';
-import { LIST_TYPES } from '@pawmanac/core/spreadsheets/columns';
+import { LIST_TYPES } from '@pawmanac/core/spreadsheets/model';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatNumber } from '@/lib/format';

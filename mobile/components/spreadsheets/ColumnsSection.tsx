@@ -1,19 +1,20 @@
-import {
-  FIELDS_BY_LIST_TYPE,
-  findMissingField,
-  listUnusedColumnNames,
-  type ColumnField,
-} from '@pawmanac/core/spreadsheets/columns';
-import type { ReactNode } from 'react';
+import { findMissingField, listUnusedColumnNames } from '@pawmanac/core/spreadsheets/columns';
+import type { ColumnField } from '@pawmanac/core/spreadsheets/fields';
+import { getList } from '@pawmanac/core/spreadsheets/lists/registry';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '@/hooks/useOverlays';
 import { truncateCell } from '@/lib/spreadsheets/display';
+import { getColumnName } from '@/lib/spreadsheets/vocabulary';
 import { Banner } from '../ui/Banner';
 import { Section } from '../ui/Section';
+import { ExpandableList } from './ExpandableList';
 import { MappingCard, MappingRow } from './MappingRow';
 import type { OptionsSectionProps } from './sectionProps';
 
 const NO_COLUMN = 'none';
+/** Only the ingredients' nutrients exceed it. */
+const INITIAL_FIELD_COUNT = 14;
 
 export function ColumnsSection({
   header,
@@ -30,7 +31,7 @@ export function ColumnsSection({
 
   function chooseColumn(field: ColumnField): void {
     openSheet('importChoice', {
-      title: t('spreadsheets.columns.choose', { field: t(`spreadsheets.fields.${field}`) }),
+      title: t('spreadsheets.columns.choose', { field: getColumnName(field) }),
       options: [
         ...columnNames.map((label, index) => ({ value: String(index), label })),
         { value: NO_COLUMN, label: t('spreadsheets.columns.none') },
@@ -41,8 +42,8 @@ export function ColumnsSection({
     });
   }
 
-  function renderField(field: ColumnField): ReactNode {
-    const rowProps = { name: t(`spreadsheets.fields.${field}`), onPress: () => chooseColumn(field) };
+  function renderField(field: ColumnField): ReactElement {
+    const rowProps = { name: getColumnName(field), onPress: () => chooseColumn(field) };
     const columnName = columnNames[columns[field] ?? -1];
     if (columnName) return <MappingRow key={field} {...rowProps} value={columnName} />;
     if (field === missingField)
@@ -54,7 +55,13 @@ export function ColumnsSection({
 
   return (
     <Section title={t('spreadsheets.columns.title')}>
-      <MappingCard>{FIELDS_BY_LIST_TYPE[listType].map(renderField)}</MappingCard>
+      <MappingCard>
+        <ExpandableList
+          items={getList(listType).fields}
+          initialCount={INITIAL_FIELD_COUNT}
+          renderItem={renderField}
+        />
+      </MappingCard>
       {unusedNames.length > 0 && (
         <Banner
           tone="warning"

@@ -8,14 +8,19 @@ const PAGE_ITEM_COUNT = 50;
 
 interface ExpandableListProps<Item> {
   items: readonly Item[];
+  initialCount?: number;
   /** Must return an element with a key. */
   renderItem: (item: Item, index: number) => ReactElement;
 }
 
 /** The first few of `items`, and a button that shows more. */
-export function ExpandableList<Item>({ items, renderItem }: ExpandableListProps<Item>): ReactNode {
+export function ExpandableList<Item>({
+  items,
+  initialCount = INITIAL_ITEM_COUNT,
+  renderItem,
+}: ExpandableListProps<Item>): ReactNode {
   const { t } = useTranslation();
-  const [shownCount, setShownCount] = useState(INITIAL_ITEM_COUNT);
+  const [shownCount, setShownCount] = useState(initialCount);
   return (
     <>
       {items.slice(0, shownCount).map(renderItem)}

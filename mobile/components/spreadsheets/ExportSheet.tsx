@@ -1,15 +1,11 @@
+import { LIST_TYPES, type ListType } from '@pawmanac/core/spreadsheets/model';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SPACING } from '@/constants/tokens';
 import { useExportList } from '@/hooks/spreadsheets/useExportList';
 import { useIsHistoryComplete } from '@/hooks/sync/useSyncStatus';
 import { useEntities } from '@/hooks/useEntities';
-import {
-  EXPORT_LIST_TYPES,
-  getListName,
-  LIST_APPEARANCES,
-  type ExportListType,
-} from '@/lib/spreadsheets/lists';
+import { LIST_APPEARANCES } from '@/lib/spreadsheets/lists';
 import { Sheet } from '../sheets/Sheet';
 import { HistoryBanner } from '../sync/HistoryBanner';
 import { Button } from '../ui/Button';
@@ -17,14 +13,18 @@ import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Typography } from '../ui/Typography';
 
-function ExportRow({ listType }: { listType: ExportListType }): ReactNode {
+function ExportRow({ listType }: { listType: ListType }): ReactNode {
   const { t } = useTranslation();
   const exportList = useExportList();
   const isHistoryComplete = useIsHistoryComplete();
   const count = useEntities(listType).length;
-  const name = getListName(t, listType);
+  const name = t(`spreadsheets.lists.${listType}`);
   return (
-    <ListRow {...LIST_APPEARANCES[listType]} title={name} caption={t('spreadsheets.rowCount', { count })}>
+    <ListRow
+      {...LIST_APPEARANCES[listType]}
+      title={name}
+      caption={t('spreadsheets.export.entryCount', { count })}
+    >
       <Button
         variant="secondary"
         label={t('spreadsheets.export.action')}
@@ -43,7 +43,7 @@ export function ExportSheet(): ReactNode {
     <Sheet icon="table-arrow-right" title={t('spreadsheets.export.title')}>
       <HistoryBanner />
       <Column gap={SPACING.sm}>
-        {EXPORT_LIST_TYPES.map((listType) => (
+        {LIST_TYPES.map((listType) => (
           <ExportRow key={listType} listType={listType} />
         ))}
       </Column>

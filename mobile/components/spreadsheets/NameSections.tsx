@@ -1,12 +1,17 @@
+import { ITEM_CATEGORIES } from '@pawmanac/core/care/options';
+import { listUnique } from '@pawmanac/core/collections';
+import { getList } from '@pawmanac/core/spreadsheets/lists/registry';
 import type { NameField } from '@pawmanac/core/spreadsheets/model';
-import { ALL_PETS, type NameMatch } from '@pawmanac/core/spreadsheets/names';
+import { ALL_PETS, NO_PET, type NameMatch } from '@pawmanac/core/spreadsheets/nameMatchers';
+import { numberRepeatedNames } from '@pawmanac/core/spreadsheets/names';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCategories } from '@/hooks/expenses/useCategories';
 import { useAddPet } from '@/hooks/pets/usePetActions';
 import { useRecordTypes } from '@/hooks/records/useRecordTypes';
-import { usePets } from '@/hooks/useEntities';
+import { useEntities, usePets } from '@/hooks/useEntities';
 import { useOverlays } from '@/hooks/useOverlays';
+import { toCategoryOption } from '@/lib/care/itemDisplay';
 import { getCategoryAppearance, getCategoryName } from '@/lib/expenses/categories';
 import { toPetOption } from '@/lib/pets/display';
 import { truncateCell } from '@/lib/spreadsheets/display';
@@ -64,14 +69,13 @@ function NamesSection({ field, choices, plan, options, onChange, children }: Nam
 export function PetNamesSection(props: PlanSectionProps): ReactNode {
   const { t } = useTranslation();
   const addPet = useAddPet();
-  const petChoices = usePets().map(toPetOption);
-  const allowsAllPets = props.options.listType !== 'measurement' && petChoices.length > 1;
+  const { petCardinality = 'one' } = getList(props.options.listType);
+  const choices: Option<string>[] = usePets().map(toPetOption);
+  if (petCardinality !== 'one' && choices.length > 1)
+    choices.push({ value: ALL_PETS, label: t('labels.allPets') });
+  if (petCardinality === 'zeroOrMore') choices.push({ value: NO_PET, label: t('spreadsheets.names.noPet') });
   return (
-    <NamesSection
-      {...props}
-      field="pet"
-      choices={allowsAllPets ? [...petChoices, { value: ALL_PETS, label: t('labels.allPets') }] : petChoices}
-    >
+    <NamesSection {...props} field="pet" choices={choices}>
       {props.plan.nameMatches.pet.some(({ value }) => !value) && (
         <Banner
           tone="warning"
@@ -101,4 +105,18 @@ export function RecordTypeNamesSection(props: PlanSectionProps): ReactNode {
     tone,
   }));
   return <NamesSection {...props} field="recordType" choices={choices} />;
+}
+
+export function ItemCategoryNamesSection(props: PlanSectionProps): ReactNode {
+  const usedCategories = useEntities('item').map(({ category }) => category || 'other');
+  const choices = listUnique([...ITEM_CATEGORIES, ...usedCategories]).map(toCategoryOption);
+  return <NamesSection {...props} field="itemCategory" choices={choices} />;
+}
+
+export function IngredientNamesSection(props: PlanSectionProps): ReactNode {
+  const choices = numberRepeatedNames(useEntities('ingredient')).map(({ id, name }) => ({
+    value: id,
+    label: name,
+  }));
+  return <NamesSection {...props} field="ingredient" choices={choices} />;
 }

@@ -1,7 +1,8 @@
 import type { ImportPlan, ReadableRow, SkippedRow } from '@pawmanac/core/spreadsheets/planImport';
-import type { ReactNode } from 'react';
+import { groupSkippedRows } from '@pawmanac/core/spreadsheets/skippedGroups';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeRowProblem } from '@/lib/spreadsheets/display';
+import { describeSkippedGroup } from '@/lib/spreadsheets/display';
 import { Banner } from '../ui/Banner';
 import { Section } from '../ui/Section';
 import { ExpandableList } from './ExpandableList';
@@ -19,9 +20,7 @@ export function ReadableRowsSection({ title, rows, plan }: ReadableRowsSectionPr
     <Section title={title}>
       <ExpandableList
         items={rows}
-        renderItem={(row, index) => (
-          <PreviewRow key={index} row={row} newTypeNameById={plan.newTypeNameById} />
-        )}
+        renderItem={(row, index) => <PreviewRow key={index} row={row} newNameById={plan.newNameById} />}
       />
     </Section>
   );
@@ -29,19 +28,17 @@ export function ReadableRowsSection({ title, rows, plan }: ReadableRowsSectionPr
 
 export function SkippedRowsSection({ rows }: { rows: readonly SkippedRow[] }): ReactNode {
   const { t } = useTranslation();
-  if (rows.length === 0) return null;
+  const groups = useMemo(() => groupSkippedRows(rows), [rows]);
+  if (groups.length === 0) return null;
   return (
     <Section title={t('spreadsheets.preview.skippedRows')}>
       <ExpandableList
-        items={rows}
-        renderItem={({ lineNumber, problem }) => (
+        items={groups}
+        renderItem={(group, index) => (
           <Banner
-            key={lineNumber}
-            tone={problem.code === 'totalsRow' ? 'neutral' : 'warning'}
-            message={t('spreadsheets.preview.lineProblem', {
-              lineNumber,
-              problem: describeRowProblem(problem),
-            })}
+            key={index}
+            tone={group.problem.code === 'totalsRow' ? 'neutral' : 'warning'}
+            message={describeSkippedGroup(group)}
           />
         )}
       />

@@ -1,4 +1,4 @@
-import { findMissingField, LIST_TYPES, matchColumns } from '@pawmanac/core/spreadsheets/columns';
+import { findMissingField } from '@pawmanac/core/spreadsheets/columns';
 import type { ImportOptions } from '@pawmanac/core/spreadsheets/model';
 import { hasUnansweredQuestion, type ImportPlan } from '@pawmanac/core/spreadsheets/planImport';
 import type { ReactNode } from 'react';
@@ -13,10 +13,17 @@ import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { LoadingRows } from '../ui/LoadingRows';
 import { PageScroll } from '../ui/Page';
-import { Segments } from '../ui/Segments';
 import { Typography } from '../ui/Typography';
 import { ColumnsSection } from './ColumnsSection';
-import { CategoryNamesSection, PetNamesSection, RecordTypeNamesSection } from './NameSections';
+import { ListNote } from './ListNote';
+import { ListTypeCard } from './ListTypeCard';
+import {
+  CategoryNamesSection,
+  IngredientNamesSection,
+  ItemCategoryNamesSection,
+  PetNamesSection,
+  RecordTypeNamesSection,
+} from './NameSections';
 import { ReadableRowsSection, SkippedRowsSection } from './PreviewSections';
 import { QuestionCards } from './QuestionCards';
 import { UnitsSection } from './UnitsSection';
@@ -55,17 +62,11 @@ export function ReviewStep({ file, onChooseFile, onChangeOptions, onImport }: Re
             isCompact
           />
         </ListRow>
-        <Segments
-          label={t('spreadsheets.review.listType')}
-          options={LIST_TYPES.map((value) => ({ value, label: t(`spreadsheets.lists.${value}`) }))}
-          value={options.listType}
-          onChange={(listType) =>
-            onChangeOptions({ listType, columns: matchColumns(table.header, listType), corrections: [] })
-          }
-        />
+        <ListTypeCard file={file} onChange={onChangeOptions} />
         {plan ? (
           <>
             <QuestionCards plan={plan} {...sectionProps} />
+            <ListNote plan={plan} listType={options.listType} />
             <PetNamesSection plan={plan} {...sectionProps} />
             <ReadableRowsSection title={t('spreadsheets.preview.newRows')} rows={plan.newRows} plan={plan} />
             <SkippedRowsSection rows={plan.skippedRows} />
@@ -78,6 +79,8 @@ export function ReviewStep({ file, onChooseFile, onChangeOptions, onImport }: Re
             <UnitsSection plan={plan} {...sectionProps} />
             <CategoryNamesSection plan={plan} {...sectionProps} />
             <RecordTypeNamesSection plan={plan} {...sectionProps} />
+            <ItemCategoryNamesSection plan={plan} {...sectionProps} />
+            <IngredientNamesSection plan={plan} {...sectionProps} />
           </>
         ) : (
           <LoadingRows />

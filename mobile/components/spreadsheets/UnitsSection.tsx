@@ -1,5 +1,6 @@
+import { PRICE_UNITS } from '@pawmanac/core/kitchen/options';
 import { BUILT_IN_TYPE_IDS } from '@pawmanac/core/records/builtInTypes';
-import { LENGTH_FIELDS } from '@pawmanac/core/spreadsheets/columns';
+import { LENGTH_FIELDS } from '@pawmanac/core/spreadsheets/fields';
 import { UNIT_OPTIONS } from '@pawmanac/core/units/preferences';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,13 +10,18 @@ import { Typography } from '../ui/Typography';
 import { MappingCard, MappingRow } from './MappingRow';
 import type { PlanSectionProps } from './sectionProps';
 
-const UNIT_CHOICES = { ...UNIT_OPTIONS, weightUnit: [...UNIT_OPTIONS.weightUnit, 'g'] };
+const UNIT_CHOICES = {
+  ...UNIT_OPTIONS,
+  weightUnit: [...UNIT_OPTIONS.weightUnit, 'g'],
+  priceUnit: PRICE_UNITS,
+};
 
 type UnitKey = keyof typeof UNIT_CHOICES;
 
 function listRelevantUnitKeys({ plan, options: { columns } }: PlanSectionProps): UnitKey[] {
   const typeIds = plan.nameMatches.recordType.map(({ value }) => value);
   const unitKeys: UnitKey[] = [];
+  if (columns.price !== undefined) unitKeys.push('priceUnit');
   if (columns.weight !== undefined) unitKeys.push('weightUnit');
   if (LENGTH_FIELDS.some((field) => columns[field] !== undefined)) unitKeys.push('lengthUnit');
   if (typeIds.includes(BUILT_IN_TYPE_IDS.temperature)) unitKeys.push('temperatureUnit');
@@ -28,13 +34,15 @@ export function UnitsSection(props: PlanSectionProps): ReactNode {
   const { t } = useTranslation();
   const { openSheet } = useOverlays();
   const unitKeys = listRelevantUnitKeys(props);
-  const hasCurrency = options.listType === 'expense';
+  const hasCurrency = options.listType === 'expense' || unitKeys.includes('priceUnit');
   if (!hasCurrency && unitKeys.length === 0) return null;
+
+  const getUnitLabel = (unit: string): string => (unit === 'jin' ? t('kitchen.units.jin') : unit);
 
   function chooseUnit(unitKey: UnitKey): void {
     openSheet('importChoice', {
       title: t(`spreadsheets.units.${unitKey}`),
-      options: UNIT_CHOICES[unitKey].map((unit) => ({ value: unit, label: unit })),
+      options: UNIT_CHOICES[unitKey].map((unit) => ({ value: unit, label: getUnitLabel(unit) })),
       selected: options.units[unitKey],
       onSelect: (unit) => onChange({ units: { ...options.units, [unitKey]: unit } }),
     });
@@ -59,7 +67,7 @@ export function UnitsSection(props: PlanSectionProps): ReactNode {
           <MappingRow
             key={unitKey}
             name={t(`spreadsheets.units.${unitKey}`)}
-            value={options.units[unitKey]}
+            value={getUnitLabel(options.units[unitKey])}
             onPress={() => chooseUnit(unitKey)}
           />
         ))}

@@ -1,88 +1,53 @@
-import {
-  exportExpenses,
-  exportMeasurements,
-  exportRecords,
-  type ExportContext,
-} from '@pawmanac/core/spreadsheets/exportLists';
+import { exportList } from '@pawmanac/core/spreadsheets/exportList';
+import type { ExportContext, ListType } from '@pawmanac/core/spreadsheets/model';
 import { mapPetLabels } from '@pawmanac/core/spreadsheets/names';
 import { useTranslation } from 'react-i18next';
-import { getCategoryName } from '@/lib/expenses/categories';
-import {
-  exportCompletions,
-  exportFeedLogs,
-  exportIngredients,
-  exportItems,
-  exportReminders,
-  type TableContext,
-} from '@/lib/spreadsheets/exportTables';
-import { getListName, type ExportListType } from '@/lib/spreadsheets/lists';
-import { selectEntities } from '@/redux/selectors/entities';
-import type { RootState } from '@/redux/store';
+import { getVocabulary } from '@/lib/spreadsheets/vocabulary';
 import { deviceFiles } from '@/services/files/deviceFiles';
 import { usePetNameLookup } from '../expenses/useLedger';
-import { useStock } from '../kitchen/useStock';
+import { useIngredientLookup } from '../kitchen/useIngredients';
 import { useRecordTypes } from '../records/useRecordTypes';
 import { useToday } from '../useClock';
 import { useCurrency } from '../useCurrency';
-import { usePets } from '../useEntities';
 import { getAuthorName } from '../useMembers';
 import { useOverlays } from '../useOverlays';
-import { useSession, useStoreSelector } from '../useSession';
+import { useSession } from '../useSession';
 import { useUnits } from '../useUnits';
-
-function writeList(
-  state: RootState,
-  listType: ExportListType,
-  context: ExportContext & TableContext,
-): string {
-  switch (listType) {
-    case 'expense':
-      return exportExpenses(selectEntities(state, listType), context);
-    case 'measurement':
-      return exportMeasurements(selectEntities(state, listType), context);
-    case 'record':
-      return exportRecords(selectEntities(state, listType), context);
-    case 'feedLog':
-      return exportFeedLogs(selectEntities(state, listType), context);
-    case 'completion':
-      return exportCompletions(selectEntities(state, listType), context);
-    case 'reminder':
-      return exportReminders(selectEntities(state, listType), context);
-    case 'item':
-      return exportItems(selectEntities(state, listType));
-    case 'ingredient':
-      return exportIngredients(selectEntities(state, listType), context);
-  }
-}
+import { createDiarySnapshot } from './createDiarySnapshot';
 
 /** Returns a function that shares one list as a CSV file, and reports a failure in a toast. */
-export function useExportList(): (listType: ExportListType) => Promise<void> {
+export function useExportList(): (listType: ListType) => Promise<void> {
   const { t } = useTranslation();
   const { store } = useSession();
   const { showToast } = useOverlays();
   const today = useToday();
-  const account = useStoreSelector((state) => state.account);
-  const labelByPetId = mapPetLabels(usePets());
+  const currency = useCurrency();
+  const units = useUnits();
   const getPetName = usePetNameLookup();
-  const context: ExportContext & TableContext = {
-    currency: useCurrency(),
-    units: useUnits(),
-    stock: useStock(),
-    getColumnName: (field) => t(`spreadsheets.fields.${field}`),
-    getPetLabel: (spaceId) =>
-      spaceId === account.user.id ? '' : (labelByPetId.get(spaceId) ?? getPetName(spaceId)),
-    getAuthorName: (authorId) => getAuthorName(account, authorId, t),
-    getCategoryName: (category) => getCategoryName(t, category),
-    getRecordType: useRecordTypes().getType,
-  };
+  const getRecordType = useRecordTypes().getType;
+  const getIngredient = useIngredientLookup();
+
+  function createContext(): ExportContext {
+    const state = store.getState();
+    const snapshot = createDiarySnapshot(state);
+    const labelByPetId = mapPetLabels(snapshot.listEntities('pet'));
+    return {
+      ...snapshot,
+      vocabulary: getVocabulary(),
+      currency,
+      units,
+      getPetLabel: (spaceId) =>
+        spaceId === snapshot.userId ? '' : (labelByPetId.get(spaceId) ?? getPetName(spaceId)),
+      getAuthorName: (authorId) => getAuthorName(state.account, authorId, t),
+      getRecordType,
+      getIngredientName: (ingredientId) => getIngredient(ingredientId).name,
+    };
+  }
 
   return async (listType) => {
-    const fileName = `${t('appName')} ${getListName(t, listType)} ${today}.csv`;
+    const fileName = `${t('appName')} ${t(`spreadsheets.lists.${listType}`)} ${today}.csv`;
     try {
-      await deviceFiles.shareText(writeList(store.getState(), listType, context), {
-        fileName,
-        mimeType: 'text/csv',
-      });
+      await deviceFiles.shareText(exportList(listType, createContext()), { fileName, mimeType: 'text/csv' });
     } catch {
       showToast({ message: t('spreadsheets.export.failed'), isError: true });
     }

@@ -1,14 +1,17 @@
+import { countRemainingPets } from '@pawmanac/core/archive/petSelection';
 import type { ImportContext, ImportOptions } from '@pawmanac/core/spreadsheets/model';
 import { planImport, type ImportPlan } from '@pawmanac/core/spreadsheets/planImport';
+import { canChangeRow } from '@pawmanac/core/sync/permissions';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { listCategoryCandidates, listRecordTypeCandidates } from '@/lib/spreadsheets/candidates';
-import { selectEntities } from '@/redux/selectors/entities';
+import { selectIsPremium, selectRole } from '@/redux/selectors/account';
 import { useCategories } from '../expenses/useCategories';
+import { useOwnedPets } from '../ownership/useOwnedPets';
 import { useRecordTypes } from '../records/useRecordTypes';
 import { useIsHistoryComplete } from '../sync/useSyncStatus';
-import { useToday } from '../useClock';
 import { usePets } from '../useEntities';
-import { useSession } from '../useSession';
+import { useSession, useStoreSelector } from '../useSession';
+import { createDiarySnapshot } from './createDiarySnapshot';
 import type { SpreadsheetFile } from './useSpreadsheetFile';
 
 interface PlanState {
@@ -19,10 +22,11 @@ interface PlanState {
 }
 
 /** Waits for the whole history, because duplicates are found by comparing with it. */
-export function useImportPlan({ table, options }: SpreadsheetFile): PlanState {
+export function useImportPlan({ table, vocabularies, options }: SpreadsheetFile): PlanState {
   const { store, diary, createId } = useSession();
-  const today = useToday();
   const pets = usePets();
+  const isPremium = useStoreSelector(selectIsPremium);
+  const remainingPetCount = countRemainingPets({ isPremium }, useOwnedPets().length);
   const categories = useCategories();
   const recordTypes = useRecordTypes();
   const isHistoryComplete = useIsHistoryComplete();
@@ -33,16 +37,25 @@ export function useImportPlan({ table, options }: SpreadsheetFile): PlanState {
   }>();
   const [error, setError] = useState<unknown>();
 
-  const createContext = useEffectEvent((): ImportContext => ({
-    userId: store.getState().account.user.id,
-    today,
-    pets,
-    categories: listCategoryCandidates(categories),
-    recordTypes: listRecordTypeCandidates(recordTypes.options, selectEntities(store.getState(), 'record')),
-    existingEntities: selectEntities(store.getState(), options.listType),
-    findRow: (space, id) => diary.replica.findRow(space, id),
-    createId,
-  }));
+  const createContext = useEffectEvent((): ImportContext => {
+    const state = store.getState();
+    const snapshot = createDiarySnapshot(state);
+    return {
+      ...snapshot,
+      vocabularies,
+      pets,
+      remainingPetCount,
+      categories: listCategoryCandidates(categories, vocabularies),
+      recordTypes: listRecordTypeCandidates(
+        recordTypes.options,
+        snapshot.listEntities('record'),
+        vocabularies,
+      ),
+      canChange: (entity) => canChangeRow(entity, snapshot.userId, selectRole(state, entity.space)),
+      findRow: (space, id) => diary.replica.findRow(space, id),
+      createId,
+    };
+  });
 
   useEffect(() => {
     if (!isHistoryComplete) return undefined;
@@ -53,7 +66,7 @@ export function useImportPlan({ table, options }: SpreadsheetFile): PlanState {
       (cause: unknown) => !signal.aborted && setError(cause),
     );
     return () => controller.abort();
-  }, [table, options, pets, isHistoryComplete]);
+  }, [table, options, pets, remainingPetCount, isHistoryComplete]);
 
   // A bad row is part of the plan, so a rejection is a fault for the error boundary.
   if (error) throw error;

@@ -1,19 +1,19 @@
-import { buildImportWrites } from '@pawmanac/core/spreadsheets/buildImportWrites';
 import { processInChunks } from '@pawmanac/core/spreadsheets/chunks';
+import { buildUndoWrite } from '@pawmanac/core/spreadsheets/importWrites';
+import type { ImportWrite } from '@pawmanac/core/spreadsheets/model';
 import type { ImportPlan } from '@pawmanac/core/spreadsheets/planImport';
 import type { Write } from '@pawmanac/core/sync/protocol';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '@/lib/errors';
 import { useOverlays } from '../useOverlays';
-import { useStoreSelector } from '../useSession';
 import { useWrites } from '../useWrites';
 
 export interface FinishedImport {
   status: 'finished';
   plan: ImportPlan;
   /** What Undo reverts. */
-  savedWrites: readonly Write[];
+  savedWrites: readonly ImportWrite[];
   /** Why the import or its Undo stopped partway, as a sentence. */
   error: string | undefined;
 }
@@ -31,7 +31,6 @@ export function useImportRun(): ImportRunState {
   const { t } = useTranslation();
   const { saveWrites } = useWrites();
   const { showToast } = useOverlays();
-  const userId = useStoreSelector((state) => state.account.user.id);
   const [run, setRun] = useState<ImportRun>();
   const isMounted = useRef(false);
 
@@ -61,20 +60,20 @@ export function useImportRun(): ImportRunState {
   }
 
   async function undoImport(finished: FinishedImport): Promise<void> {
-    const deleteWrites = finished.savedWrites.map((write) => ({ ...write, set: { deleted: true } }));
-    const { savedCount, error } = await saveWithProgress('undoing', deleteWrites);
+    const undoWrites = finished.savedWrites.map(buildUndoWrite);
+    const { savedCount, error } = await saveWithProgress('undoing', undoWrites);
     setRun(error ? { ...finished, savedWrites: finished.savedWrites.slice(savedCount), error } : undefined);
     showToast({ message: error ?? t('spreadsheets.result.undone'), isError: Boolean(error) });
   }
 
   /** The import continues if the user leaves the screen, and then offers Undo in a toast. */
   async function startImport(plan: ImportPlan): Promise<void> {
-    const writes = buildImportWrites(plan, userId);
+    const writes = plan.writes.map(({ write }) => write);
     const { savedCount, error } = await saveWithProgress('importing', writes);
     const finished: FinishedImport = {
       status: 'finished',
       plan,
-      savedWrites: writes.slice(0, savedCount),
+      savedWrites: plan.writes.slice(0, savedCount),
       error,
     };
     if (isMounted.current) return setRun(finished);

@@ -4,16 +4,19 @@ import { LIMITS } from '@pawmanac/core/limits';
 import { inferListType, matchColumns } from '@pawmanac/core/spreadsheets/columns';
 import type { ImportOptions } from '@pawmanac/core/spreadsheets/model';
 import { readSpreadsheet } from '@pawmanac/core/spreadsheets/readSpreadsheet';
+import type { Vocabulary } from '@pawmanac/core/spreadsheets/vocabulary';
 import { useState } from 'react';
 import { describeFileError } from '@/lib/spreadsheets/display';
+import { loadVocabularies } from '@/lib/spreadsheets/vocabulary';
 import { deviceFiles } from '@/services/files/deviceFiles';
 import { pickDocument } from '@/services/files/pickDocument';
-import { useCurrency } from '../useCurrency';
+import { usePricePreferences } from '../kitchen/usePricePreferences';
 import { useUnits } from '../useUnits';
 
 export interface SpreadsheetFile {
   name: string;
   table: Table;
+  vocabularies: readonly Vocabulary[];
   options: ImportOptions;
 }
 
@@ -38,7 +41,7 @@ const CSV_MIME_TYPES = [
 ];
 
 export function useSpreadsheetFile(): SpreadsheetFileState {
-  const currency = useCurrency();
+  const { currency, priceUnit } = usePricePreferences();
   const units = useUnits();
   const [file, setFile] = useState<SpreadsheetFile>();
   const [error, setError] = useState<string>();
@@ -51,12 +54,15 @@ export function useSpreadsheetFile(): SpreadsheetFileState {
     setError(undefined);
     if ((document.size ?? 0) > LIMITS.importBytes) throw new TableError('tooLarge');
     setIsReading(true);
-    const table = readSpreadsheet(await deviceFiles.readBytes(document.uri));
-    const listType = inferListType(table.header);
+    const vocabularies = await loadVocabularies();
+    const table = await readSpreadsheet(await deviceFiles.readBytes(document.uri), vocabularies);
+    const listType = inferListType(table.header, vocabularies);
+    const columns = matchColumns(table.header, listType, vocabularies);
     setFile({
       name: document.name,
       table,
-      options: { listType, columns: matchColumns(table.header, listType), currency, units, corrections: [] },
+      vocabularies,
+      options: { listType, columns, currency, units: { ...units, priceUnit }, corrections: [] },
     });
   }
 

@@ -3,7 +3,7 @@ import { joinDetails } from '../format';
 import { i18n } from '../i18n';
 import { formatDayAndTime } from './display';
 
-export function describeOutcome({ status, taskType }: Completion): string {
+export function describeOutcome({ status, taskType }: Pick<Completion, 'status' | 'taskType'>): string {
   if (status === 'skipped') return i18n.t('agenda.skipped');
   return i18n.t(taskType === 'medicine' ? 'agenda.given' : 'agenda.done');
 }

@@ -1,6 +1,6 @@
 import { getExpiryDate } from '@pawmanac/core/care/items';
 import { ITEM_CATEGORIES, type ItemCategory } from '@pawmanac/core/care/options';
-import type { Entity } from '@pawmanac/core/entities/entity';
+import type { EntityData } from '@pawmanac/core/entities/schemas';
 import type { Tone } from '@/constants/themes';
 import { formatCalendarDate, formatQuantity, joinDetails } from '../format';
 import { i18n } from '../i18n';
@@ -43,7 +43,7 @@ export function toCategoryOption(category: string): CategoryOption {
     : { value: category, label: category, icon: 'tag', tone: 'brand' };
 }
 
-export function describeExpiry(item: Entity<'item'>, today: string): string | undefined {
+export function describeExpiry(item: EntityData<'item'>, today: string): string | undefined {
   const expiryDate = getExpiryDate(item);
   if (!expiryDate) return undefined;
   return i18n.t(expiryDate < today ? 'items.expiredOn' : 'items.expiresOn', {
@@ -51,7 +51,7 @@ export function describeExpiry(item: Entity<'item'>, today: string): string | un
   });
 }
 
-export function describeItem({ qty, unit, category, openedAt }: Entity<'item'>): string {
+export function describeItem({ qty, unit, category, openedAt }: EntityData<'item'>): string {
   const quantity = formatQuantity({ value: qty, unit });
   return joinDetails([
     unit ? quantity : i18n.t('items.count', { quantity }),

@@ -1,9 +1,6 @@
 import { BUILT_IN_CATEGORIES, isBuiltInCategory } from '@pawmanac/core/expenses/categories';
 import type { ImportContext } from '@pawmanac/core/spreadsheets/model';
-import { expenses as englishExpenses } from '@/constants/translations/en/expenses';
-import { records as englishRecords } from '@/constants/translations/en/records';
-import { expenses as chineseExpenses } from '@/constants/translations/zh/expenses';
-import { records as chineseRecords } from '@/constants/translations/zh/records';
+import type { Vocabulary } from '@pawmanac/core/spreadsheets/vocabulary';
 import type { RecordTypeOption } from '../records/recordTypes';
 
 /** A file need not be in the app's current language. `key` matches in the singular and the plural. */
@@ -13,8 +10,11 @@ function listBuiltInNames<Key extends string>(key: Key, translations: Record<Key
 }
 
 /** The user's own `categories` come last, so that they win a name shared with a built-in one. */
-export function listCategoryCandidates(categories: readonly string[]): ImportContext['categories'] {
-  const translations = [englishExpenses, chineseExpenses].map(({ expenses }) => expenses.categories);
+export function listCategoryCandidates(
+  categories: readonly string[],
+  vocabularies: readonly Vocabulary[],
+): ImportContext['categories'] {
+  const translations = vocabularies.map(({ choiceNames }) => choiceNames.category);
   return [
     ...BUILT_IN_CATEGORIES.map((value) => ({ value, names: listBuiltInNames(value, translations) })),
     ...categories
@@ -27,8 +27,9 @@ export function listCategoryCandidates(categories: readonly string[]): ImportCon
 export function listRecordTypeCandidates(
   types: readonly RecordTypeOption[],
   records: readonly { typeId: string }[],
+  vocabularies: readonly Vocabulary[],
 ): ImportContext['recordTypes'] {
-  const translations = [englishRecords.records.types, chineseRecords.records.types];
+  const translations = vocabularies.map(({ choiceNames }) => choiceNames.recordType);
   const archivedTypes = types.filter(
     ({ id, isArchived }) => isArchived && records.some(({ typeId }) => typeId === id),
   );

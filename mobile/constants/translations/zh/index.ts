@@ -6,7 +6,6 @@ import { common } from './common';
 import { community } from './community';
 import { drugs } from './drugs';
 import { expenses } from './expenses';
-import { exportTables } from './exportTables';
 import { health } from './health';
 import { kitchen } from './kitchen';
 import { ownership } from './ownership';
@@ -25,7 +24,6 @@ export const zh: typeof en = {
   ...drugs,
   ...expenses,
   ...spreadsheets,
-  ...exportTables,
   ...kitchen,
   ...community,
   ...ownership,
