@@ -34,6 +34,8 @@ export function createProfileRouter(context: ServerContext): Router {
     })
     .post('/auth/sign-out', async (_request, response) => {
       await context.database.stores.auth.deleteToken(response.locals.tokenHash);
+      // Ends the token's waiting pulls, which then fail with 401.
+      context.changes.publish([response.locals.user.id]);
       response.status(204).end();
     });
 }

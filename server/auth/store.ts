@@ -22,7 +22,7 @@ export interface AuthStore {
   deleteToken(tokenHash: string): Promise<void>;
 }
 
-function toUser({ id, email, displayName, isPremium, createdAt }: typeof users.$inferSelect): User {
+export function toUser({ id, email, displayName, isPremium, createdAt }: typeof users.$inferSelect): User {
   return { id, email, displayName, isPremium, createdAt: createdAt.toISOString() };
 }
 

@@ -8,6 +8,7 @@ import { createMediaStore } from '../media/store';
 import { createRateLimitStore } from '../rateLimits/store';
 import { createSharingStore } from '../sharing/store';
 import { createSpaceStore } from '../spaces/store';
+import { createPullStore } from '../sync/pullStore';
 import { createRowStore } from '../sync/store';
 import type { Connection } from './connection';
 
@@ -16,6 +17,7 @@ export function createStores(connection: Connection) {
     auth: createAuthStore(connection),
     catalogs: createCatalogStore(connection),
     media: createMediaStore(connection),
+    pulls: createPullStore(connection),
     rateLimits: createRateLimitStore(connection),
     rows: createRowStore(connection),
     spaces: createSpaceStore(connection),

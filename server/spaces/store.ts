@@ -7,17 +7,10 @@ import { members, spaceCommits, spaces } from '../db/schema/sync';
 export type Space = typeof spaces.$inferSelect;
 export type Membership = typeof members.$inferSelect;
 
-type UserSpace = Space & Pick<Membership, 'role' | 'leftAt'> & { isTagKnown: boolean };
-
 export interface SpaceStore {
   /** Returns false if `id` was ever used. */
   insertSpace(id: string): Promise<boolean>;
   listSpaces(ids: readonly string[]): Promise<Space[]>;
-  /**
-   * The spaces of the user's current and former memberships, in id order.
-   * `isTagKnown` says whether a space's commit history holds its tag in `tagBySpace`.
-   */
-  listUserSpaces(userId: string, tagBySpace: Record<string, number>): Promise<UserSpace[]>;
   /** Locks in id order, until the transaction ends. */
   lockSpaces(ids: readonly string[]): Promise<Space[]>;
   /** Like `lockSpaces`, for those of `ids` that the user belongs to; without `ids`, for all of the user's spaces. */
@@ -36,7 +29,7 @@ const userId = sql.placeholder('userId');
 const incomingCommits = sql`jsonb_to_recordset(${sql.placeholder('commitsJson')})
   as incoming(id uuid, version integer, tag bigint)`;
 
-/** The statements of every push and pull. Building one costs Node more than running it. */
+/** The statements of every write. Building one costs Node more than running it. */
 function prepareStatements(connection: Connection) {
   const selectSpaces = () =>
     connection.select().from(spaces).where(matchesAny(spaces.id, spaceIds)).orderBy(asc(spaces.id));
@@ -49,18 +42,6 @@ function prepareStatements(connection: Connection) {
       .where(and(eq(spaces.id, sql`incoming.id`), matchesAny(spaces.id, spaceIds)))
       .returning({ space: spaces.id, tag: spaces.tag }),
   );
-  const matchingCommit = connection
-    .select({ tag: spaceCommits.tag })
-    .from(spaceCommits)
-    .where(
-      and(
-        eq(spaceCommits.space, spaces.id),
-        eq(
-          spaceCommits.tag,
-          sql`(${sql.placeholder('tagBySpaceJson')}::jsonb ->> ${spaces.id}::text)::bigint`,
-        ),
-      ),
-    );
 
   return {
     listSpaces: selectSpaces().prepare('list_spaces'),
@@ -79,19 +60,6 @@ function prepareStatements(connection: Connection) {
       .orderBy(asc(spaces.id))
       .for('no key update', { of: spaces })
       .prepare('lock_member_spaces'),
-    listUserSpaces: connection
-      .select({
-        ...getTableColumns(spaces),
-        role: members.role,
-        leftAt: members.leftAt,
-        // With EXISTS, the planner can choose to hash the whole table.
-        isTagKnown: sql<boolean>`${matchingCommit} is not null`,
-      })
-      .from(members)
-      .innerJoin(spaces, eq(spaces.id, members.space))
-      .where(eq(members.userId, userId))
-      .orderBy(asc(spaces.id))
-      .prepare('list_user_spaces'),
     saveCommits: connection
       .with(updatedSpaces)
       .insert(spaceCommits)
@@ -121,8 +89,6 @@ export function createSpaceStore(connection: Connection): SpaceStore {
       return inserted.length > 0;
     },
     listSpaces: (spaceIds) => statements.listSpaces.execute({ spaceIds }),
-    listUserSpaces: (userId, tagBySpace) =>
-      statements.listUserSpaces.execute({ userId, tagBySpaceJson: JSON.stringify(tagBySpace) }),
     lockSpaces: (spaceIds) => statements.lockSpaces.execute({ spaceIds }),
     lockMemberSpaces: (userId, spaceIds) => statements.lockMemberSpaces.execute({ userId, spaceIds }),
     async saveCommits(commits) {

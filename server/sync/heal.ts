@@ -57,16 +57,14 @@ async function saveResentRows(
 /** Merges a device's copy of a diverged space into the restored database. Repeating it changes nothing. */
 export async function healSpace(
   server: ServerContext,
-  user: User,
+  { user, tokenHash }: { user: User; tokenHash: string },
   { since, space, rows, removals }: HealRequest,
 ): Promise<HealReply> {
   const now = server.getTime();
-  await server.database.transaction(async (stores) => {
-    const { diverged } = await compareCursor(stores, user.id, since);
-    if (!diverged.includes(space))
-      throw new AppError('conflict', `space: ${space} has not diverged from since`);
-    await ensureOwnedSpace(stores, space, user.id, new Date(now));
-  });
+  const { diverged } = await compareCursor(server.database.stores, tokenHash, since);
+  if (!diverged.includes(space))
+    throw new AppError('conflict', `space: ${space} has not diverged from since`);
+  await server.database.transaction((stores) => ensureOwnedSpace(stores, space, user.id, new Date(now)));
 
   // Removals come first, so that a removed carer never receives the rows.
   if (removals.length > 0) {
@@ -85,16 +83,18 @@ export async function healSpace(
 }
 
 /** Returns `since` with `space` back at version zero, or without it if the user was never a member. */
-export function resetCursor(
+export async function resetCursor(
   { database }: ServerContext,
-  userId: string,
+  tokenHash: string,
   { since, space }: Pick<HealRequest, 'since' | 'space'>,
 ): Promise<string> {
-  return database.readSnapshot(async (stores) => {
-    const { cursor, signingKey, memberSpaces, suspended } = await compareCursor(stores, userId, since);
-    const current = memberSpaces.find(({ id }) => id === space);
-    if (current) cursor.set(space, { version: 0, tag: current.tag, isOwner: current.isOwner });
-    if (suspended.includes(space)) cursor.delete(space);
-    return encodeCursor(cursor, signingKey);
-  });
+  const { cursor, signingKey, memberSpaces, suspended } = await compareCursor(
+    database.stores,
+    tokenHash,
+    since,
+  );
+  const current = memberSpaces.find(({ id }) => id === space);
+  if (current) cursor.set(space, { version: 0, tag: current.tag, isOwner: current.isOwner });
+  if (suspended.includes(space)) cursor.delete(space);
+  return encodeCursor(cursor, signingKey);
 }

@@ -1,12 +1,11 @@
+import type { EventEmitter } from 'node:events';
 import type { PullReply } from '@pawmanac/core/sync/protocol';
-import { createTokenError } from '../auth/authenticate';
 import type { ServerContext } from '../context';
 import type { Stores } from '../db/stores';
 import { compareCursor } from './compareCursor';
 import { decodeCursor, encodeCursor, type Cursor } from './cursor';
 
 interface PullRequest {
-  userId: string;
   tokenHash: string;
   since: string;
   limit: number;
@@ -15,85 +14,60 @@ interface PullRequest {
 /** A reply whose rows are already serialized. */
 export type Page = Omit<PullReply, 'rows' | 'serverTime'> & { rowFragments: string[] };
 
-/** True if `since` holds exactly the user's spaces, each at its latest commit. Reads no rows, so it needs no snapshot. */
-async function isCursorCurrent(stores: Stores, { userId, since }: PullRequest): Promise<boolean> {
-  const { memberSpaces, signingKey } = await compareCursor(stores, userId, since);
-  return since === encodeCursor(new Map(memberSpaces.map((space) => [space.id, space])), signingKey);
-}
+type WaitOutcome = 'changed' | 'timedOut' | 'disconnected';
 
+/** Reads the token again with the rows: it can end, and the user can change, while a pull waits. */
 async function readPage(stores: Stores, { tokenHash, since, limit }: PullRequest): Promise<Page> {
-  // Read under the snapshot: the token can end, and the user can change, while a pull waits.
-  const user = (await stores.auth.findToken(tokenHash))?.user;
-  if (!user) throw await createTokenError(stores, tokenHash);
   const {
+    snapshot: { user, members, rootRows, rowsJson, rowCount, lastVersionBySpace },
     cursor: previous,
     signingKey,
     memberSpaces,
     ...spaceLists
-  } = await compareCursor(stores, user.id, since);
-  const spaceIds = memberSpaces.map(({ id }) => id);
+  } = await compareCursor(stores, tokenHash, since, limit);
   const skippedIds = [...spaceLists.diverged, ...spaceLists.suspended];
-
-  // A pet edited recently has a high version, so it is sent ahead of its history.
-  const newSpaceIds = spaceIds.filter((spaceId) => !previous.has(spaceId));
-  const rootRows = newSpaceIds.length > 0 ? await stores.rows.findRootRows(newSpaceIds) : [];
 
   // A skipped space keeps its entry, which is the device's proof of what it held.
   const next: Cursor = new Map([...previous].filter(([spaceId]) => skippedIds.includes(spaceId)));
-  const rowFragments: string[] = [];
-  let remainingRowCount = limit;
+  const rowFragments = rowCount > 0 ? [rowsJson] : [];
   let more = false;
   for (const space of memberSpaces.filter(({ id }) => !skippedIds.includes(id))) {
-    let version = previous.get(space.id)?.version ?? 0;
-    if (version < space.version && remainingRowCount > 0) {
-      const page = await stores.rows.readPage(space.id, version, remainingRowCount);
-      if (page.rowCount > 0) rowFragments.push(page.json);
-      version = page.rowCount < remainingRowCount ? space.version : page.lastVersion;
-      remainingRowCount -= page.rowCount;
-    }
+    const lastSentVersion = lastVersionBySpace[space.id] ?? previous.get(space.id)?.version ?? 0;
+    const version = rowCount < limit ? space.version : lastSentVersion;
+    // A pet edited recently has a high version, so it is sent ahead of its history.
     const rootRow = rootRows.find((row) => row.space === space.id && row.version > version);
     if (rootRow) rowFragments.push(JSON.stringify(rootRow));
     more ||= version < space.version;
     next.set(space.id, { version, tag: space.tag, isOwner: space.isOwner });
   }
-
-  return {
-    rowFragments,
-    cursor: encodeCursor(next, signingKey),
-    more,
-    ...spaceLists,
-    user,
-    members: await stores.spaces.listMembers(spaceIds.filter((spaceId) => spaceId !== user.id)),
-  };
+  return { rowFragments, cursor: encodeCursor(next, signingKey), more, ...spaceLists, user, members };
 }
 
 /**
  * Reads the next page. If nothing changed, waits up to `waitMs` without holding a database connection.
- * Returns undefined if `signal` aborts the wait.
+ * Returns undefined if `response` closes during the wait.
  */
 export async function pullPage(
-  { database, changes }: ServerContext,
+  { database: { stores }, changes }: ServerContext,
   request: PullRequest,
   waitMs: number,
-  signal: AbortSignal,
+  response: EventEmitter,
 ): Promise<Page | undefined> {
-  const readNextPage = (): Promise<Page> => database.readSnapshot((stores) => readPage(stores, request));
-  if (waitMs === 0) return readNextPage();
+  if (waitMs === 0) return readPage(stores, request);
 
-  let endWait: () => void = () => undefined;
-  const waitEnded = new Promise<void>((resolve) => (endWait = resolve));
+  let endWait: (outcome: WaitOutcome) => void = () => undefined;
+  const waitEnded = new Promise<WaitOutcome>((resolve) => (endWait = resolve));
   // Subscribing before the first read leaves no gap in which a commit could be missed.
-  const unsubscribe = changes.subscribe([...decodeCursor(request.since).keys()], endWait);
-  const timer = setTimeout(endWait, waitMs);
-  signal.addEventListener('abort', endWait);
+  const unsubscribe = changes.subscribe([...decodeCursor(request.since).keys()], () => endWait('changed'));
+  const timer = setTimeout(() => endWait('timedOut'), waitMs);
+  response.once('close', () => endWait('disconnected'));
   try {
-    if (!(await isCursorCurrent(database.stores, request))) {
-      const page = await readNextPage();
-      // A cursor with a suspended space is never current, yet can have nothing to deliver.
-      if (page.cursor !== request.since || page.diverged.length > 0) return page;
-    }
-    await waitEnded;
-    return signal.aborted ? undefined : await readNextPage();
+    const page = await readPage(stores, request);
+    if (page.cursor !== request.since || page.diverged.length > 0) return page;
+    const outcome = await waitEnded;
+    if (outcome === 'disconnected') return undefined;
+    // `page` has no rows and keeps the cursor, so the next pull finds a change whose notification was lost.
+    return outcome === 'timedOut' ? page : await readPage(stores, request);
   } finally {
     unsubscribe();
     clearTimeout(timer);

@@ -40,14 +40,8 @@ export function createSyncRouter(context: ServerContext): Router {
   return Router()
     .get('/sync', async (request, response) => {
       const { since, wait, limit } = parseInput(pullQuerySchema, request.query);
-      const disconnect = new AbortController();
-      response.on('close', () => disconnect.abort());
-      const page = await pullPage(
-        context,
-        { userId: response.locals.user.id, tokenHash: response.locals.tokenHash, since, limit },
-        wait * SECOND_MS,
-        disconnect.signal,
-      );
+      const { tokenHash } = response.locals;
+      const page = await pullPage(context, { tokenHash, since, limit }, wait * SECOND_MS, response);
       if (!page) return;
       const { rowFragments, ...fields } = page;
       const otherFields = JSON.stringify({ ...fields, serverTime: context.getTime() }).slice(1);
@@ -61,11 +55,11 @@ export function createSyncRouter(context: ServerContext): Router {
       response.json({ results: inputs.map(({ id }) => resultById.get(id)) });
     })
     .post('/sync/heal', async (request, response) => {
-      response.json(await healSpace(context, response.locals.user, parseInput(healBodySchema, request.body)));
+      response.json(await healSpace(context, response.locals, parseInput(healBodySchema, request.body)));
     })
     .post('/sync/reset', async (request, response) => {
       const body = parseInput(resetBodySchema, request.body);
-      response.json({ cursor: await resetCursor(context, response.locals.user.id, body) });
+      response.json({ cursor: await resetCursor(context, response.locals.tokenHash, body) });
     })
     .post('/sync/missing-media', async (request, response) => {
       const { keys } = parseInput(mediaCheckBodySchema, request.body);

@@ -1,16 +1,9 @@
 import { listUnique } from '@pawmanac/core/collections';
 import type { SyncRow } from '@pawmanac/core/sync/protocol';
-import { and, asc, count, eq, gt, sql } from 'drizzle-orm';
-import { getOnlyRow, matchesAny, UNNAMED_STATEMENT, type Connection } from '../db/connection';
+import { and, asc, eq, sql } from 'drizzle-orm';
+import { matchesAny, UNNAMED_STATEMENT, type Connection } from '../db/connection';
 import { media } from '../db/schema/media';
 import { acceptedMutations, syncRows } from '../db/schema/sync';
-
-type SerializedPage = {
-  /** Comma-separated JSON rows. PostgreSQL serializes them, so that Node parses nothing. */
-  json: string;
-  rowCount: number;
-  lastVersion: number;
-};
 
 interface RowQuery {
   spaceIds: readonly string[];
@@ -26,7 +19,6 @@ export interface RowStore {
   findRootRows(spaceIds: readonly string[]): Promise<SyncRow[]>;
   /** Rows that are not deleted, ordered by space and id. */
   listLiveRows(query: RowQuery): Promise<SyncRow[]>;
-  readPage(spaceId: string, afterVersion: number, limit: number): Promise<SerializedPage>;
   putRows(rows: readonly SyncRow[], now: Date): Promise<void>;
   /** The subset of `keys` for which no file is stored. */
   listMissingMediaKeys(keys: readonly string[]): Promise<string[]>;
@@ -41,13 +33,8 @@ function selectRows(connection: Connection) {
   return connection.select({ space, id, type, version, data, stamps }).from(syncRows);
 }
 
-/** The statements of every push and pull. Building one costs Node more than running it. */
+/** The statements of every push. Building one costs Node more than running it. */
 function prepareStatements(connection: Connection) {
-  const page = selectRows(connection)
-    .where(and(eq(space, sql.placeholder('spaceId')), gt(version, sql.placeholder('afterVersion'))))
-    .orderBy(asc(version))
-    .limit(sql.placeholder('limit'))
-    .as('page');
   // The limit forces one primary key probe for each pair. With stale statistics the planner would scan whole spaces.
   const match = selectRows(connection)
     .where(and(eq(space, sql`space_id`), eq(id, sql`row_id`)))
@@ -62,14 +49,6 @@ function prepareStatements(connection: Connection) {
           cross join unnest(${sql.placeholder('ids')}::uuid[]) as row_id`,
       )
       .crossJoinLateral(match)
-      .prepare(UNNAMED_STATEMENT),
-    readPage: connection
-      .select({
-        json: sql<string>`coalesce(string_agg(row_to_json(page)::text, ','), '')`,
-        rowCount: count(),
-        lastVersion: sql<number>`coalesce(max(${page.version}), 0)`,
-      })
-      .from(page)
       .prepare(UNNAMED_STATEMENT),
     putRows: connection
       .insert(syncRows)
@@ -126,8 +105,6 @@ export function createRowStore(connection: Connection): RowStore {
         )
         .orderBy(asc(space), asc(id))
         .limit(query.limit ?? Number.MAX_SAFE_INTEGER),
-    readPage: async (spaceId, afterVersion, limit) =>
-      getOnlyRow(await statements.readPage.execute({ spaceId, afterVersion, limit })),
     async putRows(rows, now) {
       await statements.putRows.execute({ rowsJson: JSON.stringify(rows), now });
     },

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { createAccount, setCarer } from '../support/account';
 import { BACKENDS } from '../support/server';
 import { registerSuiteServer } from '../support/suiteServer';
@@ -12,6 +12,49 @@ describe.each(BACKENDS)('GET /sync on %s', (backend) => {
     [owner, carer] = await Promise.all([createAccount(server), createAccount(server)]);
     pet = await owner.createPet();
     await owner.pushWrites([1, 2, 3].map(() => buildRecordWrite(pet.id)));
+  });
+
+  afterEach(() => void vi.restoreAllMocks());
+
+  /** Resolves once the server has found nothing to send and holds the request. */
+  async function startWaitingPull(account, waitSeconds = 60) {
+    const { cursor } = await account.pullPage();
+    const readSnapshot = vi.spyOn(server.context.database.stores.pulls, 'readSnapshot');
+    const reply = account.pullPage(cursor, `&wait=${waitSeconds}`);
+    await vi.waitFor(() => expect(readSnapshot).toHaveResolved(), { timeout: 10_000, interval: 5 });
+    return { cursor, reply };
+  }
+
+  test.each([1, 2, 3, 4, 7, 8])('pages of %i rows deliver every row of two pets', async (limit) => {
+    const otherPet = await owner.createPet();
+    await owner.pushWrites([1, 2].map(() => buildRecordWrite(otherPet.id)));
+    await owner.request('PATCH', `/pets/${pet.id}`, { name: 'Edited' });
+
+    const rowIds = new Set();
+    for (let page = { cursor: '', more: true, rows: [] }; page.more;) {
+      page = await owner.pullPage(page.cursor, `&limit=${limit}`);
+      for (const { id } of page.rows) rowIds.add(id);
+    }
+
+    expect(rowIds.size).toBe(7);
+  });
+
+  test('the limit counts the rows of all spaces together', async () => {
+    const otherPet = await owner.createPet();
+    const { cursor } = await owner.pullPage();
+    await owner.pushWrites([pet, pet, otherPet, otherPet].map(({ id }) => buildRecordWrite(id)));
+    expect((await owner.pullPage(cursor, '&limit=3')).rows).toHaveLength(3);
+  });
+
+  test('a page lists current and former members as the space store does', async () => {
+    await setCarer(server, pet.id, carer, { isRemoved: true });
+    const expected = await server.context.database.stores.spaces.listMembers([pet.id]);
+    expect((await owner.pullPage()).members).toEqual(expected);
+  });
+
+  test('a removed carer’s first pull has nothing of the pet', async () => {
+    await setCarer(server, pet.id, carer, { isRemoved: true });
+    expect(JSON.stringify(await carer.pullPage())).not.toContain(pet.id);
   });
 
   test('the first page has the pet even when it was edited last', async () => {
@@ -58,5 +101,32 @@ describe.each(BACKENDS)('GET /sync on %s', (backend) => {
     const waiting = owner.pullPage((await owner.pullPage()).cursor, '&wait=60');
     const record = await owner.createRecord(pet.id);
     expect((await waiting).rows).toMatchObject([{ id: record.id }]);
+  });
+
+  test('signing out ends the token’s waiting pull', async () => {
+    const { reply } = await startWaitingPull(owner);
+    await owner.request('POST', '/auth/sign-out');
+    expect(await reply).toMatchObject({ error: { code: 'unauthorized' } });
+  });
+
+  test('a waiting pull sends no row to a carer whose removal it was not notified of', async () => {
+    await setCarer(server, pet.id, carer);
+    const { reply } = await startWaitingPull(carer);
+    vi.spyOn(server.context.changes, 'publish').mockImplementationOnce(() => undefined);
+
+    await setCarer(server, pet.id, carer, { isRemoved: true });
+    await owner.createRecord(pet.id);
+
+    expect(await reply).toMatchObject({ removed: [pet.id], rows: [] });
+  });
+
+  test('the pull after a timeout returns a change whose notification was lost', async () => {
+    const { reply } = await startWaitingPull(owner, 0.5);
+    vi.spyOn(server.context.changes, 'publish').mockImplementation(() => undefined);
+
+    const record = await owner.createRecord(pet.id);
+
+    const { cursor } = await reply;
+    expect((await owner.pullPage(cursor, '&wait=60')).rows).toMatchObject([{ id: record.id }]);
   });
 });

@@ -6,6 +6,7 @@ import { createCatalogStore } from './catalogStore';
 import { createCommunityStore } from './communityStore';
 import { createDrugStore } from './drugStore';
 import { createMediaStore } from './mediaStore';
+import { createPullStore } from './pullStore';
 import { createSharingStore } from './sharingStore';
 import { createRowStore, createSpaceStore } from './syncStores';
 import { Tables } from './tables';
@@ -19,6 +20,7 @@ export function createMemoryDatabase(): Database {
     auth: createAuthStore(tables),
     catalogs: createCatalogStore(tables),
     media: createMediaStore(tables),
+    pulls: createPullStore(tables, runSerially),
     rateLimits: createRateLimitStore(tables),
     rows: createRowStore(tables),
     spaces: createSpaceStore(tables),

@@ -5,6 +5,20 @@ import type { SpaceStore } from '@pawmanac/server/spaces/store';
 import type { RowStore } from '@pawmanac/server/sync/store';
 import type { Tables } from './tables';
 
+export function listMembers(tables: Tables, spaceIds: readonly string[]) {
+  return tables
+    .listRows('members')
+    .filter(({ space }) => spaceIds.includes(space))
+    .map(({ space, userId, role, joinedAt, leftAt }) => ({
+      petId: space,
+      userId,
+      displayName: tables.getTable('users').get(userId).displayName,
+      role,
+      joinedAt: joinedAt.toISOString(),
+      leftAt: leftAt?.toISOString() ?? null,
+    }));
+}
+
 export function createSpaceStore(tables: Tables): SpaceStore {
   const listSpaces = async (ids) =>
     tables
@@ -15,17 +29,6 @@ export function createSpaceStore(tables: Tables): SpaceStore {
     insertSpace: async (id) =>
       tables.insertRow('spaces', id, { id, version: 0, tag: 0, signingKey: randomUUID() }),
     listSpaces,
-    listUserSpaces: async (userId, tagBySpace) =>
-      tables
-        .listRows('members')
-        .filter((member) => member.userId === userId)
-        .map(({ space, role, leftAt }) => ({
-          ...tables.getTable('spaces').get(space),
-          role,
-          leftAt,
-          isTagKnown: tables.getTable('spaceCommits').has(`${space}/${tagBySpace[space]}`),
-        }))
-        .sort((left, right) => compareStrings(left.id, right.id)),
     lockSpaces: listSpaces,
     lockMemberSpaces: (userId, ids) =>
       listSpaces(
@@ -43,18 +46,7 @@ export function createSpaceStore(tables: Tables): SpaceStore {
     },
     listMemberships: async (userId) =>
       tables.listRows('members').filter((member) => member.userId === userId),
-    listMembers: async (spaceIds) =>
-      tables
-        .listRows('members')
-        .filter(({ space }) => spaceIds.includes(space))
-        .map(({ space, userId, role, joinedAt, leftAt }) => ({
-          petId: space,
-          userId,
-          displayName: tables.getTable('users').get(userId).displayName,
-          role,
-          joinedAt: joinedAt.toISOString(),
-          leftAt: leftAt?.toISOString() ?? null,
-        })),
+    listMembers: async (spaceIds) => listMembers(tables, spaceIds),
     putMember: async (member) =>
       void tables.getTable('members').set(`${member.space}/${member.userId}`, member),
   };
@@ -71,17 +63,6 @@ export function createRowStore(tables: Tables): RowStore {
         .filter((row) => row.type === type && !row.data.deleted && (!after || getKey(row) > getKey(after)))
         .sort((left, right) => compareStrings(getKey(left), getKey(right)))
         .slice(0, limit),
-    async readPage(spaceId, afterVersion, limit) {
-      const rows = listSpaceRows([spaceId])
-        .filter(({ version }) => version > afterVersion)
-        .sort((left, right) => left.version - right.version)
-        .slice(0, limit);
-      return {
-        json: JSON.stringify(rows).slice(1, -1),
-        rowCount: rows.length,
-        lastVersion: rows.at(-1)?.version ?? 0,
-      };
-    },
     async putRows(rows, now) {
       for (const row of rows) {
         tables.getTable('rows').set(getKey(row), JSON.parse(JSON.stringify(row)));
