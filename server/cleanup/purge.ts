@@ -17,8 +17,10 @@ async function putTombstones(
     data: { authorId: row.data.authorId, deleted: true, purged: true },
     stamps: { [CREATION_STAMP]: now.getTime() },
   }));
-  await stores.rows.putRows(tombstones, now);
-  await commitSpaces(stores, [{ id: space.id, version: space.version + rows.length }]);
+  await commitSpaces(stores, [{ id: space.id, version: space.version + rows.length }], {
+    rows: tombstones,
+    now,
+  });
 }
 
 /** Erases the content of `rows` and schedules their files for deletion. The caller holds the lock of `space`. */

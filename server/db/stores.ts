@@ -10,6 +10,7 @@ import { createSharingStore } from '../sharing/store';
 import { createSpaceStore } from '../spaces/store';
 import { createPullStore } from '../sync/pullStore';
 import { createRowStore } from '../sync/store';
+import { createWriteStore } from '../sync/writeStore';
 import type { Connection } from './connection';
 
 export function createStores(connection: Connection) {
@@ -21,6 +22,7 @@ export function createStores(connection: Connection) {
     rateLimits: createRateLimitStore(connection),
     rows: createRowStore(connection),
     spaces: createSpaceStore(connection),
+    writes: createWriteStore(connection),
     sharing: createSharingStore(connection),
     drugs: createDrugStore(connection),
     community: createCommunityStore(connection),

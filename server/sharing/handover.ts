@@ -32,11 +32,8 @@ export async function saveOffer(
   const version = getOnlyRow(await stores.spaces.listSpaces([petId])).version + 1;
   const id = (await findOfferRow(stores, petId))?.id ?? randomUUID();
   const data = { authorId: userId, toUserId };
-  await stores.rows.putRows(
-    [{ space: petId, id, type: 'handover', version, data, stamps: { [CREATION_STAMP]: now } }],
-    new Date(now),
-  );
-  await commitSpaces(stores, [{ id: petId, version }]);
+  const row = { space: petId, id, type: 'handover', version, data, stamps: { [CREATION_STAMP]: now } };
+  await commitSpaces(stores, [{ id: petId, version }], { rows: [row], now: new Date(now) });
 }
 
 /** Replaces any open offer. */

@@ -3,18 +3,19 @@ import type { Member } from '@pawmanac/core/accounts/user';
 import type { Logger } from 'pino';
 import type { ServerContext } from '../context';
 import type { Stores } from '../db/stores';
+import type { CommitContent } from '../sync/writeStore';
 import type { Space } from './store';
 
 const MAX_TAG = 2 ** 48 - 1;
 
-/** Gives each locked space a new random tag, which changes the cursor of every member. */
+/** Stores `content` and gives each locked space a new random tag, which changes the cursor of every member. */
 export async function commitSpaces(
   stores: Stores,
   spaces: readonly Pick<Space, 'id' | 'version'>[],
+  content?: CommitContent,
 ): Promise<void> {
-  await stores.spaces.saveCommits(
-    spaces.map(({ id, version }) => ({ id, version, tag: randomInt(1, MAX_TAG) })),
-  );
+  const commits = spaces.map(({ id, version }) => ({ id, version, tag: randomInt(1, MAX_TAG) }));
+  await stores.writes.saveCommits(commits, content);
 }
 
 /** `afterRestore` repeats these log lines. */

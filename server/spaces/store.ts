@@ -2,7 +2,7 @@ import type { Member } from '@pawmanac/core/accounts/user';
 import { and, asc, eq, getTableColumns, isNull, or, sql } from 'drizzle-orm';
 import { matchesAny, type Connection } from '../db/connection';
 import { users } from '../db/schema/auth';
-import { members, spaceCommits, spaces } from '../db/schema/sync';
+import { members, spaces } from '../db/schema/sync';
 
 export type Space = typeof spaces.$inferSelect;
 export type Membership = typeof members.$inferSelect;
@@ -15,8 +15,6 @@ export interface SpaceStore {
   lockSpaces(ids: readonly string[]): Promise<Space[]>;
   /** Like `lockSpaces`, for those of `ids` that the user belongs to; without `ids`, for all of the user's spaces. */
   lockMemberSpaces(userId: string, ids?: readonly string[]): Promise<Space[]>;
-  /** Stores each space's new version and tag, and adds the tag to its commit history. */
-  saveCommits(commits: readonly Pick<Space, 'id' | 'version' | 'tag'>[]): Promise<void>;
   /** The user's current and former memberships. */
   listMemberships(userId: string): Promise<Membership[]>;
   /** Current and former members, in joining order. */
@@ -26,22 +24,11 @@ export interface SpaceStore {
 
 const spaceIds = sql.placeholder('spaceIds');
 const userId = sql.placeholder('userId');
-const incomingCommits = sql`jsonb_to_recordset(${sql.placeholder('commitsJson')})
-  as incoming(id uuid, version integer, tag bigint)`;
 
 /** The statements of every write. Building one costs Node more than running it. */
 function prepareStatements(connection: Connection) {
   const selectSpaces = () =>
     connection.select().from(spaces).where(matchesAny(spaces.id, spaceIds)).orderBy(asc(spaces.id));
-  const updatedSpaces = connection.$with('updated_spaces').as(
-    connection
-      .update(spaces)
-      .set({ version: sql`incoming.version`, tag: sql`incoming.tag` })
-      .from(incomingCommits)
-      // The planner assumes 100 incoming rows; `spaceIds` keeps it on the primary key.
-      .where(and(eq(spaces.id, sql`incoming.id`), matchesAny(spaces.id, spaceIds)))
-      .returning({ space: spaces.id, tag: spaces.tag }),
-  );
 
   return {
     listSpaces: selectSpaces().prepare('list_spaces'),
@@ -60,12 +47,6 @@ function prepareStatements(connection: Connection) {
       .orderBy(asc(spaces.id))
       .for('no key update', { of: spaces })
       .prepare('lock_member_spaces'),
-    saveCommits: connection
-      .with(updatedSpaces)
-      .insert(spaceCommits)
-      .select(sql`select * from ${updatedSpaces}`)
-      .onConflictDoNothing()
-      .prepare('save_commits'),
     listMemberships: connection
       .select()
       .from(members)
@@ -91,12 +72,6 @@ export function createSpaceStore(connection: Connection): SpaceStore {
     listSpaces: (spaceIds) => statements.listSpaces.execute({ spaceIds }),
     lockSpaces: (spaceIds) => statements.lockSpaces.execute({ spaceIds }),
     lockMemberSpaces: (userId, spaceIds) => statements.lockMemberSpaces.execute({ userId, spaceIds }),
-    async saveCommits(commits) {
-      await statements.saveCommits.execute({
-        commitsJson: JSON.stringify(commits),
-        spaceIds: commits.map(({ id }) => id),
-      });
-    },
     listMemberships: (userId) => statements.listMemberships.execute({ userId }),
     async listMembers(spaceIds) {
       const rows = await statements.listMembers.execute({ spaceIds });

@@ -10,30 +10,16 @@ import { listProjections } from '@pawmanac/core/sync/projections';
 import { getRowKey, type Mutation } from '@pawmanac/core/sync/protocol';
 import { WorkingSet } from '@pawmanac/core/sync/workingSet';
 import type { Stores } from '../db/stores';
-import { listActiveRoles } from '../spaces/roles';
 import type { Space } from '../spaces/store';
+import type { RowAddress } from './writeStore';
 
 export interface WriteState {
   /** The stored rows that the mutations can read, with the writer's roles. */
   stored: WorkingSet;
   lockedSpaces: ReadonlyMap<string, Space>;
+  /** The ids of the mutations that an earlier push applied. */
+  replayedIds: ReadonlySet<string>;
   context: WriteContext;
-}
-
-/** Locks the user's spaces in `spaceIds`, or all without it, and returns the roles as read under those locks. */
-async function lockSpacesAndReadRoles(
-  stores: Stores,
-  userId: string,
-  spaceIds: readonly string[] | undefined,
-): Promise<Pick<WriteState, 'lockedSpaces'> & Pick<WorkingSet, 'roles'>> {
-  // Repeats only if the user joins a space between the two statements.
-  for (;;) {
-    const spaces = await stores.spaces.lockMemberSpaces(userId, spaceIds);
-    const lockedSpaces = new Map(spaces.map((space) => [space.id, space]));
-    const roles = await listActiveRoles(stores, userId);
-    const neededIds = spaceIds?.filter((spaceId) => roles.has(spaceId)) ?? [...roles.keys()];
-    if (neededIds.every((spaceId) => lockedSpaces.has(spaceId))) return { roles, lockedSpaces };
-  }
 }
 
 function listRelatedIds(mutation: Mutation): string[] {
@@ -48,6 +34,26 @@ function listForeignMediaKeys(mutation: Mutation, userId: string): string[] {
   );
 }
 
+/** The pet limit and projections read across spaces. */
+interface CrossSpaceReads {
+  relatedIds: readonly string[];
+  changesPet: boolean;
+}
+
+function listRowAddresses(
+  mutations: readonly Mutation[],
+  { relatedIds, changesPet }: CrossSpaceReads,
+  lockedSpaces: WriteState['lockedSpaces'],
+): RowAddress[] {
+  const targets = mutations.filter(({ space }) => lockedSpaces.has(space));
+  return [
+    ...targets.map(({ space, row }) => ({ space, id: row })),
+    ...[...lockedSpaces.keys()].flatMap((space) =>
+      (changesPet ? [space, ...relatedIds] : relatedIds).map((id) => ({ space, id })),
+    ),
+  ];
+}
+
 /** Takes the locks and reads everything that `mutations` need, in a fixed number of statements. */
 export async function loadWriteState(
   stores: Stores,
@@ -56,19 +62,22 @@ export async function loadWriteState(
   now: number,
 ): Promise<WriteState> {
   const targetSpaceIds = listUnique(mutations.map(({ space }) => space));
-  const relatedIds = mutations.flatMap(listRelatedIds);
+  const relatedIds = listUnique(mutations.flatMap(listRelatedIds));
   const changesPet = mutations.some(({ type }) => type === 'pet');
-  // The pet limit and projections read across spaces.
   const needsAllSpaces = changesPet || relatedIds.length > 0;
-  const { roles, lockedSpaces } = await lockSpacesAndReadRoles(
-    stores,
-    user.id,
-    needsAllSpaces ? undefined : targetSpaceIds,
-  );
+  const spaces = await stores.spaces.lockMemberSpaces(user.id, needsAllSpaces ? undefined : targetSpaceIds);
+  const lockedSpaces = new Map(spaces.map((space) => [space.id, space]));
 
-  const spaceIds = [...lockedSpaces.keys()];
-  const rows = await stores.rows.findRows(spaceIds, [...mutations.map(({ row }) => row), ...relatedIds]);
-  if (changesPet) rows.push(...(await stores.rows.findRootRows(spaceIds)));
+  // A statement of its own, because the locking statement's snapshot predates its wait for the locks.
+  const { roleBySpace, rows, acceptedIds } = await stores.writes.readSnapshot(
+    user.id,
+    listRowAddresses(mutations, { relatedIds, changesPet }, lockedSpaces),
+    mutations.map(({ id }) => id),
+  );
+  const roles = new Map(Object.entries(roleBySpace));
+  const neededIds = needsAllSpaces ? [...roles.keys()] : targetSpaceIds.filter((id) => roles.has(id));
+  // The user joined a space between the two statements.
+  if (neededIds.some((id) => !lockedSpaces.has(id))) return loadWriteState(stores, user, mutations, now);
   const rowByKey = new Map(rows.map((row) => [getRowKey(row.space, row.id), row]));
 
   const usedSpaces = changesPet ? await stores.spaces.listSpaces(targetSpaceIds) : [];
@@ -79,6 +88,7 @@ export async function loadWriteState(
   return {
     stored: new WorkingSet({ findRow: (space, id) => rowByKey.get(getRowKey(space, id)) }, roles),
     lockedSpaces,
+    replayedIds: new Set(acceptedIds),
     context: {
       user,
       now,

@@ -17,26 +17,19 @@ export async function pushMutations(
   const errors = new Map<Mutation, ErrorBody>();
   const changedSpaceIds = await server.database.transaction(async (stores) => {
     const state = await loadWriteState(stores, user, mutations, server.getTime());
-    // One statement both detects replays and records the ids. Those of refused mutations are deleted below.
-    const unappliedIds = new Set(
-      await stores.rows.insertAcceptedIds(
-        user.id,
-        mutations.map(({ id }) => id),
-      ),
-    );
     const changes = state.stored.fork();
+    const appliedIds = new Set<string>();
     for (const group of groupBy(mutations, (mutation) => mutation.group ?? mutation).values()) {
-      const unseen = group.filter(({ id }) => unappliedIds.has(id));
+      const unseen = group.filter(({ id }) => !state.replayedIds.has(id) && !appliedIds.has(id));
       const error = changes.tryChange((fork) => {
         for (const mutation of unseen) applyMutation(fork, mutation, state.context);
       });
       for (const mutation of unseen) {
         if (error) errors.set(mutation, error);
-        else unappliedIds.delete(mutation.id);
+        else appliedIds.add(mutation.id);
       }
     }
-    if (unappliedIds.size > 0) await stores.rows.deleteAcceptedIds(user.id, [...unappliedIds]);
-    return changes.changedRows.size > 0 ? saveChanges(stores, state, changes) : [];
+    return appliedIds.size > 0 ? saveChanges(stores, state, changes, [...appliedIds]) : [];
   });
   server.changes.publish(changedSpaceIds);
   return mutations.map((mutation) => ({

@@ -6,11 +6,15 @@ import type { Stores } from '../db/stores';
 import { commitSpaces } from '../spaces/commit';
 import type { WriteState } from './loadWriteState';
 
-/** Stores `changes` under the locks of `state`, and returns the ids of the spaces to publish. */
+/**
+ * Stores `changes` and the `mutationIds` that made them under the locks of `state`.
+ * Returns the ids of the spaces to publish.
+ */
 export async function saveChanges(
   stores: Stores,
   { stored, lockedSpaces, context }: WriteState,
   changes: WorkingSet,
+  mutationIds: readonly string[] = [],
 ): Promise<string[]> {
   const now = new Date(context.now);
   const createdSpaceIds = [...changes.roles.keys()].filter((space) => !stored.roles.has(space));
@@ -32,10 +36,10 @@ export async function saveChanges(
     versionBySpace.set(row.space, version);
     return { ...row, version };
   });
-  await stores.rows.putRows(rows, now);
   await commitSpaces(
     stores,
     [...versionBySpace].map(([id, version]) => ({ id, version })),
+    { rows, now, accepted: { userId: context.user.id, mutationIds } },
   );
 
   const changedReferences = rows

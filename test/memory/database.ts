@@ -8,7 +8,7 @@ import { createDrugStore } from './drugStore';
 import { createMediaStore } from './mediaStore';
 import { createPullStore } from './pullStore';
 import { createSharingStore } from './sharingStore';
-import { createRowStore, createSpaceStore } from './syncStores';
+import { createRowStore, createSpaceStore, createWriteStore } from './syncStores';
 import { Tables } from './tables';
 
 /** Transactions run one at a time and roll back by restoring a copy of the tables. */
@@ -24,6 +24,7 @@ export function createMemoryDatabase(): Database {
     rateLimits: createRateLimitStore(tables),
     rows: createRowStore(tables),
     spaces: createSpaceStore(tables),
+    writes: createWriteStore(tables),
     sharing: createSharingStore(tables),
     drugs: createDrugStore(tables),
     community: createCommunityStore(tables),

@@ -3,7 +3,10 @@ import { compareStrings } from '@pawmanac/core/collections';
 import { getRowKey } from '@pawmanac/core/sync/protocol';
 import type { SpaceStore } from '@pawmanac/server/spaces/store';
 import type { RowStore } from '@pawmanac/server/sync/store';
+import type { WriteStore } from '@pawmanac/server/sync/writeStore';
 import type { Tables } from './tables';
+
+const getKey = ({ space, id }) => getRowKey(space, id);
 
 export function listMembers(tables: Tables, spaceIds: readonly string[]) {
   return tables
@@ -38,12 +41,6 @@ export function createSpaceStore(tables: Tables): SpaceStore {
           .map(({ space }) => space)
           .filter((space) => !ids || ids.includes(space)),
       ),
-    async saveCommits(commits) {
-      for (const commit of commits) {
-        tables.updateRow('spaces', commit.id, commit);
-        tables.insertRow('spaceCommits', `${commit.id}/${commit.tag}`, commit);
-      }
-    },
     listMemberships: async (userId) =>
       tables.listRows('members').filter((member) => member.userId === userId),
     listMembers: async (spaceIds) => listMembers(tables, spaceIds),
@@ -53,7 +50,6 @@ export function createSpaceStore(tables: Tables): SpaceStore {
 }
 
 export function createRowStore(tables: Tables): RowStore {
-  const getKey = ({ space, id }) => getRowKey(space, id);
   const listSpaceRows = (spaceIds) => tables.listRows('rows').filter(({ space }) => spaceIds.includes(space));
   return {
     findRows: async (spaceIds, ids) => listSpaceRows(spaceIds).filter(({ id }) => ids.includes(id)),
@@ -63,18 +59,34 @@ export function createRowStore(tables: Tables): RowStore {
         .filter((row) => row.type === type && !row.data.deleted && (!after || getKey(row) > getKey(after)))
         .sort((left, right) => compareStrings(getKey(left), getKey(right)))
         .slice(0, limit),
-    async putRows(rows, now) {
+    listMissingMediaKeys: async (keys) => keys.filter((key) => !tables.getTable('media').has(key)),
+  };
+}
+
+export function createWriteStore(tables: Tables): WriteStore {
+  return {
+    readSnapshot: async (userId, addresses, mutationIds) => ({
+      roleBySpace: Object.fromEntries(
+        tables
+          .listRows('members')
+          .filter((member) => member.userId === userId && !member.leftAt)
+          .map(({ space, role }) => [space, role]),
+      ),
+      rows: addresses.flatMap((address) => tables.getTable('rows').get(getKey(address)) ?? []),
+      acceptedIds: mutationIds.filter((id) => tables.getTable('acceptedMutations').has(`${userId}/${id}`)),
+    }),
+    async saveCommits(commits, { rows = [], now, accepted: { userId, mutationIds = [] } = {} } = {}) {
+      for (const commit of commits) {
+        tables.updateRow('spaces', commit.id, commit);
+        tables.insertRow('spaceCommits', `${commit.id}/${commit.tag}`, commit);
+      }
       for (const row of rows) {
         tables.getTable('rows').set(getKey(row), JSON.parse(JSON.stringify(row)));
         if (row.data.deleted && !row.data.purged)
           tables.insertRow('deletions', getKey(row), { space: row.space, id: row.id, deletedAt: now });
         else tables.getTable('deletions').delete(getKey(row));
       }
+      for (const id of mutationIds) tables.insertRow('acceptedMutations', `${userId}/${id}`, { userId, id });
     },
-    listMissingMediaKeys: async (keys) => keys.filter((key) => !tables.getTable('media').has(key)),
-    insertAcceptedIds: async (userId, ids) =>
-      ids.filter((id) => tables.insertRow('acceptedMutations', `${userId}/${id}`, { userId, id })),
-    deleteAcceptedIds: async (userId, ids) =>
-      ids.forEach((id) => tables.getTable('acceptedMutations').delete(`${userId}/${id}`)),
   };
 }

@@ -34,8 +34,8 @@ describe('rows from a newer version', () => {
     };
     await server.context.database.transaction(async (stores) => {
       const [{ version }] = await stores.spaces.lockSpaces([pet.id]);
-      await stores.rows.putRows([{ ...row, version: version + 1 }], new Date());
-      await commitSpaces(stores, [{ id: pet.id, version: version + 1 }]);
+      const rows = [{ ...row, version: version + 1 }];
+      await commitSpaces(stores, [{ id: pet.id, version: version + 1 }], { rows, now: new Date() });
     });
     await syncDevices(device);
     return row;
