@@ -24,20 +24,23 @@ import { createSyncRouter } from './sync/routes';
 
 export function createApp(context: ServerContext): Express {
   const { webDirectory, trustProxy = false } = context.options;
-  const app = express().set('trust proxy', trustProxy).set('etag', false);
+  const app = express().set('trust proxy', trustProxy).set('etag', false).disable('x-powered-by');
   app.use(createRequestLogger(context.logger), createSecurityHeaders(), compression());
+
+  const signedInMiddleware = [
+    createAuthenticator(context),
+    createRequestLimiter(context),
+    express.json({ limit: LIMITS.pushBytes }),
+  ];
+  // Most requests sync, and each router that a request passes costs it a turn of the event loop.
+  app.use('/sync', signedInMiddleware).use(createSyncRouter(context));
 
   app.use(createHealthRouter(context));
   if (webDirectory) app.use(createWebAppRouter(webDirectory));
   app.use(createAdminRouter(context));
   app.use(createSignInRouter(context));
 
-  app.use(
-    createAuthenticator(context),
-    createRequestLimiter(context),
-    express.json({ limit: LIMITS.pushBytes }),
-  );
-  app.use(createSyncRouter(context));
+  app.use(signedInMiddleware);
   app.use(createProfileRouter(context));
   app.use(createMediaRouter(context));
   app.use(createSharingRouter(context));

@@ -3,6 +3,7 @@ import { SECOND_MS } from '@pawmanac/core/limits';
 import { createApp } from './app';
 import { seedCatalogs } from './catalogs/seed';
 import { startHttpListener } from './http/listen';
+import { installMessageClasses } from './http/messageClasses';
 import { runProcess } from './runProcess';
 import { scheduleCleanup } from './scheduleCleanup';
 
@@ -13,7 +14,8 @@ await runProcess(async (context, settings) => {
   const { logger } = context;
   const stopRequested = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   await seedCatalogs(context.database);
-  const listener = await startHttpListener(createApp(context), settings.HOST, settings.PORT);
+  const app = createApp(context);
+  const listener = await startHttpListener(app, settings.HOST, settings.PORT, installMessageClasses(app));
   logger.info({ url: listener.url }, 'listening');
   void scheduleCleanup(context);
 

@@ -23,9 +23,10 @@ export async function startHttpListener(
   app: RequestListener,
   host: string,
   port: number,
+  options: ServerOptions = {},
 ): Promise<HttpListener> {
   const activeResponses = new Set<ServerResponse>();
-  const server = createServer(SERVER_OPTIONS, (request, response) => {
+  const server = createServer({ ...SERVER_OPTIONS, ...options }, (request, response) => {
     if (!server.listening) response.shouldKeepAlive = false;
     activeResponses.add(response);
     response.once('close', () => activeResponses.delete(response));

@@ -5,7 +5,11 @@ import { z } from 'zod';
 const opaqueIdField = z.string().regex(/^[\w.:-]{1,100}$/);
 
 export const pullQuerySchema = z.object({
-  since: z.string().default(''),
+  /** '0', like the empty string, starts from the beginning. */
+  since: z
+    .string()
+    .default('')
+    .transform((since) => (since === '0' ? '' : since)),
   wait: z.coerce.number().min(0).max(LIMITS.pullWaitSeconds).default(0),
   limit: z.coerce.number().int().min(1).max(LIMITS.pullPageRows).default(LIMITS.pullPageRows),
 });

@@ -39,6 +39,11 @@ describe.each(BACKENDS)('GET /sync on %s', (backend) => {
     expect(rowIds.size).toBe(7);
   });
 
+  test.each(['', '0'])('since=%s starts from the beginning', async (since) => {
+    const { body } = await owner.request('GET', '/sync');
+    expect((await owner.pullPage(since)).rows).toEqual(body.rows);
+  });
+
   test('the limit counts the rows of all spaces together', async () => {
     const otherPet = await owner.createPet();
     const { cursor } = await owner.pullPage();
