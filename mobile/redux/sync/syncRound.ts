@@ -1,9 +1,22 @@
 import { listMediaKeys } from '@pawmanac/core/entities/entity';
+import { joinPages } from '@pawmanac/core/sync/joinPages';
 import type { Mutation, PullReply } from '@pawmanac/core/sync/protocol';
 import { fetchPage, waitForPage } from '@/services/api/sync';
 import { healSpaces, requeueLostMedia } from './heal';
 import type { SyncParts } from './parts';
 import { pushPending } from './pushPending';
+
+/** Bounds how long a first sync can delay a write, which waits for the transaction in progress. */
+const MAX_PAGES_PER_TRANSACTION = 4;
+
+interface ReceivedPage extends PullReply {
+  /** Device time. */
+  receivedAt: number;
+}
+
+async function receivePage({ api, getTime }: SyncParts, cursor: string): Promise<ReceivedPage> {
+  return { ...(await fetchPage(api, cursor)), receivedAt: getTime() };
+}
 
 /** Deletes the cached files of the spaces that `page` removes and of the rows that it purges. */
 async function deleteErasedMedia(
@@ -20,10 +33,9 @@ async function deleteErasedMedia(
   await mediaFiles.deleteCachedFiles(erasedRows.flatMap(listMediaKeys));
 }
 
-async function savePage(parts: SyncParts, page: PullReply, accepted: Mutation[]): Promise<void> {
-  const { diary, getTime } = parts;
-  const { rows, removed, diverged, suspended, cursor, user, members, more, serverTime } = page;
-  const receivedAt = getTime();
+async function savePage(parts: SyncParts, page: ReceivedPage, accepted: Mutation[]): Promise<void> {
+  const { diary } = parts;
+  const { rows, removed, diverged, suspended, cursor, user, members, more, serverTime, receivedAt } = page;
   if (rows.length > 0 || removed.length > 0) await diary.loadHistory();
   await deleteErasedMedia(parts, page);
   // About these spaces the device knows more than the restored server, so it keeps its members and queue.
@@ -47,19 +59,40 @@ async function savePage(parts: SyncParts, page: PullReply, accepted: Mutation[])
   }));
 }
 
+/** Saves `page`, and returns the pages that were downloaded meanwhile as one, to share a transaction. */
+async function saveAndPrefetch(parts: SyncParts, page: ReceivedPage): Promise<ReceivedPage> {
+  let isSaving = true;
+  async function prefetchPages(): Promise<ReceivedPage> {
+    const earlierPages: ReceivedPage[] = [];
+    let lastPage = await receivePage(parts, page.cursor);
+    while (isSaving && lastPage.more && earlierPages.length + 1 < MAX_PAGES_PER_TRANSACTION) {
+      earlierPages.push(lastPage);
+      lastPage = await receivePage(parts, lastPage.cursor);
+    }
+    return joinPages(earlierPages, lastPage);
+  }
+  const [nextPage] = await Promise.all([
+    prefetchPages(),
+    savePage(parts, page, []).finally(() => (isSaving = false)),
+  ]);
+  return nextPage;
+}
+
 /** Saves `firstPage` and all that follow it. The `accepted` mutations leave the queue with the last page. */
-async function savePages(parts: SyncParts, firstPage: PullReply, accepted: Mutation[] = []): Promise<void> {
+async function savePages(
+  parts: SyncParts,
+  firstPage: ReceivedPage,
+  accepted: Mutation[] = [],
+): Promise<void> {
   let page = firstPage;
-  // The next page downloads while this one is stored.
-  while (page.more)
-    [page] = await Promise.all([fetchPage(parts.api, page.cursor), savePage(parts, page, [])]);
+  while (page.more) page = await saveAndPrefetch(parts, page);
   await savePage(parts, page, accepted);
   if (await healSpaces(parts, page)) await pullChanges(parts);
   if (parts.diary.checkpoint?.needsMediaCheck) await requeueLostMedia(parts);
 }
 
 async function pullChanges(parts: SyncParts, accepted: Mutation[] = []): Promise<void> {
-  await savePages(parts, await fetchPage(parts.api, parts.diary.getCursor()), accepted);
+  await savePages(parts, await receivePage(parts, parts.diary.getCursor()), accepted);
 }
 
 /** Pull, push, pull. An entry leaves the queue only once its row has come back. */
@@ -74,5 +107,5 @@ export async function waitForChanges(parts: SyncParts, signal: AbortSignal): Pro
   const page = await waitForPage(parts.api, parts.diary.getCursor(), signal).catch((error: unknown) => {
     if (!signal.aborted) throw error;
   });
-  if (page) await savePages(parts, page);
+  if (page) await savePages(parts, { ...page, receivedAt: parts.getTime() });
 }
