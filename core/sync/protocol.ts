@@ -72,3 +72,8 @@ export interface HealReply {
 export function getRowKey(space: string, id: string): string {
   return `${space}/${id}`;
 }
+
+export function parseRowKey(rowKey: string): Pick<SyncRow, 'space' | 'id'> {
+  const separatorIndex = rowKey.indexOf('/');
+  return { space: rowKey.slice(0, separatorIndex), id: rowKey.slice(separatorIndex + 1) };
+}

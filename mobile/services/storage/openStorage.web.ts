@@ -19,8 +19,31 @@ interface DiarySchema extends RowsSchema {
 
 const STORE_NAMES = ['rows', 'queue', 'uploads', 'values'] as const;
 
+/** Version 2 keyed additions `[month, space, 'additions']`. Version 3 has one such record for each month. */
+function mergeBucketAdditions(transaction: IDBTransaction): void {
+  type Rows = Map<string, string>;
+  const store = transaction.objectStore('rows');
+  const request = store.openCursor();
+  // A bucket's key sorts directly before that of its additions.
+  let previous: { key: IDBValidKey; rows: Rows } | undefined;
+  request.onsuccess = () => {
+    const cursor = request.result;
+    if (!cursor) return;
+    const key = cursor.key as string[];
+    const rows = cursor.value as Rows;
+    if (key.at(-1) === 'additions') {
+      const bucketKey = key.slice(0, -1);
+      const bucketRows = previous && indexedDB.cmp(previous.key, bucketKey) === 0 ? previous.rows : [];
+      store.put(new Map([...bucketRows, ...rows]), bucketKey);
+      cursor.delete();
+    }
+    previous = { key, rows };
+    cursor.continue();
+  };
+}
+
 /** The format version is the number of migrations applied. Append; never edit. */
-const MIGRATIONS: ((database: IDBPDatabase<DiarySchema>) => void)[] = [
+const MIGRATIONS: ((database: IDBPDatabase<DiarySchema>, transaction: IDBTransaction) => void)[] = [
   (database) => {
     database.createObjectStore('rows');
     database.createObjectStore('queue');
@@ -29,6 +52,7 @@ const MIGRATIONS: ((database: IDBPDatabase<DiarySchema>) => void)[] = [
   },
   // Version 2 adds a record of additions beside each bucket. Version 1 would not update it, so must not open it.
   () => undefined,
+  (_database, transaction) => mergeBucketAdditions(transaction),
 ];
 
 type QueueStore = IDBPObjectStore<DiarySchema, typeof STORE_NAMES, 'queue', 'readwrite'>;
@@ -54,7 +78,10 @@ function writeQueueAndCheckpoint(transaction: IDBTransaction, change: StorageCha
 export const openStorage: OpenStorage = async (userId) => {
   const databaseName = `diary-${userId}`;
   const database: IDBPDatabase<DiarySchema> = await openDB<DiarySchema>(databaseName, MIGRATIONS.length, {
-    upgrade: (upgraded, oldVersion) => MIGRATIONS.slice(oldVersion).forEach((migrate) => migrate(upgraded)),
+    upgrade(upgraded, oldVersion, _newVersion, transaction) {
+      for (const migrate of MIGRATIONS.slice(oldVersion))
+        migrate(upgraded, unwrap(transaction) as IDBTransaction);
+    },
     blocking: () => database.close(),
   }).catch((error: unknown) => {
     throw error instanceof DOMException && error.name === 'VersionError'

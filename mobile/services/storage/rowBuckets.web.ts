@@ -1,22 +1,19 @@
-import { getRowKey, type SyncRow } from '@pawmanac/core/sync/protocol';
+import { listUnique } from '@pawmanac/core/collections';
+import { getRowKey, parseRowKey, type SyncRow } from '@pawmanac/core/sync/protocol';
 import type { DBSchema, IDBPObjectStore } from 'idb';
 import { getRowMonth, NO_MONTH, type StorageChange } from './contract';
 
-type BucketKey = [month: string, space: string];
-/** The rows lately added to a bucket, kept apart so that adding one does not rewrite the others. */
-type AdditionsKey = [...BucketKey, 'additions'];
-/** JSON by row id. */
+/** JSON by row id. In a month's additions, JSON by row key. */
 type Bucket = Map<string, string>;
 
-interface BucketEdit {
-  key: BucketKey;
+interface MonthEdit {
   /** The stored rows to delete. `additions` can hold their replacements. */
-  deletedIds: string[];
+  deletedRows: Pick<SyncRow, 'space' | 'id'>[];
   additions: Bucket;
 }
 
 export interface RowsSchema extends DBSchema {
-  rows: { key: BucketKey | AdditionsKey; value: Bucket };
+  rows: { key: [month: string, space: string]; value: Bucket };
 }
 
 type RowsStore<Mode extends IDBTransactionMode> = Pick<
@@ -24,29 +21,63 @@ type RowsStore<Mode extends IDBTransactionMode> = Pick<
   'get' | 'getAll' | 'getAllKeys' | 'put' | 'delete'
 >;
 
-const MAX_UNMERGED_ADDITIONS = 32;
+/**
+ * Takes the place of the space in the key of the rows lately added to a month, and sorts after every space id.
+ * They are kept apart so that adding rows rewrites one small record, whatever their spaces.
+ */
+const ADDITIONS = 'unmerged';
+const MAX_UNMERGED_ADDITIONS = 100;
 
-async function editBucket(
+async function writeBucket(
   store: RowsStore<'readwrite'>,
-  { key, deletedIds, additions }: BucketEdit,
+  key: RowsSchema['rows']['key'],
+  bucket: Bucket,
 ): Promise<void> {
-  const additionsKey: AdditionsKey = [...key, 'additions'];
-  const unmerged: Bucket = new Map([...((await store.get(additionsKey)) ?? []), ...additions]);
-  if (deletedIds.length === 0 && unmerged.size <= MAX_UNMERGED_ADDITIONS) {
-    await store.put(unmerged, additionsKey);
-    return;
+  await (bucket.size > 0 ? store.put(bucket, key) : store.delete(key));
+}
+
+/** Deletes the rows of `space` from `additions`, and returns them by id. */
+function extractSpace(additions: Bucket, space: string): Bucket {
+  const extracted: Bucket = new Map();
+  for (const [rowKey, json] of additions) {
+    const row = parseRowKey(rowKey);
+    if (row.space !== space) continue;
+    extracted.set(row.id, json);
+    additions.delete(rowKey);
   }
-  const bucket: Bucket = new Map([...((await store.get(key)) ?? []), ...unmerged]);
-  for (const id of deletedIds) if (!additions.has(id)) bucket.delete(id);
-  await Promise.all([
-    store.delete(additionsKey),
-    bucket.size > 0 ? store.put(bucket, key) : store.delete(key),
-  ]);
+  return extracted;
+}
+
+async function editMonth(store: RowsStore<'readwrite'>, month: string, edit: MonthEdit): Promise<void> {
+  const additions: Bucket = (await store.get([month, ADDITIONS])) ?? new Map();
+  for (const { space, id } of edit.deletedRows) additions.delete(getRowKey(space, id));
+  for (const [rowKey, json] of edit.additions) additions.set(rowKey, json);
+
+  async function mergeIntoBucket(space: string, addedRows: Bucket): Promise<void> {
+    const bucket: Bucket = (await store.get([month, space])) ?? new Map();
+    for (const row of edit.deletedRows) if (row.space === space) bucket.delete(row.id);
+    for (const [id, json] of addedRows) bucket.set(id, json);
+    await writeBucket(store, [month, space], bucket);
+  }
+
+  const overflow = additions.size > MAX_UNMERGED_ADDITIONS ? [...additions.keys()].map(parseRowKey) : [];
+  const spaces = listUnique([...edit.deletedRows, ...overflow].map(({ space }) => space));
+  const merges = spaces.map((space) => mergeIntoBucket(space, extractSpace(additions, space)));
+  await Promise.all([...merges, writeBucket(store, [month, ADDITIONS], additions)]);
 }
 
 async function deleteSpaces(store: RowsStore<'readwrite'>, spaceIds: readonly string[]): Promise<void> {
-  const keys = (await store.getAllKeys()).filter(([, space]) => spaceIds.includes(space));
-  await Promise.all(keys.map((key) => store.delete(key)));
+  async function deleteAdditions(month: string): Promise<void> {
+    const additions = [...((await store.get([month, ADDITIONS])) ?? [])];
+    const remaining = additions.filter(([rowKey]) => !spaceIds.includes(parseRowKey(rowKey).space));
+    if (remaining.length < additions.length) await writeBucket(store, [month, ADDITIONS], new Map(remaining));
+  }
+
+  const keys = await store.getAllKeys();
+  await Promise.all([
+    ...keys.filter(([, space]) => spaceIds.includes(space)).map((key) => store.delete(key)),
+    ...keys.filter(([, space]) => space === ADDITIONS).map(([month]) => deleteAdditions(month)),
+  ]);
 }
 
 /** The keys of the months after `NO_MONTH` and before `month`. An array sorts after every string. */
@@ -61,7 +92,7 @@ export class RowBuckets {
 
   async readMonth(store: RowsStore<'readonly'>, month: string): Promise<SyncRow[]> {
     const buckets = await store.getAll(IDBKeyRange.bound([month], [month, []]));
-    // A row that was pulled twice can be in a bucket and in its additions, which are newer and sort later.
+    // A row that was pulled twice can be in a bucket and in the additions, which are newer and sort later.
     const rowByKey = new Map<string, SyncRow>();
     for (const json of buckets.flatMap((bucket) => [...bucket.values()])) {
       const row = JSON.parse(json) as SyncRow;
@@ -74,27 +105,24 @@ export class RowBuckets {
 
   async writeChange(store: RowsStore<'readwrite'>, change: StorageChange): Promise<void> {
     if (change.removedSpaces?.length) await deleteSpaces(store, change.removedSpaces);
-    await Promise.all(this.listBucketEdits(change).map((edit) => editBucket(store, edit)));
+    await Promise.all([...this.groupEdits(change)].map(([month, edit]) => editMonth(store, month, edit)));
   }
 
-  private listBucketEdits({ rows = [], replacedRows = [] }: StorageChange): BucketEdit[] {
-    const editByBucket = new Map<string, BucketEdit>();
-    function getEdit(month: string, space: string): BucketEdit {
-      const edit = editByBucket.get(month + space) ?? {
-        key: [month, space],
-        deletedIds: [],
-        additions: new Map(),
-      };
-      editByBucket.set(month + space, edit);
+  private groupEdits({ rows = [], replacedRows = [] }: StorageChange): Map<string, MonthEdit> {
+    const editByMonth = new Map<string, MonthEdit>();
+    function getEdit(month: string): MonthEdit {
+      const edit = editByMonth.get(month) ?? { deletedRows: [], additions: new Map() };
+      editByMonth.set(month, edit);
       return edit;
     }
 
-    for (const row of replacedRows) getEdit(getRowMonth(row), row.space).deletedIds.push(row.id);
+    for (const row of replacedRows) getEdit(getRowMonth(row)).deletedRows.push(row);
     for (const row of rows) {
-      const foreignMonth = this.foreignMonths.get(getRowKey(row.space, row.id));
-      if (foreignMonth !== undefined) getEdit(foreignMonth, row.space).deletedIds.push(row.id);
-      getEdit(getRowMonth(row), row.space).additions.set(row.id, JSON.stringify(row));
+      const rowKey = getRowKey(row.space, row.id);
+      const foreignMonth = this.foreignMonths.get(rowKey);
+      if (foreignMonth !== undefined) getEdit(foreignMonth).deletedRows.push(row);
+      getEdit(getRowMonth(row)).additions.set(rowKey, JSON.stringify(row));
     }
-    return [...editByBucket.values()];
+    return editByMonth;
   }
 }
