@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { updateUser } from '@pawmanac/server/auth/users';
+import { encodeCursor } from '@pawmanac/server/sync/cursor';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { createAccount, setCarer } from '../support/account';
 import { BACKENDS } from '../support/server';
@@ -22,7 +25,7 @@ describe.each(BACKENDS)('GET /sync on %s', (backend) => {
     const readSnapshot = vi.spyOn(server.context.database.stores.pulls, 'readSnapshot');
     const reply = account.pullPage(cursor, `&wait=${waitSeconds}`);
     await vi.waitFor(() => expect(readSnapshot).toHaveResolved(), { timeout: 10_000, interval: 5 });
-    return { cursor, reply };
+    return { reply };
   }
 
   test.each([1, 2, 3, 4, 7, 8])('pages of %i rows deliver every row of two pets', async (limit) => {
@@ -87,6 +90,22 @@ describe.each(BACKENDS)('GET /sync on %s', (backend) => {
     expect(await carer.pullPage(cursor)).toMatchObject({ error: { code: 'invalid' } });
   });
 
+  test.each([
+    { name: 'the largest version and tag', version: 2 ** 32 - 1, tag: 2 ** 48 - 1, otherIds: [] },
+    { name: 'an id of no UUID version', version: 0, tag: 0, otherIds: ['f'.repeat(32)] },
+    {
+      name: '400 unknown spaces',
+      version: 1,
+      tag: 1,
+      otherIds: Array.from({ length: 400 }, () => randomUUID()),
+    },
+  ])('an unsigned cursor with $name is invalid', async ({ version, tag, otherIds }) => {
+    const cursor = new Map([pet.id, ...otherIds].map((id) => [id, { version, tag, isOwner: true }]));
+    expect(await owner.pullPage(encodeCursor(cursor, 'wrong key'))).toMatchObject({
+      error: { code: 'invalid' },
+    });
+  });
+
   test('a member’s e-mail address is never sent', async () => {
     await setCarer(server, pet.id, carer);
     expect(JSON.stringify(await carer.pullPage())).not.toContain(owner.user.email);
@@ -106,6 +125,22 @@ describe.each(BACKENDS)('GET /sync on %s', (backend) => {
     const waiting = owner.pullPage((await owner.pullPage()).cursor, '&wait=60');
     const record = await owner.createRecord(pet.id);
     expect((await waiting).rows).toMatchObject([{ id: record.id }]);
+  });
+
+  test.each([{ displayName: 'Renamed' }, { isPremium: true }, { email: `moved-${backend}@pawmanac.test` }])(
+    'a waiting pull returns the user’s change %o',
+    async (changes) => {
+      const { reply } = await startWaitingPull(carer);
+      await updateUser(server.context, carer.user.id, changes);
+      expect((await reply).user).toMatchObject(changes);
+    },
+  );
+
+  test('signing out everywhere else ends the other token’s waiting pull', async () => {
+    const otherDevice = await createAccount(server, { email: owner.user.email });
+    const { reply } = await startWaitingPull(otherDevice);
+    await owner.request('POST', '/auth/sign-out-others');
+    expect(await reply).toMatchObject({ error: { code: 'unauthorized' } });
   });
 
   test('signing out ends the token’s waiting pull', async () => {

@@ -26,6 +26,24 @@ describe.each(BACKENDS)('POST /sync on %s', (backend) => {
     expect(await owner.listItems('/pets')).toMatchObject([{ name: 'Second' }]);
   });
 
+  test('concurrent replays apply a mutation once', async () => {
+    const { cursor, rows } = await owner.pullPage();
+    const write = { ...buildRecordWrite(pet.id), id: randomUUID() };
+
+    const results = await Promise.all([1, 2, 3, 4].map(() => owner.pushWrites([write])));
+
+    expect(listOutcomes(results.flat())).toEqual(['ok', 'ok', 'ok', 'ok']);
+    expect((await owner.pullPage(cursor)).rows).toMatchObject([{ version: rows[0].version + 1 }]);
+  });
+
+  test('concurrent replays create a pet once', async () => {
+    const write = { ...buildPetWrite(), id: randomUUID() };
+
+    const results = await Promise.all([1, 2, 3, 4].map(() => owner.pushWrites([write])));
+
+    expect(listOutcomes(results.flat())).toEqual(['ok', 'ok', 'ok', 'ok']);
+  });
+
   test('a refused mutation can be retried under the same id', async () => {
     const write = { ...buildRecordWrite(pet.id), id: randomUUID() };
     await setCarer(server, pet.id, carer, { isRemoved: true });

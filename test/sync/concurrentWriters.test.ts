@@ -1,3 +1,4 @@
+import { changeSpaces } from '@pawmanac/server/spaces/commit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createAccount, setCarer } from '../support/account';
@@ -13,6 +14,35 @@ const planArbitrary = fc.array(
   fc.array(fc.array(fc.nat(1), { minLength: 1, maxLength: 6 }), { minLength: 5, maxLength: 10 }),
   { minLength: WRITER_COUNT, maxLength: WRITER_COUNT },
 );
+
+async function countLockWaiters() {
+  const { rowCount } = await server.context.database.pool.query(
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+  );
+  return rowCount;
+}
+
+test('a carer who is removed while their push waits for the lock is refused', async () => {
+  const [owner, carer] = await Promise.all([createAccount(server), createAccount(server)]);
+  const pet = await owner.createPet();
+  await setCarer(server, pet.id, carer);
+
+  const { pushing } = await changeSpaces(server.context, [pet.id], async ({ spaces }) => {
+    const now = new Date();
+    await spaces.putMember({
+      space: pet.id,
+      userId: carer.user.id,
+      role: 'carer',
+      joinedAt: now,
+      leftAt: now,
+    });
+    const pushing = carer.pushWrites([buildRecordWrite(pet.id)]);
+    await expect.poll(countLockWaiters, { timeout: 10_000 }).toBe(1);
+    return { pushing };
+  });
+
+  expect(await pushing).toMatchObject([{ error: { code: 'not_found' } }]);
+});
 
 test('a reader paging beside 8 concurrent writers misses no row', async () => {
   await fc.assert(
