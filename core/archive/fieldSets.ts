@@ -3,6 +3,7 @@ import { ENTITY_POLICIES, ENTITY_TYPES, type EntityType } from '../entities/regi
 import { ENTITY_DEFINITIONS } from '../entities/schemas';
 import { createElementPath, parseElementPath } from '../sync/merge';
 import type { RowData, SyncRow } from '../sync/protocol';
+import { diffFields } from '../sync/writes';
 
 /** The server checks that these exist when another row refers to them. */
 const REFERENCED_TYPES: EntityType[] = ['pet', 'recordType'];
@@ -24,6 +25,15 @@ function expandSetFields(type: EntityType, fields: RowData): RowData {
   return expanded;
 }
 
+function expandKeyedLists(type: EntityType, fields: RowData): RowData {
+  const expanded = { ...fields };
+  for (const { field } of ENTITY_POLICIES[type].keyedLists ?? []) {
+    const emptyList = { [field]: [] };
+    Object.assign(expanded, emptyList, diffFields(type, emptyList, { [field]: fields[field] }));
+  }
+  return expanded;
+}
+
 function pickFields(fields: RowData, isPicked: (path: string) => boolean): RowData {
   return Object.fromEntries(Object.entries(fields).filter(([path]) => isPicked(path)));
 }
@@ -35,7 +45,7 @@ function pickFields(fields: RowData, isPicked: (path: string) => boolean): RowDa
 export function listCreationSets(type: EntityType, fields: RowData): RowData[] {
   const definition: InputDefinition = ENTITY_DEFINITIONS[type];
   const { linkedFields = [] } = ENTITY_POLICIES[type];
-  const expanded = expandSetFields(type, fields);
+  const expanded = expandKeyedLists(type, expandSetFields(type, fields));
   const deferredGroups = (definition.checkRules?.(expanded, NO_DATE_LIMIT) ?? []).map(
     ({ field }) => linkedFields.find((group) => group.includes(field)) ?? [field],
   );

@@ -6,6 +6,7 @@ import { cleanText } from '../text/clean';
 const cleanedString = z.string().overwrite(cleanText).trim();
 const FOUR_DIGIT_YEAR = /^(19|2\d)\d\d-/;
 const YEAR_MESSAGE = 'year must be between 1900 and 2999';
+const MAX_ORDINAL = 1000;
 
 export const idField = z.guid().toLowerCase();
 /** A short label that may be empty. */
@@ -18,5 +19,7 @@ export const instantField = z.iso
   .datetime({ offset: true })
   .regex(FOUR_DIGIT_YEAR, YEAR_MESSAGE)
   .transform((value) => new Date(value).toISOString());
+/** Part of the key of an element in one of a policy's `keyedLists`. */
+export const ordinalField = z.int().min(1).max(MAX_ORDINAL).optional();
 export const mediaKeyField = z.string().regex(MEDIA_KEY_PATTERN);
 export const emailField = z.string().trim().toLowerCase().max(254).pipe(z.email());

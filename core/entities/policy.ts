@@ -11,6 +11,8 @@ export interface EntityPolicy {
   linkedFields?: readonly (readonly string[])[];
   /** Lists of strings that are edited one element at a time, so that concurrent additions merge. */
   setFields?: readonly string[];
+  /** Lists of objects that merge per element. `keyField` is the element's field whose UUID identifies it. */
+  keyedLists?: readonly { field: string; keyField: string }[];
   /** Fields that hold a media key or a list of media keys. */
   mediaFields?: readonly string[];
   /** The date or instant field that makes rows history: bucketed by month and loaded after Home. */

@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import { AppError } from '../errors';
-import { parseElementPath } from '../sync/merge';
+import { findKeyField, getElementKey, type ElementEdit, type KeyedElement } from '../sync/keyedLists';
+import { parseElementPath, type ElementPath } from '../sync/merge';
 import type { RowData } from '../sync/protocol';
 import type { InputDefinition, RuleContext } from './definition';
 import { ENTITY_POLICIES, type EntityType } from './registry';
 import { ENTITY_DEFINITIONS } from './schemas';
 
 const flagField = z.boolean();
+const elementEditSchema = z.object({ index: z.int().min(0), element: z.unknown() }).nullable();
+export const elementKeyField = z.string().regex(/^[\da-f-]{36}\.\d{1,4}$/, 'must be <UUID>.<ordinal>');
 
 /** Parses `input`, or throws an `invalid` error that names each bad field. */
 export function parseInput<Output>(
@@ -23,11 +26,31 @@ export function parseInput<Output>(
   throw new AppError('invalid', descriptions.join('; '));
 }
 
+function parseElementEdit(
+  listSchema: z.core.$ZodType,
+  { field, element: key }: ElementPath,
+  keyField: string,
+  value: unknown,
+): ElementEdit {
+  parseInput(elementKeyField, key, field);
+  const edit = parseInput(elementEditSchema, value, field);
+  if (!edit) return null;
+  const [element] = parseInput(listSchema, [edit.element], field) as [KeyedElement];
+  if (getElementKey(element, keyField) !== key)
+    throw new AppError(
+      'invalid',
+      `${field}: key ${key} does not match the element's ${keyField} and ordinal`,
+    );
+  return { index: edit.index, element };
+}
+
 function parseField(type: EntityType, path: string, value: unknown): unknown {
   const { shape }: z.ZodObject = ENTITY_DEFINITIONS[type].schema;
   if (path === 'deleted') return parseInput(flagField, value, path);
   if (Object.hasOwn(shape, path)) return parseInput(shape[path], value, path);
   const elementPath = parseElementPath(path);
+  const keyField = elementPath && findKeyField(type, elementPath.field);
+  if (keyField) return parseElementEdit(shape[elementPath.field], elementPath, keyField, value);
   if (!elementPath || !ENTITY_POLICIES[type].setFields?.includes(elementPath.field)) {
     throw new AppError('invalid', `${path}: not a writable field of ${type}`);
   }

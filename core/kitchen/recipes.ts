@@ -1,6 +1,7 @@
 import type { Entity } from '../entities/entity';
 import type { EntityData } from '../entities/schemas';
 import { roundToDigits, sumValues } from '../numbers/arithmetic';
+import { indexElements } from '../sync/keyedLists';
 import type { Ingredient } from './ingredients';
 import { KITCHEN_LIMITS, type DietSpecies, type RecipeKind } from './options';
 import { calculateBill, getPriceInCurrency, type Bill } from './prices';
@@ -18,6 +19,11 @@ export function getRecipeSpecies(
   recipe: Pick<EntityData<'recipe'>, 'kind' | 'species'>,
 ): DietSpecies | undefined {
   return recipe.species ?? SPECIES_BY_KIND[recipe.kind];
+}
+
+/** Call it before removing a line, so that the other lines of that ingredient keep their merge keys. */
+export function assignLineOrdinals(lines: readonly RecipeLine[]): RecipeLine[] {
+  return [...indexElements(lines, 'ingredientId').values()];
 }
 
 export function sumGrams(lines: readonly { grams: number }[]): number {

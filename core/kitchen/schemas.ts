@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineInput } from '../entities/definition';
-import { idField, instantField, labelField, nameField } from '../entities/fields';
+import { idField, instantField, labelField, nameField, ordinalField } from '../entities/fields';
 import { currencyField } from '../money/fields';
 import { compositionShape, percentField } from './composition';
 import { DIET_SPECIES, KITCHEN_LIMITS, PROFILE_LIFE_STAGES, RECIPE_KINDS } from './options';
@@ -33,6 +33,7 @@ export const rawTargetsSchema = z.object({
 });
 
 const lineSchema = z.object({ ingredientId: idField, grams: gramsField });
+const recipeLineSchema = lineSchema.extend({ ordinal: ordinalField });
 
 export const kitchenDefinitions = {
   ingredient: defineInput({
@@ -52,7 +53,7 @@ export const kitchenDefinitions = {
     schema: z.object({
       name: nameField,
       kind: z.enum(RECIPE_KINDS),
-      lines: z.array(lineSchema).max(KITCHEN_LIMITS.recipeLines).default([]),
+      lines: z.array(recipeLineSchema).max(KITCHEN_LIMITS.recipeLines).default([]),
       /** One serving is one day. */
       servings: servingsField,
       /** Null follows `kind`. */

@@ -1,13 +1,20 @@
+import { applyElementEdits, findKeyField, type ElementEdit, type KeyedElement } from './keyedLists';
 import { CREATION_STAMP, type Mutation, type RowData, type SyncRow } from './protocol';
 
 const ELEMENT_SEPARATOR = ':';
 
-/** The path whose value adds (`true`) or removes (`false`) one element of a list field. */
+export interface ElementPath {
+  field: string;
+  /** The element itself in a set field, and its key in a keyed list. */
+  element: string;
+}
+
+/** The path of one element of a list. Its value is a membership flag in a set field, else an `ElementEdit`. */
 export function createElementPath(field: string, element: string): string {
   return `${field}${ELEMENT_SEPARATOR}${element}`;
 }
 
-export function parseElementPath(path: string): { field: string; element: string } | undefined {
+export function parseElementPath(path: string): ElementPath | undefined {
   const index = path.indexOf(ELEMENT_SEPARATOR);
   return index < 0 ? undefined : { field: path.slice(0, index), element: path.slice(index + 1) };
 }
@@ -35,11 +42,29 @@ function assignField(data: RowData, path: string, value: unknown): void {
   else if (!elements.includes(element)) data[field] = [...elements, element];
 }
 
+function assignFields(type: string, data: RowData, entries: readonly [string, unknown][]): void {
+  // The edits of a keyed list are applied together, because each index refers to the edited list.
+  const listEdits = new Map<string, { keyField: string; editByKey: Map<string, ElementEdit> }>();
+  for (const [path, value] of entries) {
+    const elementPath = parseElementPath(path);
+    const keyField = elementPath && findKeyField(type, elementPath.field);
+    if (!keyField) {
+      assignField(data, path, value);
+      continue;
+    }
+    const edits = listEdits.get(elementPath.field) ?? { keyField, editByKey: new Map<string, ElementEdit>() };
+    edits.editByKey.set(elementPath.element, value as ElementEdit);
+    listEdits.set(elementPath.field, edits);
+  }
+  for (const [field, { keyField, editByKey }] of listEdits)
+    data[field] = applyElementEdits((data[field] ?? []) as KeyedElement[], editByKey, keyField);
+}
+
 /** Last write wins per field, and the later arrival wins a tie. A tombstone beats every stamp. */
 export function mergeMutation(row: SyncRow | undefined, mutation: Mutation, authorId: string): SyncRow {
   if (!row) {
     const data: RowData = { authorId };
-    for (const [path, value] of Object.entries(mutation.set)) assignField(data, path, value);
+    assignFields(mutation.type, data, Object.entries(mutation.set));
     return {
       space: mutation.space,
       id: mutation.row,
@@ -51,10 +76,10 @@ export function mergeMutation(row: SyncRow | undefined, mutation: Mutation, auth
   }
   if (row.data.purged) return row;
   const merged = { ...row, data: { ...row.data }, stamps: { ...row.stamps } };
-  for (const [path, value] of Object.entries(mutation.set)) {
-    if (mutation.at < getFieldStamp(row, path)) continue;
-    assignField(merged.data, path, value);
-    merged.stamps[path] = mutation.at;
-  }
+  const newerEntries = Object.entries(mutation.set).filter(
+    ([path]) => mutation.at >= getFieldStamp(row, path),
+  );
+  assignFields(row.type, merged.data, newerEntries);
+  for (const [path] of newerEntries) merged.stamps[path] = mutation.at;
   return merged;
 }

@@ -1,11 +1,15 @@
 import { groupBy, listUnique } from '../collections';
+import { diffKeyedLists, findKeyField, type KeyedElement } from './keyedLists';
 import { getFieldStamp, mergeMutation, parseElementPath } from './merge';
 import { CREATION_STAMP, type RowData, type SyncRow } from './protocol';
 
-function getPathValue(data: RowData, path: string): unknown {
+function getPathValue({ type, data }: SyncRow, path: string): unknown {
   const elementPath = parseElementPath(path);
   if (!elementPath) return data[path];
   const elements = data[elementPath.field];
+  const keyField = findKeyField(type, elementPath.field);
+  if (keyField)
+    return diffKeyedLists([], elements as KeyedElement[], keyField).get(elementPath.element) ?? null;
   return Array.isArray(elements) && elements.includes(elementPath.element);
 }
 
@@ -26,7 +30,7 @@ export function mergeRows(
 
   let merged = stored;
   for (const [at, paths] of edits.sort(([left], [right]) => left - right)) {
-    const set = Object.fromEntries(paths.map((path) => [path, getPathValue(resent.data, path)]));
+    const set = Object.fromEntries(paths.map((path) => [path, getPathValue(resent, path)]));
     const { id, space, type } = stored;
     const edited = mergeMutation(merged, { id, space, type, row: id, at, set }, String(stored.data.authorId));
     if (isAllowed(merged.data, edited.data)) merged = edited;

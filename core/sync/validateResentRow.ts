@@ -3,8 +3,9 @@ import type { InputDefinition, RuleContext } from '../entities/definition';
 import { idField } from '../entities/fields';
 import { ENTITY_POLICIES, type EntityType } from '../entities/registry';
 import { ENTITY_DEFINITIONS } from '../entities/schemas';
-import { parseInput } from '../entities/validate';
+import { elementKeyField, parseInput } from '../entities/validate';
 import { AppError } from '../errors';
+import { findKeyField } from './keyedLists';
 import { parseElementPath } from './merge';
 import { CREATION_STAMP, type RowData, type SyncRow } from './protocol';
 
@@ -13,13 +14,13 @@ const metadataSchema = z.object({
   deleted: z.boolean().optional(),
   purged: z.literal(true).optional(),
 });
-const elementsSchema = z.array(z.string());
+const elementsSchema = z.array(z.unknown());
 
 /** Checks elements one at a time, because concurrent additions can exceed the list's length limit. */
-function parseElements(listSchema: z.ZodType, value: unknown, field: string): string[] {
-  const elements = parseInput(elementsSchema, value, field);
-  for (const element of elements) parseInput(listSchema, [element], field);
-  return elements;
+function parseElements(listSchema: z.ZodType, value: unknown, field: string): unknown[] {
+  return parseInput(elementsSchema, value, field).flatMap((element) =>
+    parseInput(listSchema, [element], field),
+  );
 }
 
 function parseFields(type: EntityType, data: RowData, context: RuleContext): RowData {
@@ -27,7 +28,8 @@ function parseFields(type: EntityType, data: RowData, context: RuleContext): Row
   const { setFields = [], linkedFields = [] } = ENTITY_POLICIES[type];
   const fields: RowData = {};
   for (const [field, schema] of Object.entries(definition.schema.shape)) {
-    const parseValue = setFields.includes(field) && field in data ? parseElements : parseInput;
+    const isMergedList = setFields.includes(field) || findKeyField(type, field) !== undefined;
+    const parseValue = isMergedList && field in data ? parseElements : parseInput;
     const value = parseValue(schema, data[field], field);
     if (value !== undefined) fields[field] = value;
   }
@@ -43,6 +45,7 @@ function parseFields(type: EntityType, data: RowData, context: RuleContext): Row
 function isStampablePath(type: EntityType, data: RowData, path: string): boolean {
   const elementPath = parseElementPath(path);
   if (!elementPath) return path === CREATION_STAMP || Object.hasOwn(data, path);
+  if (findKeyField(type, elementPath.field)) return elementKeyField.safeParse(elementPath.element).success;
   const { shape }: z.ZodObject = ENTITY_DEFINITIONS[type].schema;
   const { setFields = [] } = ENTITY_POLICIES[type];
   return (

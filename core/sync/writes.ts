@@ -2,6 +2,13 @@ import { isJsonEqual } from '../collections';
 import type { Entity } from '../entities/entity';
 import { ENTITY_POLICIES, type EntityType } from '../entities/registry';
 import type { EntityData } from '../entities/schemas';
+import {
+  applyElementEdits,
+  diffKeyedLists,
+  findKeyField,
+  indexElements,
+  type KeyedElement,
+} from './keyedLists';
 import { createElementPath } from './merge';
 import type { RowData, Write } from './protocol';
 
@@ -18,6 +25,21 @@ function diffElements(field: string, before: readonly string[], after: readonly 
   return set;
 }
 
+function diffKeyedElements(
+  field: string,
+  keyField: string,
+  before: readonly KeyedElement[],
+  after: readonly KeyedElement[],
+): RowData {
+  const editByKey = diffKeyedLists(before, after, keyField);
+  const set: RowData = {};
+  for (const [key, edit] of editByKey) set[createElementPath(field, key)] = edit;
+  // Only a write of the whole list can reorder it.
+  const expectedElements = [...indexElements(after, keyField).values()];
+  if (!isJsonEqual(applyElementEdits(before, editByKey, keyField), expectedElements)) set[field] = after;
+  return set;
+}
+
 /** The fields of `changes` that differ from `current`, with their linked fields. */
 export function diffFields(type: EntityType, current: RowData, changes: RowData): RowData {
   const { setFields = [], linkedFields = [] } = ENTITY_POLICIES[type];
@@ -25,7 +47,10 @@ export function diffFields(type: EntityType, current: RowData, changes: RowData)
   for (const [field, value] of Object.entries(changes)) {
     const currentValue = current[field] ?? null;
     if (value === undefined || isJsonEqual(currentValue, value)) continue;
-    if (setFields.includes(field) && Array.isArray(value) && Array.isArray(currentValue))
+    const areLists = Array.isArray(value) && Array.isArray(currentValue);
+    const keyField = findKeyField(type, field);
+    if (areLists && keyField) Object.assign(set, diffKeyedElements(field, keyField, currentValue, value));
+    else if (areLists && setFields.includes(field))
       Object.assign(set, diffElements(field, currentValue, value));
     else set[field] = value;
   }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { diffFields } from '@pawmanac/core/sync/writes';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createAccount } from '../support/account';
 import { BACKENDS } from '../support/server';
@@ -68,6 +69,22 @@ describe.each(BACKENDS)('kitchen API on %s', (backend) => {
 
   test('a recipe is returned with the fields it was given', async () => {
     expect(await owner.createResource('/recipes', buildRecipeBody())).toMatchObject(buildRecipeBody());
+  });
+
+  test('edited lines are returned as they were sent', async () => {
+    const recipe = await owner.createResource('/recipes', buildRecipeBody());
+    const rice = await owner.createResource('/ingredients', { name: 'Rice' });
+    const lines = [rice, chicken, chicken].map(({ id }, index) => ({ ingredientId: id, grams: index + 1 }));
+    expect((await owner.request('PATCH', `/recipes/${recipe.id}`, { lines })).body.lines).toEqual(lines);
+  });
+
+  test("a PATCH of one line and a device's offline edit of another both survive", async () => {
+    const buildLines = (...weights) => weights.map((grams) => ({ ingredientId: chicken.id, grams }));
+    const recipe = await owner.createResource('/recipes', buildRecipeBody({ lines: buildLines(300, 300) }));
+    const offlineEdit = diffFields('recipe', recipe, { lines: buildLines(300, 50) });
+    await owner.request('PATCH', `/recipes/${recipe.id}`, { lines: buildLines(400, 300) });
+    await owner.pushWrites([{ type: 'recipe', space: owner.user.id, row: recipe.id, set: offlineEdit }]);
+    expect((await owner.request('GET', `/recipes/${recipe.id}`)).body.lines).toEqual(buildLines(400, 50));
   });
 
   test("a recipe cannot use another user's ingredient", async () => {

@@ -1,5 +1,6 @@
 import {
   chooseOption,
+  disconnectApi,
   fillField,
   getButton,
   getGroup,
@@ -8,6 +9,7 @@ import {
   getVisibleText,
   listAxeViolations,
   openTab,
+  reconnectApi,
   saveSheet,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
@@ -18,6 +20,12 @@ const CHICKEN_AND_RICE = [
   { name: CHICKEN_BREAST, grams: 500, pricePerKg: 20 },
   { name: WHITE_RICE, grams: 500, pricePerKg: 2 },
 ];
+
+function listLineGrams(page) {
+  return page
+    .getByRole('textbox', { name: /^Grams of/ })
+    .evaluateAll((inputs) => inputs.map(({ value }) => value));
+}
 
 test('chicken and rice for an adult dog is low in calcium, with the ratio inverted', async ({
   openApp,
@@ -90,6 +98,28 @@ test('editing a line updates bill, shares and nutrition, and is saved', async ({
   await expect(getGroup(page, 'Meat')).toContainText('75%');
   await expect(getVisibleText(page, '2,915 kcal')).toBeVisible();
   await expect.poll(async () => (await account.listItems('/recipes'))[0].lines[0].grams).toBe(1500);
+});
+
+test('offline edits to different lines on two devices both survive', async ({ openApp, account, server }) => {
+  const { screenPath } = await createRecipe(account, [...CHICKEN_AND_RICE, { name: 'Egg', grams: 50 }]);
+  const pages = [await openApp(account, screenPath), await openApp(account, screenPath)];
+  for (const page of pages) await expect(getTextbox(page, 'Grams of Egg')).toBeVisible();
+  disconnectApi(server);
+  await getTextbox(pages[0], `Grams of ${WHITE_RICE}`).fill('250');
+  await getButton(pages[1], `Remove ${CHICKEN_BREAST}`).click();
+  await getTextbox(pages[1], 'Grams of Egg').fill('60');
+  for (const page of pages) await reconnectApi(server, page);
+  for (const page of pages) await expect.poll(() => listLineGrams(page)).toEqual(['250', '60']);
+});
+
+test('Undo puts a removed line back in its position', async ({ openApp, account }) => {
+  const recipe = await createRecipe(account, CHICKEN_AND_RICE);
+  const page = await openApp(account, recipe.screenPath);
+  const readLines = async () => (await account.listItems('/recipes'))[0].lines;
+  await getButton(page, `Remove ${CHICKEN_BREAST}`).click();
+  await expect.poll(readLines).toHaveLength(1);
+  await getButton(page, 'Undo').click();
+  await expect.poll(readLines).toEqual(recipe.lines);
 });
 
 test('clearing a line digit by digit shows an error and keeps its weight', async ({ openApp, account }) => {

@@ -1,5 +1,6 @@
 import type { Entity } from '@pawmanac/core/entities/entity';
-import type { RecipeLine } from '@pawmanac/core/kitchen/recipes';
+import { assignLineOrdinals, type RecipeLine } from '@pawmanac/core/kitchen/recipes';
+import { diffFields } from '@pawmanac/core/sync/writes';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../useOverlays';
@@ -31,9 +32,10 @@ export function useLineEditor(recipe: Entity<'recipe'>): {
   const { space, id } = recipe;
   const actions = useMemo<LineActions>(() => {
     async function saveLines(nextLines: RecipeLine[]): Promise<void> {
+      const set = diffFields('recipe', { lines: latestLines.current }, { lines: nextLines });
       latestLines.current = nextLines;
       setUnsavedLines(nextLines);
-      await trySaveWrites([{ type: 'recipe', space, row: id, set: { lines: nextLines } }]);
+      await trySaveWrites([{ type: 'recipe', space, row: id, set }]);
       setUnsavedLines((current) => (current === nextLines ? undefined : current));
     }
 
@@ -48,9 +50,10 @@ export function useLineEditor(recipe: Entity<'recipe'>): {
         );
       },
       removeLine(index, name) {
-        const removedLine = latestLines.current[index];
+        const currentLines = assignLineOrdinals(latestLines.current);
+        const removedLine = currentLines[index];
         if (!removedLine) return;
-        void saveLines(latestLines.current.filter((line) => line !== removedLine));
+        void saveLines(currentLines.filter((line) => line !== removedLine));
         showToast({
           message: t('kitchen.recipes.lineRemoved', { name }),
           action: { label: t('actions.undo'), onPress: () => insertLine(index, removedLine) },

@@ -45,6 +45,11 @@ export const kitchenMappings: RestMappings = {
     isUnlisted: ({ data }) => data.archived === true,
   },
   recipe: {
+    /** A line's `ordinal` only serves merging. */
+    readFields: (rows) =>
+      rows.map((row) => ({
+        lines: toEntity<'recipe'>(row).lines.map(({ ingredientId, grams }) => ({ ingredientId, grams })),
+      })),
     async splitBody(fields, { current }, scope) {
       const lines = parseInput(kitchenDefinitions.recipe.schema.shape.lines, fields.lines, 'lines');
       const currentLines = current ? toEntity<'recipe'>(current).lines : [];
@@ -55,7 +60,7 @@ export const kitchenMappings: RestMappings = {
       const unknownLine = lines.find(({ ingredientId }) => !knownIds.has(ingredientId));
       if (unknownLine)
         throw new AppError('invalid', `lines: no ingredient has id ${unknownLine.ingredientId}`);
-      return { fields, writes: [] };
+      return { fields: 'lines' in fields ? { ...fields, lines } : fields, writes: [] };
     },
   },
 };

@@ -27,7 +27,10 @@ export function ResizeSheet({ recipe, lines, servings, ...frameProps }: ResizeSh
 
   async function saveAmounts(): Promise<void> {
     if (!lines || !servings) return;
-    const changes = { servings, lines: lines.map(({ ingredientId, grams }) => ({ ingredientId, grams })) };
+    const changes = {
+      servings,
+      lines: lines.map(({ ingredientId, ordinal, grams }) => ({ ingredientId, ordinal, grams })),
+    };
     if (!(await trySaveWrites([buildEdit(recipe, changes)]))) return;
     closeSheet();
     showUndoToast(t('kitchen.recipes.scaled'), [
