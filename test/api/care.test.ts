@@ -53,6 +53,37 @@ describe.each(BACKENDS)('care collections on %s', (backend) => {
     },
   );
 
+  describe('a reminder without a time zone', () => {
+    const createReminder = (account, body) => account.createResource('/reminders', { ...fields, ...body });
+
+    test('repeats in UTC if nothing tells the zone', () => {
+      expect(reminder.timeZone).toBe('UTC');
+    });
+
+    test('repeats at the offset of fireAt', async () => {
+      expect((await createReminder(owner, { fireAt: '2027-03-01T07:00+08:00' })).timeZone).toBe('Etc/GMT-8');
+    });
+
+    test("takes the zone of the user's medicine", async () => {
+      const set = { name: 'Insulin', timeZone: 'America/New_York', startDate: '2027-01-01', times: [] };
+      await owner.pushWrites([{ type: 'medicine', space: pet.id, row: randomUUID(), set }]);
+      expect((await createReminder(owner, {})).timeZone).toBe('America/New_York');
+    });
+
+    test("prefers the user's zone to another carer's", async () => {
+      const carer = await createAccount(server);
+      await setCarer(server, pet.id, carer);
+      await createReminder(owner, { timeZone: 'America/New_York' });
+      await createReminder(carer, { timeZone: 'America/Los_Angeles' });
+      expect((await createReminder(owner, {})).timeZone).toBe('America/New_York');
+    });
+
+    test('keeps its zone when it is edited', async () => {
+      await createReminder(owner, { timeZone: 'America/New_York' });
+      expect((await patchReminder(owner, { title: 'Comb' })).body.timeZone).toBe('UTC');
+    });
+  });
+
   test('an item reminds 7 days ahead by default', async () => {
     const body = { name: 'Kibble', category: 'Food', qty: 2, openedAt: null, expiresAt: '2030-01-01' };
     expect(await owner.createResource('/items', body)).toMatchObject({ ...body, remindDaysBefore: 7 });

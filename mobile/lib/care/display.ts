@@ -25,6 +25,9 @@ export function formatDayAndTime(instant: number | string, today: string): strin
 }
 
 export function formatTimeZone(timeZone: string): string {
+  // The sign in an `Etc/GMT` name is the opposite of its UTC offset's.
+  const [, sign, hours] = /^Etc\/GMT([+-])(\d+)$/.exec(timeZone) ?? [];
+  if (hours) return `UTC${sign === '+' ? '−' : '+'}${hours}`;
   return timeZone.replace(/^.*\//, '').replace(/_/g, ' ');
 }
 

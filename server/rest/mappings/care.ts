@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { findCompletions, type Completion } from '@pawmanac/core/care/completions';
+import { inferTimeZone } from '@pawmanac/core/care/inferTimeZone';
 import {
   buildPastSchedules,
   findNextOccurrence,
@@ -53,6 +54,19 @@ async function buildDoneWrites(
   return [buildCreate({ type: 'completion', space, id: randomUUID() }, completion)];
 }
 
+/** The zones of the schedules that the user can see: their own first, and the latest first. */
+async function listKnownZones({ stores, spaceIds, user }: RestScope): Promise<string[]> {
+  const rowsByType = await Promise.all(
+    ['reminder', 'medicine'].map((type) => stores.rows.listLiveRows({ spaceIds, type })),
+  );
+  const tasks = rowsByType
+    .flat()
+    .map(toEntity<'reminder' | 'medicine'>)
+    .sort((left, right) => right.createdAt - left.createdAt);
+  const ownTasks = tasks.filter(({ authorId }) => authorId === user.id);
+  return listUnique([...ownTasks, ...tasks].map(({ timeZone }) => timeZone));
+}
+
 export const careMappings: RestMappings = {
   reminder: {
     projectedType: 'item',
@@ -79,10 +93,12 @@ export const careMappings: RestMappings = {
           getReminderSchedule(reminder),
           scope.now,
         );
+      } else if (fields.timeZone === undefined) {
+        reminder.timeZone = inferTimeZone(String(fields.fireAt), await listKnownZones(scope));
       }
       const isDone = parseInput(z.boolean().optional(), done, 'done');
       return {
-        fields: { ...fields, pastSchedules: reminder.pastSchedules },
+        fields: { ...fields, timeZone: reminder.timeZone, pastSchedules: reminder.pastSchedules },
         writes: isDone === undefined ? [] : await buildDoneWrites(scope, target, reminder, isDone),
       };
     },
