@@ -9,19 +9,25 @@ export type PostFilter = (typeof POST_FILTERS)[number];
 /** The number of different reporters that hides a post until an operator reviews it. */
 export const REPORTERS_TO_HIDE = 3;
 
+/** What an author can edit. */
+export interface PostContent {
+  text: string;
+  mediaKeys: string[];
+}
+
 /** A post as one user sees it. Answers that this user cannot see are not counted. */
-export interface Post {
+export interface Post extends PostContent {
   id: string;
   authorId: string;
   /** Empty if the author has not chosen a display name. */
   authorName: string;
   kind: PostKind;
   parentId: string | null;
-  text: string;
-  mediaKeys: string[];
   /** Under review. Only the author receives a hidden post. */
   hidden: boolean;
   createdAt: string;
+  /** Null if the post was never edited. */
+  editedAt: string | null;
   likeCount: number;
   isLiked: boolean;
   answerCount: number;

@@ -5,6 +5,8 @@ import { POST_FILTERS, POST_KINDS } from './post';
 
 const REPORT_REASON_LENGTH = 500;
 
+const postImagesField = z.array(mediaKeyField).max(LIMITS.photosPerEntry);
+
 export const newPostSchema = z
   .object({
     /** Made by the device, so that a retry finds the post instead of repeating it. */
@@ -12,7 +14,7 @@ export const newPostSchema = z
     kind: z.enum(POST_KINDS).default('post'),
     parentId: idField.nullable().default(null),
     text: textField.default(''),
-    mediaKeys: z.array(mediaKeyField).max(LIMITS.photosPerEntry).default([]),
+    mediaKeys: postImagesField.default([]),
   })
   .refine(({ kind, parentId }) => (kind === 'answer') === (parentId !== null), {
     path: ['parentId'],
@@ -23,6 +25,10 @@ export const newPostSchema = z
       context.addIssue({ code: 'custom', path: ['text'], input: text, message: 'must not be empty' });
   });
 export type NewPost = z.output<typeof newPostSchema>;
+
+/** `mediaKeys` holds the post's own keys of the images to keep, and the uploaded keys of those to add. */
+export const postEditSchema = z.object({ text: textField, mediaKeys: postImagesField }).partial();
+export type PostEdit = z.output<typeof postEditSchema>;
 
 export const postListQuerySchema = z
   .object({

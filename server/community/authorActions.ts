@@ -4,7 +4,7 @@ import { getVisiblePost } from './readPosts';
 import type { StoredPost } from './stores/postStore';
 
 /** Throws `forbidden` for another user's visible post, and `not_found` for any other that is not the user's. */
-async function lockOwnPost(stores: Stores, userId: string, postId: string): Promise<StoredPost> {
+export async function lockOwnPost(stores: Stores, userId: string, postId: string): Promise<StoredPost> {
   const post = await stores.community.lockPost(postId);
   if (post?.authorId === userId && !post.removedAt) return post;
   await getVisiblePost(stores, userId, postId);

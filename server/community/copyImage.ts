@@ -1,5 +1,7 @@
 import { buffer } from 'node:stream/consumers';
+import { createPostMediaKey } from '@pawmanac/core/community/post';
 import { AppError } from '@pawmanac/core/errors';
+import { deriveId } from '@pawmanac/core/ids';
 import { getMediaKind } from '@pawmanac/core/media/keys';
 import type { ServerContext } from '../context';
 import { canReadDiaryMedia } from '../media/access';
@@ -8,6 +10,11 @@ import { saveMedia } from '../media/saveMedia';
 
 async function readWholeBlob(blobs: BlobStore, blobId: string, byteCount: number): Promise<Blob> {
   return new Blob([await buffer(await blobs.readBlob(blobId, { start: 0, end: byteCount - 1 }))]);
+}
+
+/** Derived, so that a retry stores no image twice. */
+export function deriveCopyKey(authorId: string, postId: string, index: number, sourceKey: string): string {
+  return createPostMediaKey(authorId, deriveId(postId, index, sourceKey));
 }
 
 /** A post gets its own copy of each image, so that its readers never gain access to a diary's file. */

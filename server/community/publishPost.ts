@@ -1,15 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { isJsonEqual } from '@pawmanac/core/collections';
-import { createPostMediaKey, type Post } from '@pawmanac/core/community/post';
+import type { Post } from '@pawmanac/core/community/post';
 import type { NewPost } from '@pawmanac/core/community/schemas';
 import { AppError } from '@pawmanac/core/errors';
-import { deriveId } from '@pawmanac/core/ids';
-import { LIMITS } from '@pawmanac/core/limits';
 import type { ServerContext } from '../context';
-import { enforceHourlyLimit } from '../rateLimits/enforce';
-import { copyImage } from './copyImage';
+import { copyImage, deriveCopyKey } from './copyImage';
 import { findVisiblePost, getVisiblePost } from './readPosts';
-import { assertNotSuspended } from './safety';
+import { assertNotSuspended, enforcePostLimit } from './safety';
 import { listIndexTerms } from './searchTerms';
 
 /** Repeating a request returns the same post. The same `id` with other content is a `conflict`. */
@@ -19,10 +16,9 @@ export async function publishPost(
   { id = randomUUID(), kind, parentId, text, mediaKeys: sourceKeys }: NewPost,
 ): Promise<Post> {
   const { stores } = context.database;
-  // The copies' keys are derived, so that a retry stores no image twice.
   const images = sourceKeys.map((sourceKey, index) => ({
     sourceKey,
-    copyKey: createPostMediaKey(authorId, deriveId(id, index, sourceKey)),
+    copyKey: deriveCopyKey(authorId, id, index, sourceKey),
   }));
   const content = { id, authorId, kind, parentId, text, mediaKeys: images.map(({ copyKey }) => copyKey) };
 
@@ -30,7 +26,7 @@ export async function publishPost(
     await assertNotSuspended(stores, authorId);
     if (parentId && (await getVisiblePost(stores, authorId, parentId)).kind !== 'question')
       throw new AppError('invalid', 'parentId: must be the id of a question');
-    await enforceHourlyLimit(context, { name: 'posts', subject: authorId, maximum: LIMITS.postsPerHour });
+    await enforcePostLimit(context, authorId);
     for (const { sourceKey, copyKey } of images) await copyImage(context, authorId, sourceKey, copyKey);
     const indexTerms = kind === 'question' ? listIndexTerms(text) : [];
     await context.database.transaction(({ community }) =>

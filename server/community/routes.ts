@@ -5,6 +5,7 @@ import {
   blockSchema,
   couponQuerySchema,
   newPostSchema,
+  postEditSchema,
   postListQuerySchema,
   reportSchema,
   seenAnswersSchema,
@@ -14,6 +15,7 @@ import { parseInput } from '@pawmanac/core/entities/validate';
 import { Router, type Request } from 'express';
 import type { ServerContext } from '../context';
 import { acceptAnswer, markAnswersSeen, setPostDeletion } from './authorActions';
+import { editPost } from './editPost';
 import { publishPost } from './publishPost';
 import { getVisiblePost, readPostPage } from './readPosts';
 import { assertNotSuspended, blockUser, reportPost } from './safety';
@@ -36,6 +38,10 @@ export function createCommunityRouter(context: ServerContext): Router {
     })
     .get('/posts/:id', async (request, response) => {
       response.json(await getVisiblePost(stores, response.locals.user.id, parsePostId(request)));
+    })
+    .patch('/posts/:id', async (request, response) => {
+      const edit = parseInput(postEditSchema, request.body);
+      response.json(await editPost(context, response.locals.user.id, parsePostId(request), edit));
     })
     .delete('/posts/:id', async (request, response) => {
       await setPostDeletion(database, response.locals.user.id, parsePostId(request), new Date(getTime()));

@@ -1,7 +1,14 @@
 import { REPORTERS_TO_HIDE } from '@pawmanac/core/community/post';
 import { AppError } from '@pawmanac/core/errors';
+import { LIMITS } from '@pawmanac/core/limits';
 import type { ServerContext } from '../context';
 import type { Stores } from '../db/stores';
+import { enforceHourlyLimit } from '../rateLimits/enforce';
+
+/** New posts and edits share one limit. */
+export function enforcePostLimit(context: ServerContext, authorId: string): Promise<void> {
+  return enforceHourlyLimit(context, { name: 'posts', subject: authorId, maximum: LIMITS.postsPerHour });
+}
 
 export async function assertNotSuspended(stores: Stores, userId: string): Promise<void> {
   if (await stores.community.isSuspended(userId))

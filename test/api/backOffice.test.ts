@@ -3,7 +3,7 @@ import { DAY_MS } from '@pawmanac/core/limits';
 import { createAdminRouter } from '@pawmanac/server/admin/routes';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createAccount, sendRequest } from '../support/account';
-import { addReports, createPost, isInFeed, uploadImage } from '../support/community';
+import { addReports, createPost, editPost, isInFeed, uploadImage } from '../support/community';
 import { addOperatorEmail, createBackOfficeClient, signInOperator } from '../support/operator';
 import { registerSuiteServer } from '../support/suiteServer';
 
@@ -137,6 +137,54 @@ describe('moderation', () => {
     await reviewPost('restore');
     await addReports(server, post, 3);
     expect(await isInFeed(reader, post)).toBe(false);
+  });
+
+  test('its old reporters can hide a restored post again once it is edited', async () => {
+    const oldReporters = await addReports(server, post, 3);
+    await reviewPost('restore');
+    await editPost(user, post);
+    for (const reporter of oldReporters) await reporter.createResource(`/posts/${post.id}/report`, {});
+    expect(await isInFeed(reader, post)).toBe(false);
+  });
+
+  describe('after a reported post is edited twice', () => {
+    let editedAt;
+
+    beforeEach(async () => {
+      await addReports(server, post, 3);
+      await editPost(user, post, { text: 'First edit', mediaKeys: [] });
+      ({ editedAt } = (await editPost(user, post)).body);
+    });
+
+    test('the queue shows the reported version once', async () => {
+      const { text } = await operator.getPage('/admin');
+      expect(text.split(`href="/admin/media/${post.mediaKeys[0]}"`)).toHaveLength(2);
+    });
+
+    test('an operator sees the image that was removed', async () => {
+      expect((await operator.getPage(`/admin/media/${post.mediaKeys[0]}`)).status).toBe(200);
+    });
+
+    test('a page from before the edits cannot restore it', async () => {
+      expect((await reviewPost('restore')).status).toBe(409);
+      expect(await isInFeed(reader, post)).toBe(false);
+    });
+
+    test('the current page can restore it', async () => {
+      await operator.submitForm(`/admin/posts/${post.id}/review`, { decision: 'restore', editedAt });
+      expect(await isInFeed(reader, post)).toBe(true);
+    });
+  });
+
+  test('a removed post cannot be edited', async () => {
+    await reviewPost('remove');
+    expect((await editPost(user, post)).status).toBe(404);
+  });
+
+  test('a suspended author cannot edit their other posts', async () => {
+    const otherPost = await createPost(user);
+    await reviewPost('suspend');
+    expect((await editPost(user, otherPost)).status).toBe(403);
   });
 
   test('only an operator can restore a removed post', async () => {

@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@pawmanac/core/limits';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createAccount } from '../support/account';
-import { createAnswer, createPost, createQuestion, isInFeed, uploadImage } from '../support/community';
+import {
+  createAnswer,
+  createPost,
+  createQuestion,
+  editPost,
+  isInFeed,
+  uploadImage,
+} from '../support/community';
 import { BACKENDS } from '../support/server';
 import { registerSuiteServer } from '../support/suiteServer';
 
@@ -117,6 +124,70 @@ describe.each(BACKENDS)('community on %s', (backend) => {
       const answer = await createPost(author, { kind: 'answer', parentId: question.id, mediaKeys });
       await author.request('DELETE', `/posts/${question.id}`);
       expect((await reader.request('GET', `/media/${answer.mediaKeys[0]}`)).status).toBe(404);
+    });
+  });
+
+  describe('editing', () => {
+    let post;
+
+    beforeEach(async () => {
+      post = await createPost(author, { mediaKeys: [await uploadImage(author)] });
+    });
+
+    test('new text is marked as edited and leaves the other fields', async () => {
+      await editPost(author, post, { text: 'A rainy nap', kind: 'question', authorId: reader.user.id });
+      expect(await getPost(reader, post)).toEqual({
+        ...post,
+        text: 'A rainy nap',
+        editedAt: expect.any(String),
+      });
+    });
+
+    test('a post that is sent back unchanged is not marked', async () => {
+      expect((await editPost(author, post, post)).body).toEqual({ ...post, editedAt: null });
+    });
+
+    test('an added image is a copy that a reader can get', async () => {
+      const uploadedKey = await uploadImage(author);
+      const { body } = await editPost(author, post, { mediaKeys: [uploadedKey, ...post.mediaKeys] });
+      expect(body.mediaKeys).toEqual([expect.not.stringContaining(uploadedKey), ...post.mediaKeys]);
+      expect((await reader.request('GET', `/media/${body.mediaKeys[0]}`)).status).toBe(200);
+    });
+
+    test('a retry adds no image twice', async () => {
+      const edit = { mediaKeys: [...post.mediaKeys, await uploadImage(author)] };
+      const { body } = await editPost(author, post, edit);
+      expect((await editPost(author, post, edit)).body).toEqual(body);
+    });
+
+    test('a reader cannot get a removed image', async () => {
+      await editPost(author, post, { mediaKeys: [] });
+      expect((await reader.request('GET', `/media/${post.mediaKeys[0]}`)).status).toBe(404);
+    });
+
+    test("another user's photo cannot be added", async () => {
+      expect((await editPost(author, post, { mediaKeys: [await uploadImage(reader)] })).status).toBe(404);
+    });
+
+    test('a post cannot be emptied', async () => {
+      expect((await editPost(author, post, { text: ' ', mediaKeys: [] })).status).toBe(400);
+    });
+
+    test('a deleted post cannot be edited', async () => {
+      await author.request('DELETE', `/posts/${post.id}`);
+      expect((await editPost(author, post)).status).toBe(404);
+    });
+
+    test('edits count towards the hourly limit of posts', async () => {
+      for (let index = 1; index < LIMITS.postsPerHour; index++) await editPost(author, post);
+      expect((await editPost(author, post)).status).toBe(429);
+    });
+
+    test('a question is found by its new words only', async () => {
+      const question = await createQuestion(author, 'Which kibble?');
+      await editPost(author, question, { text: 'Which litter?' });
+      expect(await listIds(author, 'filter=mine&q=litter')).toEqual([question.id]);
+      expect(await listIds(author, 'filter=mine&q=kibble')).toEqual([]);
     });
   });
 

@@ -6,6 +6,7 @@ import {
   createAnswer,
   createPost,
   createQuestion,
+  editPost,
   isInFeed,
   uploadImage,
 } from '../support/community';
@@ -54,6 +55,19 @@ describe.each(BACKENDS)('community safety on %s', (backend) => {
       await addReports(server, post, 3);
       await author.request('DELETE', `/posts/${post.id}`);
       await author.createResource(`/posts/${post.id}/restore`, {});
+      expect(await isInFeed(reader, post)).toBe(false);
+    });
+
+    test('an edit does not unhide a post', async () => {
+      await addReports(server, post, 3);
+      await editPost(author, post, { text: 'A rainy nap', hidden: false });
+      expect(await isInFeed(reader, post)).toBe(false);
+    });
+
+    test('reports made before an edit still count', async () => {
+      await addReports(server, post, 2);
+      await editPost(author, post);
+      await addReports(server, post, 1);
       expect(await isInFeed(reader, post)).toBe(false);
     });
 

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { createAnswer, createPost, createQuestion } from '../support/community';
+import { createAnswer, createPost, createQuestion, uploadImage } from '../support/community';
 import {
   CAT_PHOTO_PATH,
   chooseFiles,
@@ -39,6 +39,34 @@ test('a first post with images needs a name and the guidelines, and reaches a re
   const readerPage = await openApp(await createMember(server, 'Reader'), 'community');
   await expect(getPostCard(readerPage, 'Newcomer').locator('img[src^="blob:"]')).toHaveCount(2);
   expect(await listAxeViolations(readerPage)).toEqual([]);
+});
+
+test('an author edits the text and photos of a post', async ({ server, openApp }) => {
+  const author = await createMember(server, 'Editor');
+  const mediaKeys = [await uploadImage(author), await uploadImage(author)];
+  const post = await createPost(author, { text: 'A tpyo', mediaKeys });
+  const page = await openApp(author, 'community');
+  await choosePostAction(page, 'A tpyo', 'Edit post');
+  await fillField(page, 'Your post', 'No typo');
+  await getButton(page, 'Remove photo 1').click();
+  await chooseFiles(page, 'Choose photo', CAT_PHOTO_PATH);
+  await expect(getButton(page, 'Remove photo 2')).toBeVisible();
+  await saveSheet(page);
+  await expect(getPostCard(page, 'No typo')).toContainText('Edited');
+  expect(await author.listItems('/posts?filter=mine')).toMatchObject([
+    { id: post.id, mediaKeys: [post.mediaKeys[1], expect.any(String)] },
+  ]);
+});
+
+test('an author edits an answer in its thread', async ({ server, account, openApp }) => {
+  const author = await createMember(server, 'Editor');
+  const question = await createQuestion(account);
+  await createAnswer(author, question, 'Once a year');
+  const page = await openApp(author, `community/questions/${question.id}`);
+  await choosePostAction(page, 'Once a year', 'Edit answer');
+  await fillField(page, 'Your answer', 'Once a month');
+  await saveSheet(page);
+  await expect(getPostCard(page, 'Once a month')).toContainText('Edited');
 });
 
 test('markup in a post is text', async ({ account, openApp }) => {

@@ -28,7 +28,10 @@ export function createCommunityStore(tables: Tables): CommunityStore {
     return authorId === viewerId || !(hidden || isBlocked || hasPair('reports', id, viewerId));
   }
 
-  function toPost({ id, authorId, kind, parentId, text, mediaKeys, hidden, createdAt }, viewerId: string) {
+  function toPost(
+    { id, authorId, kind, parentId, text, mediaKeys, hidden, createdAt, editedAt },
+    viewerId: string,
+  ) {
     const answers = listAnswers(id).filter((answer) => isVisible(answer, viewerId));
     const newAnswers = answers.filter(
       (answer) => authorId === viewerId && answer.authorId !== viewerId && !answer.isSeenByAsker,
@@ -43,6 +46,7 @@ export function createCommunityStore(tables: Tables): CommunityStore {
       mediaKeys,
       hidden,
       createdAt: createdAt.toISOString(),
+      editedAt: editedAt?.toISOString() ?? null,
       likeCount: listPairedUserIds('likes', id).length,
       isLiked: hasPair('likes', id, viewerId),
       answerCount: answers.length,
@@ -73,6 +77,7 @@ export function createCommunityStore(tables: Tables): CommunityStore {
       listVisibleRows(askerId).flatMap((row) => toPost(row, askerId).newAnswerIds).length,
     insertPost: async (post) =>
       void tables.insertRow('posts', post.id, { ...post, sequence: ++lastSequence, hidden: false }),
+    replacePostContent: async (id, content) => void tables.updateRow('posts', id, content),
     lockPost: async (id) => tables.getTable('posts').get(id),
     updatePost: async (id, changes) => void tables.updateRow('posts', id, changes),
     async purgePosts(cutoff) {
@@ -102,7 +107,9 @@ export function createCommunityStore(tables: Tables): CommunityStore {
     insertGuidelineAcceptance: async (userId, createdAt) =>
       void tables.insertRow('guidelineAcceptances', userId, { createdAt }),
     hasAcceptedGuidelines: async (userId) => tables.getTable('guidelineAcceptances').has(userId),
-    // Only the back office suspends accounts, and it has no in-memory store.
+    // Only the back office reads or closes reports and suspends accounts, and it has no in-memory store.
+    keepReportedContent: async () => undefined,
+    deleteClosedReports: async () => undefined,
     isSuspended: async () => false,
   };
 }

@@ -64,6 +64,20 @@ describe('community', () => {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   });
 
+  test('an edited post shows its new text and a mark', async () => {
+    const fields = { id: randomUUID(), authorId: TEST_USER.id };
+    const replies = buildReplies({ ...fields, text: 'A tpyo' });
+    await renderApp('community', { replies });
+    await pressLabel('More options');
+    await pressLabel('Edit post');
+    await screen.findByDisplayValue('A tpyo');
+    await enterText('Your post', 'No typo');
+    const edited = buildPost({ ...fields, text: 'No typo', editedAt: new Date().toISOString() });
+    Object.assign(replies, buildReplies(edited), { [`PATCH /posts/${fields.id}`]: edited });
+    await pressLabel('Save');
+    expect(await screen.findByText('Just now · Edited')).toBeOnTheScreen();
+  });
+
   test('a failed post keeps its text', async () => {
     await renderApp('community', { replies: buildReplies({ text: 'A post' }) });
     await pressLabel('New post');

@@ -14,6 +14,14 @@ export function createAnswer(author: TestAccount, question: { id: string }, text
   return createPost(author, { kind: 'answer', parentId: question.id, text });
 }
 
+export function editPost(
+  author: TestAccount,
+  post: { id: string },
+  fields: object = { text: 'A rainy nap' },
+) {
+  return author.request('PATCH', `/posts/${post.id}`, fields);
+}
+
 export async function uploadImage(account: TestAccount) {
   const image = sharp({ create: { width: 40, height: 30, channels: 3, background: 'green' } });
   return (await account.uploadFile(await image.jpeg().toBuffer())).body.key;

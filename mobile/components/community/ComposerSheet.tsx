@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePostForm } from '@/hooks/community/usePostForm';
 import { usePhotoPicker } from '@/hooks/media/usePhotoPicker';
 import type { SheetProps } from '@/lib/features';
+import { i18n } from '@/lib/i18n';
 import type { SubjectIconName } from '@/lib/icons';
 import { communityApi } from '@/redux/community/api';
 import { PhotosField } from '../media/PhotosField';
@@ -21,6 +22,10 @@ const ICONS: Record<PostKind, SubjectIconName> = {
   answer: 'comment-text',
 };
 
+function formatComposerTitle({ kind, post }: SheetProps['composer']): string {
+  return i18n.t(post ? `community.menu.edit.${kind}` : `community.composer.${kind}.title`);
+}
+
 function PostFormSheet(props: SheetProps['composer']): ReactNode {
   const { t } = useTranslation();
   const picker = usePhotoPicker();
@@ -29,12 +34,12 @@ function PostFormSheet(props: SheetProps['composer']): ReactNode {
   const submitLabel =
     form.isSubmitting && uploadedFraction > 0
       ? t('community.composer.uploading', { percent: Math.round(uploadedFraction * 100) })
-      : t('community.composer.submit');
+      : t(props.post ? 'actions.save' : 'community.composer.submit');
   return (
     <FormSheet
       form={form}
       icon={ICONS[kind]}
-      title={t(`community.composer.${kind}.title`)}
+      title={formatComposerTitle(props)}
       submitLabel={submitLabel}
       isBusy={picker.isBusy}
     >
@@ -71,7 +76,7 @@ export function ComposerSheet(props: SheetProps['composer']): ReactNode {
       <GuidelinesSheet requiresAcceptance />
     );
   return (
-    <Sheet icon={ICONS[props.kind]} title={t(`community.composer.${props.kind}.title`)}>
+    <Sheet icon={ICONS[props.kind]} title={formatComposerTitle(props)}>
       {status ? (
         <EmptyNotice
           icon="account-cancel-outline"

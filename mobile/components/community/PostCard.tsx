@@ -38,7 +38,7 @@ export function PostCard({ post, tags, action }: PostCardProps): ReactNode {
             {name}
           </Typography>
           <Typography variant="caption" color="muted">
-            {formatPostAge(post.createdAt, now)}
+            {formatPostAge(post, now)}
           </Typography>
         </Column>
         <RoundButton

@@ -13,9 +13,15 @@ import { Typography } from '../ui/Typography';
 function AuthorActions({ post }: SheetProps['postMenu']): ReactNode {
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
+  const { openSheet } = useOverlays();
   const showOutcome = useRequestFeedback();
   const [deletePost, { isLoading }] = communityApi.useDeletePostMutation();
   const [restorePost] = communityApi.useRestorePostMutation();
+
+  function openEditor(): void {
+    closeSheet();
+    openSheet('composer', { kind: post.kind, parentId: post.parentId, post });
+  }
 
   async function deleteWithUndo(): Promise<void> {
     const action = { label: t('actions.undo'), onPress: () => void showOutcome(restorePost(post.id)) };
@@ -24,13 +30,21 @@ function AuthorActions({ post }: SheetProps['postMenu']): ReactNode {
   }
 
   return (
-    <Button
-      variant="dangerSoft"
-      icon="trash-outline"
-      label={t(`community.menu.delete.${post.kind}`)}
-      isBusy={isLoading}
-      onPress={() => void deleteWithUndo()}
-    />
+    <>
+      <Button
+        variant="neutral"
+        icon="create-outline"
+        label={t(`community.menu.edit.${post.kind}`)}
+        onPress={openEditor}
+      />
+      <Button
+        variant="dangerSoft"
+        icon="trash-outline"
+        label={t(`community.menu.delete.${post.kind}`)}
+        isBusy={isLoading}
+        onPress={() => void deleteWithUndo()}
+      />
+    </>
   );
 }
 

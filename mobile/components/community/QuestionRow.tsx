@@ -43,7 +43,7 @@ export function QuestionRow({ question }: { question: Post }): ReactNode {
               {text}
             </Typography>
             <Typography variant="caption" color="muted" numberOfLines={2}>
-              {joinDetails([formatMemberName(question.authorName), formatPostAge(question.createdAt, now)])}
+              {joinDetails([formatMemberName(question.authorName), formatPostAge(question, now)])}
             </Typography>
             <Row gap={SPACING.xs} isWrapping>
               <Tag tone="neutral" label={answersLabel} />

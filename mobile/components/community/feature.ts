@@ -9,7 +9,14 @@ declare module '@/lib/features' {
     BlockedUsers: undefined;
   }
   interface SheetProps {
-    composer: { kind: PostKind; parentId?: string; photo?: Attachment; onPublished?: () => void };
+    composer: {
+      kind: PostKind;
+      parentId?: string | null;
+      photo?: Attachment;
+      /** The post to edit; absent for a new one. */
+      post?: Post;
+      onPublished?: () => void;
+    };
     postMenu: { post: Post };
     postReport: { post: Post };
     guidelines: object;

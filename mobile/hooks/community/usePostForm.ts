@@ -1,4 +1,4 @@
-import { newPostSchema } from '@pawmanac/core/community/schemas';
+import { newPostSchema, type NewPost } from '@pawmanac/core/community/schemas';
 import type { Attachment } from '@pawmanac/core/media/keys';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { useOverlays } from '../useOverlays';
 import { useSession } from '../useSession';
 
 interface PostValues {
-  /** Empty until the first attempt. It is then part of the draft, so that a retry cannot post twice. */
+  /** A new post gets it at the first attempt. It is then part of the draft, so that a retry cannot post twice. */
   id: string;
   text: string;
   photos: Attachment[];
@@ -19,7 +19,7 @@ interface PostValues {
 
 type PostForm = ValidatedForm<PostValues> & SheetSubmission;
 
-export function usePostForm({ kind, parentId, photo, onPublished }: SheetProps['composer']): {
+export function usePostForm({ kind, parentId, photo, post, onPublished }: SheetProps['composer']): {
   form: PostForm;
   uploadedFraction: number;
 } {
@@ -27,6 +27,7 @@ export function usePostForm({ kind, parentId, photo, onPublished }: SheetProps['
   const session = useSession();
   const { showToast } = useOverlays();
   const [publishPost, publication] = communityApi.usePublishPostMutation();
+  const [editPost] = communityApi.useEditPostMutation();
   const [uploadedFraction, setUploadedFraction] = useState(0);
   const uploadedKeys = useRef(new Set<string>());
 
@@ -41,25 +42,34 @@ export function usePostForm({ kind, parentId, photo, onPublished }: SheetProps['
     }
   }
 
+  async function publishDraft(newPost: NewPost, values: PostValues): Promise<void> {
+    const id = values.id || session.createId();
+    form.setValue('id', id);
+    publication.reset();
+    await uploadPhotos(values.photos);
+    const { error } = await publishPost({ ...newPost, id });
+    // An earlier attempt arrived although its reply did not, and the draft has been edited since.
+    if (error?.code === 'conflict') form.setValue('id', '');
+    if (error) throw error;
+    showToast({ message: t('community.composer.published') });
+    onPublished?.();
+  }
+
+  async function saveEdit({ text, mediaKeys }: NewPost, { id, photos }: PostValues): Promise<void> {
+    await uploadPhotos(photos);
+    await editPost({ id, text, mediaKeys }).unwrap();
+  }
+
   // A card's image gets a new key on each capture, so all cards share one draft.
-  const subject = parentId ?? (photo?.localUri ? 'card' : photo?.key) ?? '';
+  const subject = post?.id ?? parentId ?? (photo?.localUri ? 'card' : photo?.key) ?? '';
   const form: PostForm = useSheetForm<PostValues, typeof newPostSchema>({
     draftKey: `composer:${kind}:${subject}`,
-    defaultValues: { id: '', text: '', photos: photo ? [photo] : [] },
+    defaultValues: post
+      ? { id: post.id, text: post.text, photos: post.mediaKeys.map((key) => ({ key })) }
+      : { id: '', text: '', photos: photo ? [photo] : [] },
     definition: { schema: newPostSchema },
     toInput: ({ text, photos }) => ({ kind, parentId, text, mediaKeys: photos.map(({ key }) => key) }),
-    async onSubmit(post, values) {
-      const id = values.id || session.createId();
-      form.setValue('id', id);
-      publication.reset();
-      await uploadPhotos(values.photos);
-      const { error } = await publishPost({ ...post, id });
-      // An earlier attempt arrived although its reply did not, and the draft has been edited since.
-      if (error?.code === 'conflict') form.setValue('id', '');
-      if (error) throw error;
-      showToast({ message: t('community.composer.published') });
-      onPublished?.();
-    },
+    onSubmit: post ? saveEdit : publishDraft,
   });
 
   const submitError =

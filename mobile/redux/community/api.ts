@@ -1,7 +1,7 @@
 import { createSerialExecutor } from '@pawmanac/core/async';
 import type { CatalogItem } from '@pawmanac/core/catalogs/schemas';
 import type { BlockedUser, CommunityStatus, Post, PostPage } from '@pawmanac/core/community/post';
-import type { NewPost, PostListQuery } from '@pawmanac/core/community/schemas';
+import type { NewPost, PostEdit, PostListQuery } from '@pawmanac/core/community/schemas';
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { sendRequest } from './baseQuery';
@@ -87,6 +87,10 @@ export const communityApi = queryApi.injectEndpoints({
   endpoints: (build) => ({
     publishPost: build.mutation<Post, NewPost>({
       query: (data) => ({ method: 'post', url: '/posts', data }),
+      invalidatesTags: ['posts'],
+    }),
+    editPost: build.mutation<Post, PostEdit & { id: string }>({
+      query: ({ id, ...data }) => ({ method: 'patch', url: `/posts/${id}`, data }),
       invalidatesTags: ['posts'],
     }),
     deletePost: build.mutation<unknown, string>({

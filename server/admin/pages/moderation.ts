@@ -11,7 +11,11 @@ import { commitLoggedChange } from '../log';
 import { readRequestedPage } from '../paging';
 import { redirectWithNotice, renderPage } from '../render';
 
-const reviewSchema = z.object({ decision: z.enum(['restore', 'remove', 'suspend']) });
+const reviewSchema = z.object({
+  decision: z.enum(['restore', 'remove', 'suspend']),
+  /** The post's `editedAt` on the page that the operator saw. */
+  editedAt: z.string().optional(),
+});
 
 const OUTCOMES = {
   restore: { action: 'Restored a post', notice: 'reviewed' },
@@ -40,11 +44,16 @@ export function addModerationRoutes(router: Router, context: ServerContext): voi
     })
     .post('/admin/posts/:id/review', async (request, response) => {
       const postId = parseInput(idField, request.params.id, 'id');
-      const { decision } = parseInput(reviewSchema, request.body);
+      const { decision, editedAt } = parseInput(reviewSchema, request.body);
       const now = new Date(context.getTime());
       await commitLoggedChange(context, response, async ({ admin, community }) => {
         const post = await community.lockPost(postId);
         if (!post) throw new AppError('not_found', `post ${postId} not found`);
+        if (decision === 'restore' && post.editedAt?.toISOString() !== editedAt)
+          throw new AppError(
+            'conflict',
+            'The author has edited this post. Reload the list and read it again.',
+          );
         await admin.closeReports(postId);
         await community.updatePost(postId, { hidden: false, removedAt: decision === 'restore' ? null : now });
         if (decision === 'suspend') await admin.insertSuspension(post.authorId, now);
@@ -55,7 +64,10 @@ export function addModerationRoutes(router: Router, context: ServerContext): voi
     .get('/admin/media/:key', async (request, response) => {
       const key = parseInput(mediaKeyField, request.params.key, 'key');
       // Only a post's images are served: an operator cannot read a diary's files.
-      const file = (await stores.community.findPostIdByMediaKey(key)) && (await stores.media.findMedia(key));
+      const isPostImage =
+        (await stores.community.findPostIdByMediaKey(key)) !== undefined ||
+        (await stores.admin.isReportedImage(key));
+      const file = isPostImage && (await stores.media.findMedia(key));
       if (!file) throw new AppError('not_found', 'key: not an image of a post');
       await sendMedia(context.blobs, file, request, response);
     });

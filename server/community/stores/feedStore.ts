@@ -134,6 +134,7 @@ export function createFeedStore(connection: Connection): FeedStore {
           mediaKeys: sql<string[]>`array${mediaKeys}`,
           hidden: posts.hidden,
           createdAt: posts.createdAt,
+          editedAt: posts.editedAt,
           likeCount: connection.$count(postLikes, eq(postLikes.postId, posts.id)),
           isLiked: exists(viewerLike).mapWith(Boolean),
           answerCount: sql<number>`cardinality(array${selectAnswerIds(isAnswer)})`,
@@ -156,9 +157,9 @@ export function createFeedStore(connection: Connection): FeedStore {
         )
         .orderBy(isOldestFirst ? asc(posts.sequence) : desc(posts.sequence))
         .limit(limit);
-      return rows.map(({ sequence, createdAt, ...fields }) => ({
+      return rows.map(({ sequence, createdAt, editedAt, ...fields }) => ({
         sequence,
-        post: { ...fields, createdAt: createdAt.toISOString() },
+        post: { ...fields, createdAt: createdAt.toISOString(), editedAt: editedAt?.toISOString() ?? null },
       }));
     },
     async countNewAnswers(askerId) {

@@ -1,13 +1,16 @@
-import type { BlockedUser } from '@pawmanac/core/community/post';
-import { and, eq } from 'drizzle-orm';
+import type { BlockedUser, PostContent } from '@pawmanac/core/community/post';
+import { and, eq, isNull, not } from 'drizzle-orm';
 import type { Connection } from '../../db/connection';
 import { users } from '../../db/schema/auth';
 import { blocks, guidelineAcceptances, postReports, suspensions } from '../../db/schema/community';
 
 export interface SafetyStore {
   /** Does nothing if this reporter has ever reported this post. */
-  insertReport(report: Omit<typeof postReports.$inferSelect, 'isOpen'>): Promise<void>;
+  insertReport(report: Omit<typeof postReports.$inferSelect, 'isOpen' | 'reportedContent'>): Promise<void>;
   countOpenReports(postId: string): Promise<number>;
+  /** Stores `content` with the post's open reports that have none yet. */
+  keepReportedContent(postId: string, content: PostContent): Promise<void>;
+  deleteClosedReports(postId: string): Promise<void>;
   setBlock(blockerId: string, blockedId: string, isBlocked: boolean): Promise<void>;
   listBlockedUsers(blockerId: string): Promise<BlockedUser[]>;
   /** Keeps the time of the first acceptance. */
@@ -23,6 +26,17 @@ export function createSafetyStore(connection: Connection): SafetyStore {
     },
     countOpenReports: (postId) =>
       connection.$count(postReports, and(eq(postReports.postId, postId), postReports.isOpen)),
+    async keepReportedContent(postId, reportedContent) {
+      await connection
+        .update(postReports)
+        .set({ reportedContent })
+        .where(and(eq(postReports.postId, postId), postReports.isOpen, isNull(postReports.reportedContent)));
+    },
+    async deleteClosedReports(postId) {
+      await connection
+        .delete(postReports)
+        .where(and(eq(postReports.postId, postId), not(postReports.isOpen)));
+    },
     async setBlock(blockerId, blockedId, isBlocked) {
       if (isBlocked) await connection.insert(blocks).values({ blockerId, blockedId }).onConflictDoNothing();
       else

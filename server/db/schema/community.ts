@@ -1,4 +1,4 @@
-import { POST_KINDS } from '@pawmanac/core/community/post';
+import { POST_KINDS, type PostContent } from '@pawmanac/core/community/post';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -8,6 +8,7 @@ import {
   date,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   primaryKey,
@@ -47,6 +48,7 @@ export const posts = pgTable(
     isAccepted: boolean().notNull().default(false),
     isSeenByAsker: boolean().notNull().default(false),
     createdAt: createInstantColumn().notNull(),
+    editedAt: createInstantColumn(),
     /** Set by the author. */
     deletedAt: createInstantColumn(),
     /** Set by an operator. */
@@ -106,6 +108,8 @@ export const postReports = pgTable(
     reason: text().notNull(),
     /** False once an operator has reviewed the post. Only open reports count towards hiding it. */
     isOpen: boolean().notNull().default(true),
+    /** The post as it was reported; null until its author edits it. */
+    reportedContent: jsonb().$type<PostContent>(),
     createdAt: createInstantColumn().notNull(),
   },
   (table) => [

@@ -133,6 +133,11 @@ const COMMUNITY_OPERATIONS: Operations = {
   },
   'POST /posts': { summary: 'Publish a post', status: 201, body: community.newPostSchema, reply: postSchema },
   'GET /posts/:id': { summary: 'Read a post', reply: postSchema },
+  'PATCH /posts/:id': {
+    summary: 'Edit the caller’s post',
+    body: community.postEditSchema,
+    reply: postSchema,
+  },
   'DELETE /posts/:id': { summary: 'Delete the caller’s post' },
   'POST /posts/:id/restore': { summary: 'Undo the deletion' },
   'PUT /posts/:id/like': { summary: 'Like a post' },

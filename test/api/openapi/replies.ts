@@ -68,6 +68,7 @@ export const postSchema = z
     mediaKeys: z.array(z.string()),
     hidden: z.boolean(),
     createdAt: instant,
+    editedAt: instant.nullable(),
     likeCount: z.int(),
     isLiked: z.boolean(),
     answerCount: z.int(),

@@ -21,6 +21,13 @@ export const COMMUNITY_ROUTES: Record<string, RouteCase> = {
   'GET /posts': { statuses: allowSignedIn(200), createRequest: () => ({ query: { kind: 'question' } }) },
   'POST /posts': { statuses: allowSignedIn(201), createRequest: () => ({ body: { text: 'A sunny nap' } }) },
   'GET /posts/:id': { statuses: allowSignedIn(200), createRequest: createQuestionRequest },
+  'PATCH /posts/:id': {
+    statuses: [401, 403, 403, 403, 200, 403],
+    createRequest: async (scenario) => ({
+      ...(await createQuestionRequest(scenario)),
+      body: { text: 'Edited' },
+    }),
+  },
   'DELETE /posts/:id': { statuses: AUTHOR_STATUSES, createRequest: createQuestionRequest },
   'POST /posts/:id/restore': {
     statuses: hideFromOthers(204),

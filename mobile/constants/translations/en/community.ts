@@ -7,6 +7,7 @@ export const community = {
     loadFailed: 'Couldn’t load this',
     unnamed: 'A pet owner',
     age: { now: 'Just now', minutes: '{{count}} min ago', hours: '{{count}} h ago' },
+    edited: 'Edited',
     like: 'Like',
     readMore: 'Read more',
     postPhoto: 'Post to community',
@@ -73,6 +74,7 @@ export const community = {
     },
     menu: {
       title: 'More options',
+      edit: { post: 'Edit post', question: 'Edit question', answer: 'Edit answer' },
       delete: { post: 'Delete post', question: 'Delete question', answer: 'Delete answer' },
       deleted: 'Deleted',
     },

@@ -9,6 +9,7 @@ export const community: typeof english = {
     loadFailed: '加载失败',
     unnamed: '宠友',
     age: { now: '刚刚', minutes: '{{count}} 分钟前', hours: '{{count}} 小时前' },
+    edited: '已编辑',
     like: '赞',
     readMore: '展开全文',
     postPhoto: '发布到社区',
@@ -71,6 +72,7 @@ export const community: typeof english = {
     },
     menu: {
       title: '更多操作',
+      edit: { post: '编辑动态', question: '编辑问题', answer: '编辑回答' },
       delete: { post: '删除动态', question: '删除问题', answer: '删除回答' },
       deleted: '已删除',
     },
