@@ -40,7 +40,7 @@ export const postListQuerySchema = z
     q: labelField.default(''),
     after: z
       .string()
-      .regex(/^\d{0,15}$/)
+      .regex(/^(\d{1,15}(_\d)?)?$/)
       .default(''),
   })
   .refine(({ kind, parentId }) => kind !== 'answer' || parentId !== undefined, {

@@ -2,10 +2,13 @@ import type { Post, PostPage } from '@pawmanac/core/community/post';
 import type { PostListQuery } from '@pawmanac/core/community/schemas';
 import { AppError } from '@pawmanac/core/errors';
 import type { Stores } from '../db/stores';
-import { listQueryTerms } from './searchTerms';
+import { listQueryTerms, listWordStartTerms } from './searchTerms';
 import type { PostCriteria } from './stores/feedStore';
 
 const PAGE_SIZE = 20;
+const RANK_SEPARATOR = '_';
+
+type RankCriteria = Omit<PostCriteria, 'afterSequence' | 'limit'>;
 
 /** An answer is visible only together with its question. */
 export async function findVisiblePost(
@@ -24,22 +27,35 @@ export async function getVisiblePost(stores: Stores, viewerId: string, id: strin
   return post;
 }
 
+/** Lists the posts of each of `ranks` in turn. A cursor is a sequence, followed by its rank unless that is 0. */
 async function readPage(
   stores: Stores,
   viewerId: string,
   after: string,
-  criteria: Omit<PostCriteria, 'limit'>,
+  ranks: readonly RankCriteria[],
 ): Promise<PostPage> {
-  const rows = await stores.community.listPosts(viewerId, {
-    ...criteria,
-    afterSequence: after ? Number(after) : undefined,
-    limit: PAGE_SIZE + 1,
-  });
-  const pageRows = rows.slice(0, PAGE_SIZE);
-  return {
-    items: pageRows.map(({ post }) => post),
-    next: rows.length > PAGE_SIZE ? String(pageRows.at(-1)?.sequence) : null,
-  };
+  const [afterSequence, firstRank = 0] = after.split(RANK_SEPARATOR).map(Number);
+  const rows: { post: Post; cursor: string }[] = [];
+  for (let rank = firstRank; rank < ranks.length && rows.length <= PAGE_SIZE; rank++) {
+    const rankRows = await stores.community.listPosts(viewerId, {
+      ...ranks[rank],
+      afterSequence: rank === firstRank ? afterSequence : undefined,
+      limit: PAGE_SIZE + 1 - rows.length,
+    });
+    const suffix = rank === 0 ? '' : `${RANK_SEPARATOR}${rank}`;
+    rows.push(...rankRows.map(({ post, sequence }) => ({ post, cursor: `${sequence}${suffix}` })));
+  }
+  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  return { items: rows.slice(0, PAGE_SIZE).map(({ post }) => post), next: lastRow?.cursor ?? null };
+}
+
+/** The questions in which every word of `query` starts a word come first. */
+export function listSearchRanks(query: string): RankCriteria[] {
+  const queryTerms = listQueryTerms(query);
+  const wordStartTerms = listWordStartTerms(query);
+  if (queryTerms.length === 0) return [];
+  if (wordStartTerms.length === 0) return [{ queryTerms }];
+  return [{ queryTerms: [...queryTerms, ...wordStartTerms] }, { queryTerms, excludedTerms: wordStartTerms }];
 }
 
 /** The accepted answer comes first, then the others from the oldest. */
@@ -50,7 +66,7 @@ async function readAnswerPage(
   after: string,
 ): Promise<PostPage> {
   const { acceptedAnswerId } = await getVisiblePost(stores, viewerId, questionId);
-  const page = await readPage(stores, viewerId, after, { parentId: questionId, isOldestFirst: true });
+  const page = await readPage(stores, viewerId, after, [{ parentId: questionId, isOldestFirst: true }]);
   const otherAnswers = page.items.filter(({ id }) => id !== acceptedAnswerId);
   const accepted = acceptedAnswerId && !after && (await findVisiblePost(stores, viewerId, acceptedAnswerId));
   return { ...page, items: accepted ? [accepted, ...otherAnswers] : otherAnswers };
@@ -62,12 +78,11 @@ export async function readPostPage(
   { kind, parentId, filter, q, after }: PostListQuery,
 ): Promise<PostPage> {
   if (parentId) return readAnswerPage(stores, viewerId, parentId, after);
-  const queryTerms = q ? listQueryTerms(q) : undefined;
-  if (queryTerms?.length === 0) return { items: [], next: null };
-  return readPage(stores, viewerId, after, {
-    kind: queryTerms ? 'question' : kind,
+  const criteria: RankCriteria = {
+    kind: q ? 'question' : kind,
     authorId: filter === 'mine' ? viewerId : undefined,
     isUnanswered: filter === 'unanswered',
-    queryTerms,
-  });
+  };
+  const ranks = q ? listSearchRanks(q).map((terms) => ({ ...criteria, ...terms })) : [criteria];
+  return readPage(stores, viewerId, after, ranks);
 }

@@ -7,6 +7,8 @@ const UNSPACED_RUN = /([\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{scx=Thai}]
 const UNSPACED_TERM_LENGTH = 2;
 /** In characters; keeps the terms of the longest text below PostgreSQL's 1 MB limit on a tsvector. */
 const WORD_TERM_LENGTH = 8;
+/** Precedes the term of a word's first characters. No other term can hold it. */
+const WORD_START_MARK = '^';
 
 function splitRuns(text: string): string[] {
   const words = normalizeText(text).match(WORD) ?? [];
@@ -30,8 +32,14 @@ function listRunQueryTerms(run: string): string[] {
   return terms.slice(0, Math.max(1, terms.length - getTermLength(run) + 1));
 }
 
+/** An unspaced run has none, because a word can start anywhere in it. */
+export function listWordStartTerms(text: string): string[] {
+  const words = splitRuns(text).filter((run) => !UNSPACED_RUN.test(run));
+  return listUnique(words.map((word) => WORD_START_MARK + [...word].slice(0, WORD_TERM_LENGTH).join('')));
+}
+
 export function listIndexTerms(text: string): string[] {
-  return listUnique(splitRuns(text).flatMap(listRunTerms));
+  return [...listUnique(splitRuns(text).flatMap(listRunTerms)), ...listWordStartTerms(text)];
 }
 
 /** A question matches if each of these terms is a prefix of one of its index terms. */

@@ -255,6 +255,31 @@ describe.each(BACKENDS)('community on %s', (backend) => {
       expect(ids).toEqual(isMatch ? [question.id] : []);
     });
 
+    test.each([
+      ['ear', 'Éar drops', 'Heart rate'],
+      ['ear drop', 'Which (ear) drops?', 'Heart rate dropped'],
+      ['ear 驱虫', '体内驱虫和ear', '驱虫 heartworm'],
+    ])('a search for %j ranks %j before the newer %j', async (query, ...texts) => {
+      for (const text of texts) await createQuestion(author, text);
+      const found = await author.listItems(`/posts?filter=mine&q=${encodeURIComponent(query)}`);
+      expect(found.map(({ text }) => text)).toEqual(texts);
+    });
+
+    test.each([5, 20, 22])(
+      '%i word-start matches and then inner ones are paged in order',
+      async (startCount) => {
+        const ids = [];
+        for (let index = 0; index < 25; index++)
+          ids.push((await createQuestion(author, index < startCount ? 'Worms?' : 'Deworming?')).id);
+        const { body: firstPage } = await author.request('GET', '/posts?filter=mine&q=worm');
+        const laterIds = await listIds(author, `filter=mine&q=worm&after=${firstPage.next}`);
+        expect([...firstPage.items.map(({ id }) => id), ...laterIds]).toEqual([
+          ...ids.slice(0, startCount).reverse(),
+          ...ids.slice(startCount).reverse(),
+        ]);
+      },
+    );
+
     test('a question of the maximum length without spaces is searchable', async () => {
       // Each Hangul syllable is normalized to as many as three 3-byte letters, which gives the largest index.
       const syllables = Array.from({ length: LIMITS.textLength }, (_, index) =>

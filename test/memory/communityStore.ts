@@ -1,6 +1,10 @@
 import type { CommunityStore } from '@pawmanac/server/community/store';
 import type { Tables } from './tables';
 
+function matchesTerms({ indexTerms }, prefixes: readonly string[]) {
+  return prefixes.every((prefix) => indexTerms.some((term) => term.startsWith(prefix)));
+}
+
 export function createCommunityStore(tables: Tables): CommunityStore {
   let lastSequence = 0;
   const hasPair = (name: string, leftId: string, rightId: string) =>
@@ -61,12 +65,14 @@ export function createCommunityStore(tables: Tables): CommunityStore {
   return {
     async listPosts(
       viewerId,
-      { isUnanswered, queryTerms = [], afterSequence, isOldestFirst, limit, ...fields },
+      { isUnanswered, queryTerms = [], excludedTerms, afterSequence, isOldestFirst, limit, ...fields },
     ) {
       const direction = isOldestFirst ? 1 : -1;
       return listVisibleRows(viewerId)
         .filter((row) => Object.entries(fields).every(([name, value]) => !value || row[name] === value))
-        .filter((row) => queryTerms.every((prefix) => row.indexTerms.some((term) => term.startsWith(prefix))))
+        .filter(
+          (row) => matchesTerms(row, queryTerms) && !(excludedTerms && matchesTerms(row, excludedTerms)),
+        )
         .filter((row) => !afterSequence || (row.sequence - afterSequence) * direction > 0)
         .map((row) => ({ sequence: row.sequence, post: toPost(row, viewerId) }))
         .filter(({ post }) => !isUnanswered || post.answerCount === 0)

@@ -59,6 +59,14 @@ describe.each(readdirSync(FIXTURE_DIRECTORY))('the data of version %s', (version
     );
   });
 
+  test('a stored question that starts with a searched word ranks first', async () => {
+    await owner.createResource('/posts', { kind: 'question', text: 'Somehow' });
+    expect((await owner.listItems('/posts?q=how')).map(({ text }) => text)).toEqual([
+      expect.stringMatching(/^How/),
+      'Somehow',
+    ]);
+  });
+
   test('the current schemas accept every row and drop no field', () => {
     const context = { today: '2999-01-01', now: Number.MAX_SAFE_INTEGER };
 

@@ -36,8 +36,10 @@ export interface PostCriteria {
   parentId?: string;
   authorId?: string;
   isUnanswered?: boolean;
-  /** The output of `listQueryTerms`, which holds only letters, marks and digits. */
+  /** Made by `searchTerms.ts`, so they hold no quote or backslash. */
   queryTerms?: readonly string[];
+  /** Leaves out the matches of `queryTerms` that match all of these too. */
+  excludedTerms?: readonly string[];
   afterSequence?: number;
   isOldestFirst?: boolean;
   limit: number;
@@ -93,8 +95,13 @@ function buildNewAnswerCondition(viewerId: string): SQL | undefined {
   );
 }
 
-function buildSearchCondition(queryTerms: readonly string[]): SQL {
-  const prefixQuery = queryTerms.map((term) => `'${term}':*`).join(' & ');
+function buildPrefixQuery(terms: readonly string[]): string {
+  return terms.map((term) => `'${term}':*`).join(' & ');
+}
+
+function buildSearchCondition(queryTerms: readonly string[], excludedTerms?: readonly string[]): SQL {
+  const exclusion = excludedTerms ? ` & !(${buildPrefixQuery(excludedTerms)})` : '';
+  const prefixQuery = buildPrefixQuery(queryTerms) + exclusion;
   const matches = subquery
     .select({ sequence: questionTerms.postSequence })
     .from(questionTerms)
@@ -107,7 +114,18 @@ export function createFeedStore(connection: Connection): FeedStore {
   return {
     async listPosts(
       viewerId,
-      { id, kind, parentId, authorId, isUnanswered, queryTerms, afterSequence, isOldestFirst, limit },
+      {
+        id,
+        kind,
+        parentId,
+        authorId,
+        isUnanswered,
+        queryTerms,
+        excludedTerms,
+        afterSequence,
+        isOldestFirst,
+        limit,
+      },
     ) {
       const isAnswer = buildAnswerCondition(viewerId);
       const selectAnswerIds = (condition: SQL | undefined) =>
@@ -151,7 +169,7 @@ export function createFeedStore(connection: Connection): FeedStore {
             parentId ? eq(posts.parentId, parentId) : undefined,
             authorId ? eq(posts.authorId, authorId) : undefined,
             isUnanswered ? notExists(selectAnswerIds(isAnswer)) : undefined,
-            queryTerms ? buildSearchCondition(queryTerms) : undefined,
+            queryTerms ? buildSearchCondition(queryTerms, excludedTerms) : undefined,
             afterSequence ? isPast(posts.sequence, afterSequence) : undefined,
           ),
         )
