@@ -29,7 +29,7 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
   );
   context.logger.info({ userId }, 'account deleted');
   try {
-    await deleteUploads(userId);
+    await deleteUploads(context, { userId });
     await deleteDueMedia(context);
   } catch {
     context.logger.warn({ userId }, 'deleting files failed; the next cleanup retries');

@@ -1,5 +1,6 @@
 import { and, asc, eq, exists, lte, ne, not, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { createUploadStore, type UploadStore } from '../archive/uploadStore';
 import { matchesAny, type Connection } from '../db/connection';
 import { oneTimeCodes, rateLimits, tokens, users } from '../db/schema/auth';
 import { deletedAccountTokens, mediaDeletions } from '../db/schema/cleanup';
@@ -15,7 +16,7 @@ interface MediaFilter {
 }
 
 /** Permanent deletion, on the user's request or after a retention period. */
-export interface AccountStore {
+export interface AccountStore extends UploadStore {
   /** Tokens, memberships, invites and community content follow by cascade. */
   deleteUser(userId: string): Promise<void>;
   isDeletedAccountToken(tokenHash: string): Promise<boolean>;
@@ -42,6 +43,7 @@ export function createAccountStore(connection: Connection): AccountStore {
   }
 
   return {
+    ...createUploadStore(connection),
     async deleteUser(userId) {
       await connection
         .insert(deletedAccountTokens)

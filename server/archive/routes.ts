@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { rm } from 'node:fs/promises';
 import { ARCHIVE_LIMITS } from '@pawmanac/core/archive/limits';
 import type { ArchivePreview, ImportProgress } from '@pawmanac/core/archive/protocol';
 import { importRequestSchema } from '@pawmanac/core/archive/schemas';
@@ -12,7 +10,9 @@ import { exportArchive } from './exportArchive';
 import { importArchive } from './importArchive';
 import { parseArchive } from './parseArchive';
 import { previewArchive } from './previewArchive';
-import { assertUploadHeaders, getUploadPath, hasUpload, receiveUpload } from './uploads';
+import { runInTemporaryDirectory } from './temporaryDirectory';
+import { openParts, renewUpload, storeParts } from './uploadParts';
+import { createUpload, deleteUpload, parseUploadHeaders } from './uploads';
 import { verifyArchive } from './verifyArchive';
 import { readZip } from './zipReader';
 
@@ -37,38 +37,39 @@ export function createArchiveRouter(context: ServerContext): Router {
     })
     .post('/archive/uploads', async (request, response) => {
       const { user } = response.locals;
-      assertUploadHeaders(request);
+      const byteCount = parseUploadHeaders(request);
       await enforceTransferLimit('archive uploads', user.id);
-      const uploadId = randomUUID();
-      const uploadPath = getUploadPath(user.id, uploadId);
+      const upload = await createUpload(context, user.id, byteCount);
       try {
-        await receiveUpload(user.id, uploadId, request);
-        const preview = await readZip(uploadPath, async (files): Promise<ArchivePreview> => {
-          const archive = await parseArchive(files);
-          await verifyArchive(archive);
-          return { uploadId, ...(await previewArchive(context.database.stores, user.id, archive)) };
+        const summary = await runInTemporaryDirectory(async (directory) => {
+          await storeParts(context, upload, directory, request);
+          return readZip(openParts(context, upload, directory), async (files) => {
+            const archive = await parseArchive(files);
+            await verifyArchive(archive);
+            return previewArchive(context.database.stores, user.id, archive);
+          });
         });
-        response.status(201).json(preview);
+        response.status(201).json({ uploadId: upload.id, ...summary } satisfies ArchivePreview);
       } catch (error) {
-        await rm(uploadPath, { force: true });
+        await deleteUpload(context, upload);
         throw error;
       }
     })
     .post('/archive/imports', async (request, response) => {
       const { user } = response.locals;
       const { uploadId, petIds } = parseInput(importRequestSchema, request.body);
-      if (!(await hasUpload(user.id, uploadId)))
-        throw new AppError('not_found', 'uploadId: unknown or expired');
+      const upload = await renewUpload(context, user.id, uploadId);
       await enforceTransferLimit('archive imports', user.id);
-      const uploadPath = getUploadPath(user.id, uploadId);
-      const result = await readZip(uploadPath, async (files) =>
-        importArchive(context, user, await parseArchive(files), {
-          petIds,
-          onProgress: (progress) => sendProgress(response, { progress }),
-        }),
+      const result = await runInTemporaryDirectory((directory) =>
+        readZip(openParts(context, upload, directory), async (files) =>
+          importArchive(context, user, await parseArchive(files), {
+            petIds,
+            onProgress: (progress) => sendProgress(response, { progress }),
+          }),
+        ),
       );
-      // If the client has disconnected, the file stays so that it can retry and learn the outcome.
-      if (!response.destroyed) await rm(uploadPath, { force: true });
+      // If the client has disconnected, the upload stays so that it can retry and learn the outcome.
+      if (!response.destroyed) await deleteUpload(context, upload);
       sendProgress(response, { progress: 1, result });
       response.end();
     });

@@ -1,4 +1,4 @@
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { crc32 } from 'node:zlib';
 import { ARCHIVE_LIMITS } from '@pawmanac/core/archive/limits';
@@ -13,7 +13,34 @@ export interface ZippedFile {
   readChunks(): AsyncGenerator<Buffer>;
 }
 
-const openZip = promisify<string, Options, ZipFile>(yauzl.open);
+export interface ZipSource {
+  byteCount: number;
+  /** `end` is exclusive. A damaged file can ask for bytes past `byteCount`, which are left out. */
+  readRange(start: number, end: number): AsyncIterable<Buffer>;
+}
+
+/** Carries a failure of the source through yauzl, so that it is not taken for a damaged file. */
+class SourceError extends Error {}
+
+async function* readSourceRange(source: ZipSource, start: number, end: number): AsyncGenerator<Buffer> {
+  try {
+    yield* source.readRange(start, end);
+  } catch (cause) {
+    throw new SourceError(`reading bytes ${start} to ${end} failed`, { cause });
+  }
+}
+
+class SourceReader extends yauzl.RandomAccessReader {
+  constructor(private readonly source: ZipSource) {
+    super();
+  }
+
+  override _readStreamForRange(start: number, end: number): Readable {
+    return Readable.from(readSourceRange(this.source, start, end), { objectMode: false });
+  }
+}
+
+const openZip = promisify<SourceReader, number, Options, ZipFile>(yauzl.fromRandomAccessReader);
 
 export function createDamageError(reason: string): AppError {
   return new AppError(
@@ -22,9 +49,9 @@ export function createDamageError(reason: string): AppError {
   );
 }
 
-/** A failed system call is the server's fault; any other failure comes from the file's content. */
 function rethrowZipError(error: unknown): never {
-  throw error instanceof Error && !('syscall' in error) ? createDamageError(error.message) : error;
+  if (error instanceof SourceError) throw error.cause;
+  throw error instanceof Error ? createDamageError(error.message) : error;
 }
 
 function listEntries(zip: ZipFile): Promise<Entry[]> {
@@ -54,12 +81,13 @@ async function* readChunks(zip: ZipFile, entry: Entry): AsyncGenerator<Buffer> {
   if (checksum !== entry.crc32) throw createDamageError(`checksum mismatch in ${entry.fileName}`);
 }
 
-/** Opens the ZIP file at `zipPath` for the duration of `run`. */
+/** Opens the ZIP file for the duration of `run`. */
 export async function readZip<Result>(
-  zipPath: string,
+  source: ZipSource,
   run: (files: ZippedFile[]) => Promise<Result>,
 ): Promise<Result> {
-  const zip = await openZip(zipPath, { lazyEntries: true, autoClose: false }).catch(rethrowZipError);
+  const options = { lazyEntries: true, autoClose: false };
+  const zip = await openZip(new SourceReader(source), source.byteCount, options).catch(rethrowZipError);
   try {
     if (zip.entryCount > ARCHIVE_LIMITS.fileCount)
       throw new AppError('too_large', `archive: limited to ${ARCHIVE_LIMITS.fileCount} files`);

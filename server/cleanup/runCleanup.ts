@@ -1,5 +1,6 @@
+import { ARCHIVE_LIMITS } from '@pawmanac/core/archive/limits';
 import { LIMITS } from '@pawmanac/core/limits';
-import { deleteExpiredUploads } from '../archive/uploads';
+import { deleteUploads } from '../archive/uploads';
 import type { ServerContext } from '../context';
 import { deleteDueMedia } from './deleteDueMedia';
 import { purgeRows, purgeSpace } from './purge';
@@ -42,5 +43,5 @@ export async function runCleanup(context: ServerContext): Promise<void> {
   await deleteDueMedia(context);
 
   await account.deleteExpiredCredentials(new Date(now), new Date(now - LIMITS.tokenIdleLifetimeMs));
-  await deleteExpiredUploads();
+  await deleteUploads(context, { usedBefore: new Date(now - ARCHIVE_LIMITS.uploadLifetimeMs) });
 }

@@ -1,11 +1,16 @@
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
+import { createReadStream, readFileSync } from 'node:fs';
 import { request as startRequest } from 'node:http';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { ARCHIVE_LIMITS } from '@pawmanac/core/archive/limits';
+import { MINUTE_MS } from '@pawmanac/core/limits';
+import { deleteAccount } from '@pawmanac/server/account/deleteAccount';
+import { PART_BYTES } from '@pawmanac/server/archive/uploadParts';
 import { readZip } from '@pawmanac/server/archive/zipReader';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { runCleanup } from '@pawmanac/server/cleanup/runCleanup';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { ZipFile } from 'yazl';
 import { createAccount } from '../support/account';
 import { importArchive, pullAllRows, uploadArchive } from '../support/archive';
@@ -16,8 +21,12 @@ const FIXTURE_PATH = path.join(import.meta.dirname, '../fixtures/archive-v1.zip'
 const RECORD_PAGE = 'entries/record-0001.json';
 
 const archiveBytes = readFileSync(FIXTURE_PATH);
+const archiveSource = {
+  byteCount: archiveBytes.length,
+  readRange: (start, end) => createReadStream(FIXTURE_PATH, { start, end: end - 1 }),
+};
 const contentByPath = Object.fromEntries(
-  await readZip(FIXTURE_PATH, (files) =>
+  await readZip(archiveSource, (files) =>
     Promise.all(files.map(async (file) => [file.path, await buffer(file.readChunks())])),
   ),
 );
@@ -45,6 +54,16 @@ function flipPhotoByte() {
 describe.each(BACKENDS)('archive format on %s', (backend) => {
   const server = registerSuiteServer(backend);
   let account;
+
+  const startUpload = (byteCount: number) =>
+    startRequest(`${server.url}/archive/uploads`, {
+      method: 'POST',
+      headers: {
+        Authorization: `Bearer ${account.token}`,
+        'Content-Type': 'application/zip',
+        'Content-Length': byteCount,
+      },
+    });
 
   beforeEach(async () => void (account = await createAccount(server)));
 
@@ -97,14 +116,7 @@ describe.each(BACKENDS)('archive format on %s', (backend) => {
   );
 
   test('a file past the size limit is refused before its body is sent', async () => {
-    const request = startRequest(`${server.url}/archive/uploads`, {
-      method: 'POST',
-      headers: {
-        Authorization: `Bearer ${account.token}`,
-        'Content-Type': 'application/zip',
-        'Content-Length': ARCHIVE_LIMITS.totalBytes + 1,
-      },
-    });
+    const request = startUpload(ARCHIVE_LIMITS.totalBytes + 1);
     request.flushHeaders();
     const [response] = await once(request, 'response');
     request.destroy();
@@ -124,5 +136,65 @@ describe.each(BACKENDS)('archive format on %s', (backend) => {
     const { uploadId } = (await uploadArchive(server, account, archiveBytes)).body;
     const other = await createAccount(server);
     expect((await other.request('POST', '/archive/imports', { uploadId })).status).toBe(404);
+  });
+
+  test('a photo that spans two parts of the upload arrives whole', async () => {
+    const photo = contentByPath[photoPath];
+    const zip = new ZipFile();
+    const files = { padding: Buffer.alloc(PART_BYTES - photo.length), [photoPath]: photo, ...contentByPath };
+    for (const [filePath, content] of Object.entries(files))
+      zip.addBuffer(content, filePath, { compress: false });
+    zip.end();
+    await importArchive(server, account, await buffer(zip.outputStream));
+    const { photoKey } = (await account.listItems('/pets')).find(({ name }) => name === 'Miso');
+    expect((await account.request('GET', `/media/${photoKey}`)).bytes).toEqual(photo);
+  });
+
+  describe("an upload's blobs", () => {
+    const uploadFixture = async () => (await uploadArchive(server, account, archiveBytes)).body.uploadId;
+    const startImport = (uploadId: string) => account.request('POST', '/archive/imports', { uploadId });
+    const getFirstBlobId = () => vi.mocked(server.context.blobs.putBlob).mock.calls[0][0];
+
+    beforeEach(() => {
+      vi.spyOn(server.context.blobs, 'putBlob');
+      vi.spyOn(server.context.blobs, 'deleteBlob');
+    });
+    afterEach(() => void vi.restoreAllMocks());
+
+    async function runCleanupAfter(durationMs: number) {
+      server.advanceClock(durationMs);
+      await runCleanup(server.context);
+    }
+
+    test.each([
+      ['its import', startImport],
+      ['the next upload', uploadFixture],
+      ["the account's deletion", () => deleteAccount(server.context, account.user.id)],
+      ['its expiry', () => runCleanupAfter(ARCHIVE_LIMITS.uploadLifetimeMs + MINUTE_MS)],
+    ])('are deleted by %s', async (_description, runAction) => {
+      await runAction(await uploadFixture());
+      expect(server.context.blobs.deleteBlob).toHaveBeenCalledWith(getFirstBlobId());
+    });
+
+    test('are deleted if the client disconnects', async () => {
+      const request = startUpload(2 * PART_BYTES).on('error', () => undefined);
+      request.write(randomBytes(PART_BYTES));
+      const blobId = await vi.waitFor(getFirstBlobId, MINUTE_MS);
+      request.destroy();
+      await vi.waitFor(() => expect(server.context.blobs.deleteBlob).toHaveBeenCalledWith(blobId), MINUTE_MS);
+    });
+
+    test('outlast a clean-up within their lifetime', async () => {
+      const uploadId = await uploadFixture();
+      await runCleanupAfter(ARCHIVE_LIMITS.uploadLifetimeMs / 2);
+      expect((await startImport(uploadId)).status).toBe(200);
+    });
+
+    test('are not reported as damaged while the blob store is unreachable', async () => {
+      const uploadId = await uploadFixture();
+      const failure = Object.assign(new Error('connection refused'), { code: 'ECONNREFUSED' });
+      vi.spyOn(server.context.blobs, 'readBlob').mockRejectedValue(failure);
+      expect((await startImport(uploadId)).status).toBe(503);
+    });
   });
 });

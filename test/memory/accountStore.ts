@@ -18,6 +18,18 @@ export function createAccountStore(tables: Tables): AccountStore {
       .some((post) => tables.getTable('users').has(post.authorId) && post.mediaKeys.includes(key));
 
   return {
+    insertUpload: async (upload) => void tables.insertRow('archiveUploads', upload.id, upload),
+    renewUpload: async (userId, id, usedAt) =>
+      tables.getTable('archiveUploads').get(id)?.userId === userId
+        ? tables.updateRow('archiveUploads', id, { usedAt })
+        : undefined,
+    listUploads: async (filter) =>
+      tables
+        .listRows('archiveUploads')
+        .filter(({ userId, usedAt }) =>
+          'userId' in filter ? userId === filter.userId : usedAt < filter.usedBefore,
+        ),
+    deleteUpload: async (id) => void tables.getTable('archiveUploads').delete(id),
     async deleteUser(userId) {
       tables.getTable('users').delete(userId);
       for (const { tokenHash } of deleteRows('tokens', (token) => token.userId === userId))
