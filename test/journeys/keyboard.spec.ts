@@ -3,28 +3,23 @@ import { createEmail } from '../support/account';
 import { getButton, getSheet, getVisibleText } from './support/actions';
 import { createReminder, MIDDAY_TIME_ZONE } from './support/care';
 import { expect, test } from './support/fixtures';
+import { focusWithKeyboard } from './support/keyboard';
 
 const MAX_TAB_COUNT = 60;
 
 test.use({ timezoneId: MIDDAY_TIME_ZONE });
 
-/** Presses Tab until `target` has the focus. */
-async function focusWithTab(target: Locator) {
-  await target.waitFor();
-  for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount++) {
-    if (await target.evaluate((element) => element === document.activeElement)) return;
-    await target.page().keyboard.press('Tab');
-  }
-  throw new Error(`${target} did not receive the focus within ${MAX_TAB_COUNT} Tab presses`);
+function getRadio(page: Page, name: string) {
+  return page.getByRole('radio', { name, exact: true });
 }
 
 async function activateControl(target: Locator, key = 'Enter') {
-  await focusWithTab(target);
+  await focusWithKeyboard(target);
   await target.page().keyboard.press(key);
 }
 
 async function typeInField(page: Page, label: string, text: string) {
-  await focusWithTab(page.getByRole('textbox', { name: label, exact: true }));
+  await focusWithKeyboard(page.getByRole('textbox', { name: label, exact: true }));
   await page.keyboard.type(text);
 }
 
@@ -68,6 +63,49 @@ for (const key of ['Space', 'Enter']) {
     }
   });
 }
+
+for (const [key, expectedName] of Object.entries({ ArrowRight: 'Dog', ArrowUp: 'Other' })) {
+  test(`${key} on the first radio checks ${expectedName}`, async ({ account, openApp }) => {
+    const page = await openApp(account, 'kitchen/calculator');
+    await focusWithKeyboard(getRadio(page, 'Cat'));
+
+    await page.keyboard.press(key);
+
+    await expect(getRadio(page, expectedName)).toBeFocused();
+    await expect(getRadio(page, expectedName)).toBeChecked();
+  });
+}
+
+test('only the checked radio of a group is in the tab order', async ({ account, openApp }) => {
+  const page = await openApp(account, 'kitchen/calculator');
+  await activateControl(getRadio(page, 'Dog'));
+
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('textbox').first()).toBeFocused();
+  await page.keyboard.press('Shift+Tab');
+  await expect(getRadio(page, 'Dog')).toBeFocused();
+});
+
+test('an arrow key focuses the next tab without opening it', async ({ account, openApp }) => {
+  const page = await openApp(account);
+  await focusWithKeyboard(page.getByRole('tab', { name: 'Home' }));
+
+  await page.keyboard.press('ArrowRight');
+
+  await expect(page.getByRole('tab', { name: 'Expenses', selected: false })).toBeFocused();
+});
+
+test('an arrow key leaves a picker open', async ({ account, openApp }) => {
+  const page = await openApp(account, 'profile');
+  await activateControl(getButton(page, /^Currency/));
+  const options = getSheet(page).getByRole('radio');
+  await focusWithKeyboard(options.first());
+
+  await page.keyboard.press('ArrowDown');
+
+  await expect(options.nth(1)).toBeFocused();
+  await expect(options.first()).toBeChecked();
+});
 
 // The expense sheet focuses its first field on mount; the record sheet does not.
 for (const label of ['Record', 'Expense']) {

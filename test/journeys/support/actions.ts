@@ -44,9 +44,10 @@ export function openTab(page: Page, name: string) {
 
 /** Taps the sheet's Save button and waits for that sheet to close. */
 export async function saveSheet(page: Page, label = 'Save') {
-  const button = await getButton(getSheet(page), label).elementHandle();
+  const button = getButton(getSheet(page), label);
+  const element = await button.elementHandle();
   await button.click();
-  await button.waitForElementState('hidden');
+  await element.waitForElementState('hidden');
 }
 
 export async function chooseFiles(
@@ -61,8 +62,8 @@ export async function chooseFiles(
   await chooser.setFiles(files);
 }
 
-export function waitUntilSynced(page: Page) {
-  return expect(page.getByLabel('All saved', { exact: true }).first()).toBeAttached();
+export function waitUntilSynced(page: Page, label = 'All saved') {
+  return expect(page.getByLabel(label, { exact: true }).first()).toBeAttached();
 }
 
 /** Makes the API unreachable while the app's own files still load. */
@@ -87,7 +88,9 @@ export function listTextsByPosition(locator: Locator) {
 }
 
 export async function listAxeViolations(page: Page) {
+  // Legacy mode skips cross-origin frames, of which the app has none, and opens no second page.
   const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .analyze();
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));

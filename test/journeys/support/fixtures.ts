@@ -8,10 +8,16 @@ import {
 } from '@playwright/test';
 import { createAccount, type TestAccount } from '../../support/account';
 import { startTestServer, type TestServer } from '../../support/server';
+import { replacePointerActions } from './keyboard';
 
 export { expect };
 
 const WEB_DIRECTORY = path.join(import.meta.dirname, '../../../dev/dist/web');
+
+export interface JourneyOptions {
+  /** Replaces clicks with key presses. */
+  isKeyboardOnly: boolean;
+}
 
 interface Fixtures {
   /** A new free account without pets. */
@@ -20,8 +26,21 @@ interface Fixtures {
   openApp: (account?: TestAccount, screenPath?: string, options?: BrowserContextOptions) => Promise<Page>;
 }
 
+/** The browser storage of a device that is signed in as `account`, or signed out without one. */
+export function buildStorageState(server: TestServer, account?: TestAccount) {
+  const localStorage = account
+    ? [{ name: 'pawmanac.credentials', value: JSON.stringify({ token: account.token, user: account.user }) }]
+    : [];
+  return { cookies: [], origins: [{ origin: server.url, localStorage }] };
+}
+
 /** Every journey also fails on an uncaught error or a request to a third party. */
-export const test = base.extend<Fixtures, { server: TestServer }>({
+export const test = base.extend<Fixtures, JourneyOptions & { server: TestServer }>({
+  isKeyboardOnly: [false, { option: true, scope: 'worker' }],
+  async browser({ browser, isKeyboardOnly }, provide) {
+    if (isKeyboardOnly) await replacePointerActions(browser);
+    await provide(browser);
+  },
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, provide) => {
@@ -36,16 +55,8 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
     const contexts: BrowserContext[] = [];
     const problems: string[] = [];
     await provide(async (account, screenPath = '', options = {}) => {
-      const localStorage = account
-        ? [
-            {
-              name: 'pawmanac.credentials',
-              value: JSON.stringify({ token: account.token, user: account.user }),
-            },
-          ]
-        : [];
       const context = await browser.newContext({
-        storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
+        storageState: buildStorageState(server, account),
         ...options,
       });
       contexts.push(context);

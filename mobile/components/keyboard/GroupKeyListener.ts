@@ -1,0 +1,7 @@
+import { useEffect } from 'react';
+import { listenForGroupKeys } from '@/services/groupKeys/listenForGroupKeys';
+
+export function GroupKeyListener(): null {
+  useEffect(() => listenForGroupKeys(), []);
+  return null;
+}
