@@ -17,6 +17,8 @@ void i18n.use(initReactI18next).init({
   fallbackLng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
+  // Without an explicit separator, i18next tests each key with a regular expression.
+  keySeparator: '.',
   // React renders strings as text.
   interpolation: { escapeValue: false },
 });
@@ -27,13 +29,22 @@ export function getLanguage(): Language {
   return chooseLanguage([i18n.language]);
 }
 
+/** The current language's breed names, by English name. Empty in English. */
+export function getBreedNames(): Record<string, string> {
+  return i18n.getResourceBundle(i18n.language, 'breeds') ?? {};
+}
+
 export function resolveLanguage(setting: Language | null | undefined): Language {
   return setting ?? chooseLanguage(getLocales().map(({ languageCode }) => languageCode));
 }
 
 async function loadChinese(): Promise<void> {
   if (i18n.hasResourceBundle('zh', 'translation')) return;
-  const { zh } = await import('@/constants/translations/zh');
+  const [{ zh }, { breedNames }] = await Promise.all([
+    import('@/constants/translations/zh'),
+    import('@/constants/translations/zh/breedNames'),
+  ]);
+  i18n.addResourceBundle('zh', 'breeds', breedNames);
   i18n.addResourceBundle('zh', 'translation', zh);
 }
 

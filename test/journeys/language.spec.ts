@@ -1,5 +1,5 @@
 import { createEmail } from '../support/account';
-import { chooseOption, getButton, getVisibleText, openTab } from './support/actions';
+import { chooseOption, fillField, getButton, getVisibleText, openTab, saveSheet } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('a Chinese device gets the app and the sign-in mail in Chinese', async ({ server, openApp }) => {
@@ -31,4 +31,24 @@ test('the language set in Profile reaches open tabs and dates, and survives a re
 
   await page.reload();
   await expect(getVisibleText(page, '2024年3月5日')).toBeVisible();
+});
+
+test('a breed chosen in Chinese is stored under its English name', async ({ account, openApp }) => {
+  const pet = await account.createPet();
+  const page = await openApp(account, `pets/${pet.id}`, { locale: 'zh-CN' });
+  await getButton(page, '编辑宠物').click();
+  await fillField(page, '品种', '英短');
+  await getButton(page, '英国短毛猫').click();
+  await saveSheet(page, '保存');
+
+  await expect.poll(() => account.listItems('/pets')).toMatchObject([{ breed: 'British Shorthair' }]);
+});
+
+test('a stored breed has its Chinese name and its weight reference', async ({ account, openApp }) => {
+  const pet = await account.createPet({ breed: 'British Shorthair' });
+  await account.createResource('/measurements', { petId: pet.id, date: '2024-03-05', weightKg: 5 });
+  const page = await openApp(account, `pets/${pet.id}/weight`, { locale: 'zh-CN' });
+
+  // The header and the reference card each name the breed.
+  await expect(getVisibleText(page, '英国短毛猫')).toHaveCount(2);
 });

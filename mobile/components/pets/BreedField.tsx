@@ -1,9 +1,9 @@
 import { listUnique } from '@pawmanac/core/collections';
-import { normalizeText, searchItems } from '@pawmanac/core/text/search';
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCatalog } from '@/hooks/useCatalog';
+import { formatBreed, parseBreed, searchBreeds } from '@/lib/pets/breeds';
 import type { PetFormValues } from '@/lib/pets/petForm';
 import { TextField } from '../sheets/TextField';
 import { Chip, ChipGroup } from '../ui/Chip';
@@ -24,10 +24,12 @@ export function BreedField({
   const breeds = listUnique(
     references.filter((reference) => reference.species === species).map(({ breed }) => breed),
   );
-  const isSettled = typedBreed.trim() === '' || breeds.includes(typedBreed);
+  const isSettled = typedBreed.trim() === '' || breeds.includes(parseBreed(typedBreed));
   const suggestions = isSettled
     ? []
-    : searchItems(breeds, typedBreed, normalizeText).slice(0, MAX_SUGGESTIONS);
+    : searchBreeds(breeds, typedBreed, (breed) => breed)
+        .slice(0, MAX_SUGGESTIONS)
+        .map(formatBreed);
   return (
     <Column gap={0}>
       <TextField control={control} name="breed" label={t('pets.fields.breed')} autoCorrect={false} />

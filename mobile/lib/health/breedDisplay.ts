@@ -5,6 +5,7 @@ import type { Species } from '@pawmanac/core/pets/options';
 import { convertWeight, type WeightUnit } from '@pawmanac/core/units/convert';
 import { formatQuantity, joinDetails } from '../format';
 import { i18n } from '../i18n';
+import { formatBreed } from '../pets/breeds';
 import { formatRange } from './display';
 
 export interface BreedSummary {
@@ -32,7 +33,9 @@ export function formatReferenceWeight(
 
 function describeSubgroup(reference: WeightReference, unit: WeightUnit): string {
   const sex = reference.sex === 'any' ? '' : i18n.t(`pets.sexes.${reference.sex}`);
-  return [reference.variety, sex, formatReferenceWeight(reference, unit)].filter(Boolean).join(' ');
+  return [formatBreed(reference.variety), sex, formatReferenceWeight(reference, unit)]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export function listBreedSummaries(references: readonly WeightReference[], unit: WeightUnit): BreedSummary[] {

@@ -1,6 +1,7 @@
 import type { Entity } from '@pawmanac/core/entities/entity';
 import { formatCalendarDate } from '../format';
 import { i18n } from '../i18n';
+import { formatBreed } from '../pets/breeds';
 
 /** `value` is empty when the fact is unknown. */
 export interface Fact {
@@ -24,7 +25,7 @@ export function getIdentityFacts(pet: Entity<'pet'>): Record<IdentityFactName, F
   });
   return {
     species: createFact('species', i18n.t(`pets.species.${pet.species}`)),
-    breed: createFact('breed', pet.breed),
+    breed: createFact('breed', formatBreed(pet.breed)),
     sex: createFact('sex', pet.sex === 'unknown' ? '' : i18n.t(`pets.sexes.${pet.sex}`)),
     birthDate: createFact('birthDate', formatBirthDate(pet)),
     neutered: createFact('neutered', i18n.t(pet.neutered ? 'petCards.identity.yes' : 'petCards.identity.no')),

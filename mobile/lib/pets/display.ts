@@ -4,6 +4,7 @@ import type { Species } from '@pawmanac/core/pets/options';
 import { joinDetails } from '../format';
 import { i18n } from '../i18n';
 import type { SubjectIconName } from '../icons';
+import { formatBreed } from './breeds';
 
 export const SPECIES_ICONS: Record<Species, SubjectIconName> = { cat: 'cat', dog: 'dog', other: 'paw' };
 
@@ -22,7 +23,7 @@ export function formatPetAge(pet: Entity<'pet'>, today: string): string | undefi
 
 export function describePet({ breed, species, sex }: Entity<'pet'>): string {
   return joinDetails([
-    breed || i18n.t(`pets.species.${species}`),
+    formatBreed(breed) || i18n.t(`pets.species.${species}`),
     sex !== 'unknown' && i18n.t(`pets.sexes.${sex}`),
   ]);
 }

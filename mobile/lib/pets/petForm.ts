@@ -2,6 +2,7 @@ import type { Entity } from '@pawmanac/core/entities/entity';
 import type { EntityData } from '@pawmanac/core/entities/schemas';
 import type { Attachment } from '@pawmanac/core/media/keys';
 import { formatNumberField, parseNumberField } from '../forms/numberField';
+import { formatBreed, parseBreed } from './breeds';
 
 type TextFieldName = 'birthDate' | 'neuterDate' | 'deathDate' | 'chipNo' | 'dailyFeedG';
 
@@ -12,7 +13,7 @@ export function createPetFormValues(pet: Entity<'pet'> | undefined): PetFormValu
   return {
     name: pet?.name ?? '',
     species: pet?.species ?? 'cat',
-    breed: pet?.breed ?? '',
+    breed: formatBreed(pet?.breed ?? ''),
     sex: pet?.sex ?? 'unknown',
     birthDate: pet?.birthDate ?? '',
     isBirthDateEstimated: pet?.isBirthDateEstimated ?? false,
@@ -31,6 +32,7 @@ export function createPetFormValues(pet: Entity<'pet'> | undefined): PetFormValu
 export function toPetInput({ photos, ...values }: PetFormValues): EntityData<'pet'> {
   return {
     ...values,
+    breed: parseBreed(values.breed),
     birthDate: values.birthDate || null,
     neuterDate: (values.neutered && values.neuterDate) || null,
     deathDate: (values.status === 'deceased' && values.deathDate) || null,

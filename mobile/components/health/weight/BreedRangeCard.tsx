@@ -8,6 +8,7 @@ import { useEntities } from '@/hooks/useEntities';
 import { useUnits } from '@/hooks/useUnits';
 import { joinDetails } from '@/lib/format';
 import { formatReferenceWeight } from '@/lib/health/breedDisplay';
+import { formatBreed } from '@/lib/pets/breeds';
 import { SPECIES_ICONS } from '@/lib/pets/display';
 import { RangeCard } from '../RangeCard';
 
@@ -21,7 +22,10 @@ export function BreedRangeCard({ pet }: { pet: Entity<'pet'> }): ReactNode {
   return (
     <RangeCard
       icon={SPECIES_ICONS[pet.species]}
-      label={joinDetails([reference.breed, reference.sex !== 'any' && t(`pets.sexes.${reference.sex}`)])}
+      label={joinDetails([
+        formatBreed(reference.breed),
+        reference.sex !== 'any' && t(`pets.sexes.${reference.sex}`),
+      ])}
       range={t('breedWeights.adultRangeValue', { range: formatReferenceWeight(reference, weightUnit) })}
       notes={[assessment && t(`breedWeights.assessments.${assessment}`), reference.note]}
     />

@@ -1,5 +1,4 @@
 import { listUnique } from '@pawmanac/core/collections';
-import { normalizeText, searchItems } from '@pawmanac/core/text/search';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,6 +8,7 @@ import { useStoreSelector } from '@/hooks/useSession';
 import { useUnits } from '@/hooks/useUnits';
 import type { ScreenProps } from '@/lib/features';
 import { listBreedSummaries } from '@/lib/health/breedDisplay';
+import { formatBreed, searchBreeds } from '@/lib/pets/breeds';
 import { SPECIES_ICONS } from '@/lib/pets/display';
 import { selectIsOffline } from '@/redux/selectors/sync';
 import { PageList } from '../../lists/PageList';
@@ -53,10 +53,10 @@ export function BreedWeightsView({ route }: ScreenProps<'BreedWeights'>): ReactN
   const breeds = useMemo(() => listBreedSummaries(references ?? [], weightUnit), [references, weightUnit]);
   const listedSpecies = listUnique(breeds.map((breed) => breed.species));
   const species = listedSpecies.find((listed) => listed === chosenSpecies);
-  const results = searchItems(
+  const results = searchBreeds(
     breeds.filter((breed) => !species || breed.species === species),
     query,
-    ({ breed }) => normalizeText(breed),
+    ({ breed }) => breed,
   );
 
   return (
@@ -81,7 +81,9 @@ export function BreedWeightsView({ route }: ScreenProps<'BreedWeights'>): ReactN
         header={<ListNotice isLoaded={references !== undefined} hasResults={results.length > 0} />}
         items={results}
         getKey={(breed) => `${breed.species}/${breed.breed}`}
-        renderRow={(breed) => <ListRow title={breed.breed} caption={breed.details} value={breed.weight} />}
+        renderRow={(breed) => (
+          <ListRow title={formatBreed(breed.breed)} caption={breed.details} value={breed.weight} />
+        )}
         keyboardDismissMode="on-drag"
       />
     </StackPage>
