@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatNumber, formatQuantity } from '@/lib/format';
 import { formatKcal, formatPortion, NO_VALUE } from '@/lib/kitchen/display';
+import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { HeroCard } from '../../ui/HeroCard';
 import { Column, Row } from '../../ui/Layout';
@@ -16,7 +17,7 @@ function ResultFigure({ label, value }: { label: string; value: string }): React
       <Typography variant="overline" color="onHero">
         {label}
       </Typography>
-      <Typography variant="display" color="onHero">
+      <Typography variant="title" color="onHero">
         {value}
       </Typography>
     </Column>
@@ -43,14 +44,18 @@ export function CalculatorResult({
           value={result.ok ? formatKcal(result.need.dailyKcal) : NO_VALUE}
         />
       </Row>
-      {dailyGrams === undefined && (
-        <Typography color="onHero">
-          {result.ok
-            ? t('kitchen.calculator.needsEnergy')
-            : t(`kitchen.calculator.problems.${result.problem}`)}
-        </Typography>
-      )}
     </HeroCard>
+  );
+}
+
+export function MissingResultNotice({ result }: { result: EnergyNeedResult }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      message={
+        result.ok ? t('kitchen.calculator.needsEnergy') : t(`kitchen.calculator.problems.${result.problem}`)
+      }
+    />
   );
 }
 

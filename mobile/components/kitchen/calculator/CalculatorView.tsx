@@ -4,6 +4,8 @@ import { petDefinitions } from '@pawmanac/core/pets/schemas';
 import { buildEdit } from '@pawmanac/core/sync/writes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ROW_GAP, SPACING } from '@/constants/tokens';
 import { useFeedCalculator } from '@/hooks/kitchen/useFeedCalculator';
 import { useFoodEnergy } from '@/hooks/kitchen/useFoodEnergy';
 import { useUndoToast } from '@/hooks/useUndoToast';
@@ -14,7 +16,7 @@ import { Button } from '../../ui/Button';
 import { ChipFilter } from '../../ui/Chip';
 import { PageScroll, StackPage } from '../../ui/Page';
 import { CalculatorFields } from './CalculatorFields';
-import { CalculatorResult, WorkingSection } from './CalculatorResult';
+import { CalculatorResult, MissingResultNotice, WorkingSection } from './CalculatorResult';
 
 export function CalculatorView(): ReactNode {
   const { t } = useTranslation();
@@ -26,6 +28,10 @@ export function CalculatorView(): ReactNode {
     result.ok && kcalPer100g ? calculateDailyGrams(result.need.dailyKcal, kcalPer100g) : undefined;
   return (
     <StackPage title={t('kitchen.calculator.title')}>
+      {/* Outside the scroll view, so that the result stays in view while any field is edited. */}
+      <View style={styles.result}>
+        <CalculatorResult result={result} dailyGrams={dailyGrams} />
+      </View>
       <PageScroll>
         {pets.length > 0 && (
           <ChipFilter<string | null>
@@ -36,7 +42,7 @@ export function CalculatorView(): ReactNode {
           />
         )}
         <CalculatorFields calculator={calculator} energy={energy} />
-        <CalculatorResult result={result} dailyGrams={dailyGrams} />
+        {dailyGrams === undefined && <MissingResultNotice result={result} />}
         {pet && dailyGrams !== undefined && <SetDailyFeedButton pet={pet} dailyGrams={dailyGrams} />}
         {result.ok && weightKg !== undefined && (
           <WorkingSection need={result.need} weightKg={weightKg} kcalPer100g={kcalPer100g} />
@@ -69,3 +75,5 @@ function SetDailyFeedButton({ pet, dailyGrams }: { pet: Entity<'pet'>; dailyGram
     />
   );
 }
+
+const styles = StyleSheet.create({ result: { paddingTop: ROW_GAP, paddingHorizontal: SPACING.md } });
