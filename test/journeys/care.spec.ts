@@ -102,7 +102,7 @@ test.describe('reminders', () => {
   test('done for all ticks the task of each pet', async ({ account, openApp }) => {
     const otherPet = await account.createPet({ name: 'Tofu' });
     for (const { id } of [pet, otherPet]) await createReminder(account, id);
-    await getButton(await openApp(account), 'Done for all 2 pets · Brush').click();
+    await getButton(await openApp(account), 'Done for both pets · Brush').click();
     await expect.poll(() => account.listItems('/reminders')).toMatchObject([{ done: true }, { done: true }]);
   });
 

@@ -12,7 +12,8 @@ import { DueRow } from './DueRow';
 function DoneForAllButton({ group, title }: { group: readonly DueEntry[]; title: string }): ReactNode {
   const { t } = useTranslation();
   const { completeTasks, isBusy } = useCompleteTasks();
-  const label = t('agenda.doneForAll', { count: group.length });
+  const label =
+    group.length === 2 ? t('agenda.doneForBoth') : t('agenda.doneForAll', { count: group.length });
   return (
     <Row>
       <Button

@@ -60,6 +60,7 @@ export const care = {
     doneLabel: 'Done: {{name}}',
     skipLabel: 'Skip: {{name}}',
     undoLabel: 'Undo: {{name}}',
+    doneForBoth: 'Done for both pets',
     doneForAll: 'Done for all {{count}} pets',
     reopened: 'Marked as not done',
     snooze: 'Snooze for',

@@ -62,6 +62,7 @@ export const care: typeof english = {
     doneLabel: '完成：{{name}}',
     skipLabel: '跳过：{{name}}',
     undoLabel: '撤销：{{name}}',
+    doneForBoth: '两只都完成',
     doneForAll: '{{count}} 只全部完成',
     reopened: '已标记为未完成',
     snooze: '稍后提醒',
