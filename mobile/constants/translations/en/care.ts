@@ -269,7 +269,7 @@ export const care = {
       failed: 'That didn’t work. Select the code to copy it by hand.',
       showQr: 'Show QR code',
       qrLabel: 'QR code of the invite link',
-      qrHint: 'Scan it with a phone’s camera, or type the code under “Join with a code”.',
+      qrHint: 'Scan it, or type the code, under “Join with a code”.',
       revoke: 'Revoke code',
     },
     join: {

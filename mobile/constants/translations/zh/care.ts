@@ -270,7 +270,7 @@ export const care: typeof english = {
       failed: '操作失败，请手动选中邀请码复制。',
       showQr: '显示二维码',
       qrLabel: '邀请链接的二维码',
-      qrHint: '用手机相机扫描，或在“用邀请码加入”中输入。',
+      qrHint: '在“用邀请码加入”中扫描，或输入邀请码。',
       revoke: '作废邀请码',
     },
     join: {
