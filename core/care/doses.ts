@@ -7,7 +7,12 @@ import { isInRange, type TimeRange } from './recurrence';
 import { toZonedDate } from './zonedTime';
 
 type Medicine = Entity<'medicine'>;
-type DoseTimes = Pick<Completion, 'at' | 'dueAt'>;
+
+/** Epoch milliseconds. */
+interface DoseTimes {
+  at: number;
+  dueAt: number | null;
+}
 
 /** Without a minimum gap, an unscheduled dose this close to another may be the same dose given twice. */
 const DUPLICATE_WINDOW_MS = 30 * MINUTE_MS;
@@ -23,11 +28,23 @@ export interface DoseEntry {
   isPossibleDouble: boolean;
 }
 
+/** Each new dose is compared with the whole course, and parsing its instants would take most of that time. */
+const timesByDose = new WeakMap<Completion, DoseTimes>();
+
+function getDoseTimes(dose: Completion): DoseTimes {
+  let times = timesByDose.get(dose);
+  if (!times) {
+    times = { at: Date.parse(dose.at), dueAt: dose.dueAt === null ? null : Date.parse(dose.dueAt) };
+    timesByDose.set(dose, times);
+  }
+  return times;
+}
+
 /** True if two doses answer the same occurrence or are closer than the medicine's minimum gap. */
 function areDosesInConflict({ minGapHours }: Medicine, left: DoseTimes, right: DoseTimes): boolean {
   const areScheduled = left.dueAt !== null && right.dueAt !== null;
   if (areScheduled && left.dueAt === right.dueAt) return true;
-  const distanceMs = Math.abs(Date.parse(left.at) - Date.parse(right.at));
+  const distanceMs = Math.abs(left.at - right.at);
   if (minGapHours !== null) return distanceMs < minGapHours * HOUR_MS;
   return !areScheduled && distanceMs < DUPLICATE_WINDOW_MS;
 }
@@ -47,9 +64,9 @@ export function findConflictingDose(
   completions: readonly Completion[],
   { at, occurrence }: { at: string; occurrence: Occurrence | undefined },
 ): Completion | undefined {
-  const dueTimes = occurrence?.aliases.map((alias) => new Date(alias).toISOString()) ?? [null];
+  const candidates = (occurrence?.aliases ?? [null]).map((dueAt) => ({ at: Date.parse(at), dueAt }));
   return listGivenDoses(medicine, completions).find((dose) =>
-    dueTimes.some((dueAt) => areDosesInConflict(medicine, dose, { at, dueAt })),
+    candidates.some((candidate) => areDosesInConflict(medicine, getDoseTimes(dose), candidate)),
   );
 }
 
@@ -68,12 +85,12 @@ export function findPossibleDoubleIds(medicine: Medicine, completions: readonly 
   const doseByDueTime = new Map<number, Completion>();
   let adjacentDose: Completion | undefined;
   for (const dose of listGivenDoses(medicine, completions)) {
-    if (adjacentDose && areDosesInConflict(medicine, adjacentDose, dose))
+    const times = getDoseTimes(dose);
+    if (adjacentDose && areDosesInConflict(medicine, getDoseTimes(adjacentDose), times))
       doubleIds.add(adjacentDose.id).add(dose.id);
     adjacentDose = dose;
-    if (dose.dueAt === null) continue;
-    const loggedDueAt = Date.parse(dose.dueAt);
-    const dueAt = finalDueTimes.get(loggedDueAt) ?? loggedDueAt;
+    if (times.dueAt === null) continue;
+    const dueAt = finalDueTimes.get(times.dueAt) ?? times.dueAt;
     const duplicate = doseByDueTime.get(dueAt);
     if (duplicate) doubleIds.add(duplicate.id).add(dose.id);
     doseByDueTime.set(dueAt, dose);
