@@ -1,13 +1,22 @@
 import { addCalendarDays, toLocalDate } from '@pawmanac/core/dates/calendarDate';
 import { MINUTE_MS } from '@pawmanac/core/limits';
 import { LANGUAGE_TAGS } from '@pawmanac/core/settings/languages';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { getLanguage, i18n } from './i18n';
 
+/** Follows the phone's 24-hour switch. A browser reports none, so its region decides. */
+function getDeviceHourCycle(): Intl.DateTimeFormatOptions['hourCycle'] {
+  const [{ uses24hourClock }] = getCalendars();
+  if (uses24hourClock === null) return undefined;
+  return uses24hourClock ? 'h23' : 'h12';
+}
+
+const TIME_STYLE = { hour: 'numeric', minute: '2-digit', hourCycle: getDeviceHourCycle() } as const;
+
 const DATE_STYLES = {
-  time: { hour: 'numeric', minute: '2-digit' },
+  time: TIME_STYLE,
   date: { year: 'numeric', month: 'short', day: 'numeric' },
-  dateTime: { year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
+  dateTime: { year: 'numeric', month: 'short', day: 'numeric', ...TIME_STYLE },
   dayAndMonth: { month: 'short', day: 'numeric' },
   weekdayAndDate: { weekday: 'short', month: 'short', day: 'numeric' },
   weekday: { weekday: 'short' },

@@ -22,7 +22,8 @@ export function PickerDialog({ mode, initialDate, onClose }: PickerDialogProps):
           mode={mode}
           value={date}
           display="spinner"
-          locale={getFormatLocale()}
+          // Only the system's own locale carries the phone's 24-hour switch.
+          locale={mode === 'date' ? getFormatLocale() : undefined}
           themeVariant={isDark ? 'dark' : 'light'}
           onValueChange={(_event, selected) => setDate(selected)}
         />

@@ -15,8 +15,14 @@ const SCANNER_SETTINGS: BarcodeSettings = {
   barcodeTypes: ['qr', 'datamatrix', 'upc_a', 'ean13', 'ean8', 'code128'],
 };
 
+export interface ScannerProps {
+  /** What the instructions ask the user to scan. */
+  subject: 'drug' | 'invite';
+  onScanned: (text: string) => void;
+}
+
 /** Calls `onScanned` once, with the first code that the camera reads. */
-export function Viewfinder({ onScanned }: { onScanned: (text: string) => void }): ReactNode {
+export function Viewfinder({ subject, onScanned }: ScannerProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>('loading');
@@ -43,8 +49,8 @@ export function Viewfinder({ onScanned }: { onScanned: (text: string) => void })
     return (
       <EmptyNotice
         icon="camera-off"
-        title={t('drugs.camera.failed.title')}
-        message={t('drugs.camera.failed.message')}
+        title={t('scanner.failedTitle')}
+        message={t('scanner.failedMessage')}
         action={{ label: t('actions.retry'), onPress: () => setStatus('loading') }}
       />
     );
@@ -67,13 +73,13 @@ export function Viewfinder({ onScanned }: { onScanned: (text: string) => void })
           <RoundButton
             variant={isTorchOn ? 'tinted' : 'hero'}
             icon={isTorchOn ? 'flash' : 'flash-outline'}
-            label={t(isTorchOn ? 'drugs.camera.torchOff' : 'drugs.camera.torchOn')}
+            label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}
             onPress={() => setIsTorchOn(!isTorchOn)}
           />
         </View>
       </View>
       <Typography color="muted" isCentered>
-        {t('drugs.camera.hint')}
+        {t(`scanner.${subject}.hint`)}
       </Typography>
     </Column>
   );

@@ -4,10 +4,10 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, Linking } from 'react-native';
 import { EmptyNotice } from '../ui/EmptyNotice';
-import { Viewfinder } from './Viewfinder';
+import { Viewfinder, type ScannerProps } from './Viewfinder';
 
 /** Asks for camera permission before it starts the camera. */
-export function CodeScanner({ onScanned }: { onScanned: (text: string) => void }): ReactNode {
+export function CodeScanner({ subject, onScanned }: ScannerProps): ReactNode {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const [permission, requestPermission, refreshPermission] = useCameraPermissions();
@@ -21,17 +21,17 @@ export function CodeScanner({ onScanned }: { onScanned: (text: string) => void }
   }, [refreshPermission]);
 
   if (!permission || !isFocused) return null;
-  if (permission.granted) return <Viewfinder onScanned={onScanned} />;
-  const state = permission.status === 'denied' ? 'denied' : 'undetermined';
+  if (permission.granted) return <Viewfinder subject={subject} onScanned={onScanned} />;
+  const isDenied = permission.status === 'denied';
   return (
     <EmptyNotice
-      icon={state === 'denied' ? 'camera-off' : 'barcode-scan'}
-      title={t(`drugs.camera.${state}.title`)}
-      message={t(`drugs.camera.${state}.message`)}
+      icon={isDenied ? 'camera-off' : 'barcode-scan'}
+      title={t(isDenied ? 'scanner.deniedTitle' : `scanner.${subject}.title`)}
+      message={t(isDenied ? 'scanner.deniedMessage' : 'scanner.reason')}
       action={
         permission.canAskAgain
-          ? { label: t('drugs.camera.allow'), onPress: () => void requestPermission() }
-          : { label: t('drugs.camera.openSettings'), onPress: () => void Linking.openSettings() }
+          ? { label: t('scanner.allow'), onPress: () => void requestPermission() }
+          : { label: t('scanner.openSettings'), onPress: () => void Linking.openSettings() }
       }
     />
   );
