@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineInput, type RuleViolation } from '../entities/definition';
 import { dateField, idField, instantField, labelField, nameField, textField } from '../entities/fields';
-import { INVITE_CODE_LENGTH, normalizeInviteCode } from './inviteCode';
+import { INVITE_CODE_LENGTH, normalizeInviteCode, parseInviteLink } from './inviteCode';
 import { CARE_LIMITS, DEFAULT_REMIND_DAYS_BEFORE, REPEATS } from './options';
 import { isTimeZone, toZonedDate } from './zonedTime';
 
@@ -40,7 +40,12 @@ export function checkEndDate(
 }
 
 export const joinDefinition = defineInput({
-  schema: z.object({ code: z.string().overwrite(normalizeInviteCode).length(INVITE_CODE_LENGTH) }),
+  schema: z.object({
+    code: z
+      .string()
+      .overwrite((text) => normalizeInviteCode(parseInviteLink(text) ?? text))
+      .length(INVITE_CODE_LENGTH),
+  }),
 });
 
 export const careDefinitions = {

@@ -5,12 +5,12 @@ import { SPACING } from '@/constants/tokens';
 import { useDrugLookup, type DrugLookup } from '@/hooks/drugs/useDrugLookup';
 import { useStoreSelector } from '@/hooks/useSession';
 import { selectIsOffline } from '@/redux/selectors/sync';
+import { CodeScanner } from '../scanner/CodeScanner';
 import { Banner } from '../ui/Banner';
 import { EmptyNotice } from '../ui/EmptyNotice';
 import { LoadingRows } from '../ui/LoadingRows';
 import { PageScroll } from '../ui/Page';
 import { CodeEntryForm } from './CodeEntryForm';
-import { CodeScanner } from './CodeScanner';
 import { DrugDetails } from './DrugDetails';
 import { UnverifiedCodeCard } from './UnverifiedCodeCard';
 
@@ -80,7 +80,7 @@ export function CodeLookupView({ onSearchByName }: { onSearchByName: () => void 
             onSearchByName={onSearchByName}
           />
         ) : (
-          <CodeScanner onScanned={(text) => void lookUpCode(text)} />
+          <CodeScanner subject="drug" onScanned={(text) => void lookUpCode(text)} />
         )}
       </PageScroll>
     </>

@@ -1,3 +1,4 @@
+import { INVITE_LINK_PATH } from '@pawmanac/core/care/inviteCode';
 import type { Entity } from '@pawmanac/core/entities/entity';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
@@ -26,7 +27,7 @@ function InviteTile({ invite: { code, expiresAt }, petName, onRevoke }: InviteTi
   const styles = useStyles();
   const { t } = useTranslation();
   const { openSheet, showToast } = useOverlays();
-  const link = useSession().api.getUri({ url: '/app/join', params: { code } });
+  const link = useSession().api.getUri({ url: INVITE_LINK_PATH, params: { code } });
 
   async function copyCode(): Promise<void> {
     const isCopied = await setStringAsync(code);

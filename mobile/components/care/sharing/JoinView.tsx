@@ -1,3 +1,4 @@
+import { parseInviteLink } from '@pawmanac/core/care/inviteCode';
 import { joinDefinition } from '@pawmanac/core/care/schemas';
 import { StackActions } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -12,6 +13,7 @@ import { useSession } from '@/hooks/useSession';
 import type { ScreenProps } from '@/lib/features';
 import { RequestError } from '@/services/api/client';
 import { redeemInvite } from '@/services/api/sharing';
+import { CodeScanner } from '../../scanner/CodeScanner';
 import { TextField } from '../../sheets/TextField';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -31,6 +33,7 @@ export function JoinView({ route }: ScreenProps<'Join'>): ReactNode {
   const requireDisplayName = useRequireDisplayName();
   const requestAlertPermission = useRequestAlertPermission();
   const [isCodeInvalid, setIsCodeInvalid] = useState(false);
+  const [isScanning, setIsScanning] = useState(false);
 
   const form = useValidatedForm({
     defaultValues: { code: route.params?.code ?? '' },
@@ -48,32 +51,54 @@ export function JoinView({ route }: ScreenProps<'Join'>): ReactNode {
       requestAlertPermission();
     },
   });
-  const submitCode = (): void => requireDisplayName(form.submit);
+  const errorMessage = isCodeInvalid ? t('sharing.join.invalid') : form.submitError;
+
+  function submitCode(): void {
+    setIsCodeInvalid(false);
+    requireDisplayName(form.submit);
+  }
+
+  function submitScan(text: string): void {
+    setIsScanning(false);
+    const code = parseInviteLink(text);
+    if (!code) return setIsCodeInvalid(true);
+    form.setValue('code', code);
+    submitCode();
+  }
 
   return (
     <StackPage title={t('sharing.join.title')}>
       <PageScroll>
-        <Card>
-          <Typography role="heading" variant="heading" color="heading">
-            {t('sharing.join.caption')}
-          </Typography>
-          <Typography color="muted">{t('sharing.join.message')}</Typography>
-          <TextField
-            control={form.control}
-            name="code"
-            label={t('sharing.join.code')}
-            hint={t('sharing.join.hint')}
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
-            enterKeyHint="go"
-            onSubmitEditing={submitCode}
-          />
-          {form.submitError ? (
-            <Banner tone="danger" message={isCodeInvalid ? t('sharing.join.invalid') : form.submitError} />
-          ) : null}
-          <Button label={t('sharing.join.submit')} onPress={submitCode} isBusy={form.isSubmitting} />
-        </Card>
+        {isScanning ? (
+          <CodeScanner subject="invite" onScanned={submitScan} />
+        ) : (
+          <Card>
+            <Typography role="heading" variant="heading" color="heading">
+              {t('sharing.join.caption')}
+            </Typography>
+            <Typography color="muted">{t('sharing.join.message')}</Typography>
+            <TextField
+              control={form.control}
+              name="code"
+              label={t('sharing.join.code')}
+              hint={t('sharing.join.hint')}
+              autoCapitalize="characters"
+              autoComplete="off"
+              autoCorrect={false}
+              enterKeyHint="go"
+              onSubmitEditing={submitCode}
+            />
+            {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+            <Button label={t('sharing.join.submit')} onPress={submitCode} isBusy={form.isSubmitting} />
+          </Card>
+        )}
+        <Button
+          variant="secondary"
+          icon={isScanning ? 'keypad-outline' : 'qr-code-outline'}
+          label={t(isScanning ? 'scanner.invite.typeInstead' : 'scanner.invite.title')}
+          isDisabled={form.isSubmitting}
+          onPress={() => setIsScanning(!isScanning)}
+        />
       </PageScroll>
     </StackPage>
   );

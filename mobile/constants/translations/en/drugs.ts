@@ -1,28 +1,12 @@
+import { scanner } from './scanner';
+
 export const drugs = {
+  ...scanner,
   drugs: {
     title: 'Drug scan',
     quickAction: 'Scan',
     modes: { code: 'By code', name: 'By name' },
     entry: { label: 'Enter a code', placeholder: 'Barcode or approval no.', submit: 'Look up' },
-    camera: {
-      undetermined: {
-        title: 'Scan a medicine pack',
-        message: 'Pawmanac needs the camera to read the code. No picture is saved or sent.',
-      },
-      denied: {
-        title: 'Camera access is off',
-        message: 'Type the code from the pack in the field above, or turn on camera access in your settings.',
-      },
-      failed: {
-        title: 'The scanner couldn’t start',
-        message: 'Close other apps that use the camera and try again, or type the code above.',
-      },
-      allow: 'Allow camera',
-      openSettings: 'Open Settings',
-      hint: 'Hold the pack’s QR code or barcode in the frame.',
-      torchOn: 'Turn on the light',
-      torchOff: 'Turn off the light',
-    },
     scanAgain: 'Scan another pack',
     searchLabel: 'Name or ingredient',
     backToResults: 'Back to results',

@@ -1,21 +1,13 @@
 import type { drugs as english } from '../en/drugs';
+import { scanner } from './scanner';
 
 export const drugs: typeof english = {
+  ...scanner,
   drugs: {
     title: '扫码查药',
     quickAction: '扫码',
     modes: { code: '按编码', name: '按名称' },
     entry: { label: '输入编码', placeholder: '条码或批准文号', submit: '查询' },
-    camera: {
-      undetermined: { title: '扫描药品包装', message: '识别编码需要使用相机，画面不会被保存或上传。' },
-      denied: { title: '相机权限未开启', message: '请在上方输入包装上的编码，或到设置中开启相机权限。' },
-      failed: { title: '无法启动扫码', message: '请关闭其他正在使用相机的应用后重试，或在上方输入编码。' },
-      allow: '允许使用相机',
-      openSettings: '打开设置',
-      hint: '将包装上的二维码或条形码放入框内。',
-      torchOn: '打开手电筒',
-      torchOff: '关闭手电筒',
-    },
     scanAgain: '继续扫码',
     searchLabel: '名称或成分',
     backToResults: '返回搜索结果',
