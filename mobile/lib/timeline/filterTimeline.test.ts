@@ -2,7 +2,10 @@ import { expect, test, vi } from 'vitest';
 import { buildEntity } from '../../../test/support/care';
 import { filterTimeline } from './filterTimeline';
 
-vi.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'US' }] }));
+vi.mock('expo-localization', () => ({
+  getLocales: () => [{ regionCode: 'US' }],
+  getCalendars: () => [{ uses24hourClock: null }],
+}));
 
 const TYPE_ID = '00000000-0000-4000-8000-000000000001';
 
