@@ -7,6 +7,12 @@ test.each([
   ['驱虫', '体内驱虫'],
   ['ＥＡＲ', 'Ear drops'],
   ['drops ear', 'Ear drops'],
+  ["vet's", 'Vet’s'],
+  ['strasse', 'Straße'],
+  ['lodz', 'Łódź'],
+  ['smor', 'Smør'],
+  ['oeuf', 'Œuf'],
+  ['ΚΟΣ', 'κοσμος'],
 ])('%j finds %j', (query, text) => {
   expect(searchItems([text, 'Walk'], query, normalizeText)).toEqual([text]);
 });

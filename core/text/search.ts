@@ -2,10 +2,29 @@ const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 const WORD_CHARACTER = /[a-z0-9\u00df-\u052f]/;
 
+/** Characters that Unicode does not decompose to the form that people type. */
+const PLAIN_FORMS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+};
+const UNDECOMPOSED_CHARACTER = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
+
 /** Folds case, accents and character width. */
 export function normalizeText(text: string): string {
   if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase();
-  return text.normalize('NFKD').replace(COMBINING_MARKS, '').toLowerCase();
+  return text
+    .normalize('NFKD')
+    .replace(COMBINING_MARKS, '')
+    .toLowerCase()
+    .replace(UNDECOMPOSED_CHARACTER, (character) => PLAIN_FORMS[character] ?? character);
 }
 
 /** Items with their normalized texts, which are joined so that one `indexOf` skips many items. */
