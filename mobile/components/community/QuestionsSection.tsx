@@ -6,6 +6,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/tokens';
+import { useNewAnswerCount } from '@/hooks/community/useNewAnswerCount';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useOpenComposer } from '@/hooks/community/useOpenComposer';
 import { Banner } from '../ui/Banner';
@@ -19,7 +20,8 @@ import { QuestionRow } from './QuestionRow';
 
 const SEARCH_DELAY_MS = 250;
 
-export function QuestionsSection({ newAnswerCount }: { newAnswerCount: number }): ReactNode {
+export function QuestionsSection(): ReactNode {
+  const newAnswerCount = useNewAnswerCount();
   const { t } = useTranslation();
   const openComposer = useOpenComposer();
   const list = useRef<FlashListRef<Post>>(null);

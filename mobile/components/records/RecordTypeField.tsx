@@ -3,10 +3,11 @@ import { useState, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRecordTypes } from '@/hooks/records/useRecordTypes';
-import { useEntities } from '@/hooks/useEntities';
 import { useOverlays } from '@/hooks/useOverlays';
+import { useSession } from '@/hooks/useSession';
 import type { RecordFormValues } from '@/lib/records/recordForm';
 import type { RecordTypeOption } from '@/lib/records/recordTypes';
+import { selectEntities } from '@/redux/selectors/entities';
 import { ChipField } from '../sheets/ChoiceFields';
 import { Chip } from '../ui/Chip';
 
@@ -24,9 +25,13 @@ export function RecordTypeField({ control, selectedType, onSelect }: RecordTypeF
   const { t } = useTranslation();
   const { openSheet } = useOverlays();
   const { options } = useRecordTypes();
-  const recentTypeIds = useEntities('record')
-    .slice(0, RECENT_RECORD_COUNT)
-    .map(({ typeId }) => typeId);
+  const { store } = useSession();
+  // Read once, so that a record that arrives while the form is open does not move the chips.
+  const [recentTypeIds] = useState(() =>
+    selectEntities(store.getState(), 'record')
+      .slice(0, RECENT_RECORD_COUNT)
+      .map(({ typeId }) => typeId),
+  );
   const [isExpanded, setIsExpanded] = useState(false);
 
   function isShown({ id, builtInKey, isArchived }: RecordTypeOption): boolean {

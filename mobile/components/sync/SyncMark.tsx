@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useStoreSelector } from '@/hooks/useSession';
+import { selectSyncSummary } from '@/redux/selectors/sync';
 import { RoundButton } from '../ui/RoundButton';
 import { Tag } from '../ui/Tag';
 
@@ -26,9 +28,15 @@ export function SyncMark(): ReactNode {
   );
 }
 
+function SyncStatusTag(): ReactNode {
+  const { status, label } = useSyncStatus();
+  return <Tag label={label} tone={status === 'offline' ? 'warning' : 'danger'} />;
+}
+
 /** Says in words what the mark's icon shows, when something needs the user's attention. */
 export function SyncProblemTag(): ReactNode {
-  const { status, label } = useSyncStatus();
-  if (status === 'saved' || status === 'waiting') return null;
-  return <Tag label={label} tone={status === 'offline' ? 'warning' : 'danger'} />;
+  const hasProblem = useStoreSelector(
+    (state) => !['saved', 'waiting'].includes(selectSyncSummary(state).status),
+  );
+  return hasProblem ? <SyncStatusTag /> : null;
 }

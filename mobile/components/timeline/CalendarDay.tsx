@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
@@ -15,6 +15,17 @@ interface CalendarDayProps {
   onPress?: (date?: DateData) => void;
 }
 
+const EntryDot = memo(function EntryDot({
+  isShown,
+  isSelected,
+}: {
+  isShown: boolean;
+  isSelected: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.dot, isShown && (isSelected ? styles.selectedDot : styles.markedDot)]} />;
+});
+
 export function CalendarDay({ date, state, marking, onPress }: CalendarDayProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -30,7 +41,7 @@ export function CalendarDay({ date, state, marking, onPress }: CalendarDayProps)
       <Typography variant={marked || selected ? 'strong' : 'body'} color={selected ? 'onBrand' : 'text'}>
         {date.day}
       </Typography>
-      <View style={[styles.dot, marked && (selected ? styles.selectedDot : styles.markedDot)]} />
+      <EntryDot isShown={marked} isSelected={selected} />
     </Touchable>
   );
 }

@@ -1,7 +1,7 @@
 import { groupBy } from '@pawmanac/core/collections';
 import { toCalendarDate } from '@pawmanac/core/dates/calendarDate';
 import { compareNewestFirst } from '@pawmanac/core/entities/history';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ROW_GAP, SPACING } from '@/constants/tokens';
@@ -22,6 +22,8 @@ import { TimelineList } from './TimelineList';
 import { TypeFilter } from './TypeFilter';
 
 const PAGE_SIZE = 50;
+/** As many as fit on a phone. After a change of month, the day's other rows follow in a deferred render. */
+const ROWS_BELOW_CALENDAR = 3;
 
 /** Search, filters, and the timeline or calendar of one pet, or of all pets. */
 export function TimelineBrowser({
@@ -53,8 +55,9 @@ export function TimelineBrowser({
   const addRecord = (): void =>
     openSheet('record', { petId, typeId: isCareKind(typeId) ? undefined : typeId, date: calendarDate });
   const isFiltered = query.trim() !== '' || typeId !== undefined;
+  const dayRowCount = useDeferredValue(month) === month ? Infinity : ROWS_BELOW_CALENDAR;
   const visibleEntries = calendarDate
-    ? [...(entriesByDay?.get(calendarDate) ?? [])].sort(compareNewestFirst)
+    ? [...(entriesByDay?.get(calendarDate) ?? [])].sort(compareNewestFirst).slice(0, dayRowCount)
     : entries;
 
   function clearFilters(): void {
