@@ -1,15 +1,13 @@
 import { writeTable, type CellValue } from '../csv/writeTable';
-import { parseNumber } from '../numbers/parseNumber';
 import { escapeNumericText } from './cells/numericText';
 import { TEXT_FIELDS, type ColumnField } from './fields';
 import { findExportUnit } from './fieldUnits';
 import { getList, getListEntities } from './lists/registry';
 import type { ExportContext, ListType } from './model';
 
-/** Pads a number such as `4.125`, which an import could also read as 4125, to `4.1250`. */
+/** Pads `4.125` to `4.1250`, because three decimals read as thousands where the decimal mark is a comma. */
 function toNumberCell(value: number): CellValue {
-  const parsed = parseNumber(String(value));
-  return !parsed.ok && parsed.reason === 'ambiguous' ? `${value}0` : value;
+  return /\.\d{3}$/.test(String(value)) ? `${value}0` : value;
 }
 
 function toCell(field: ColumnField, value: CellValue, { vocabulary }: ExportContext): CellValue {

@@ -7,6 +7,13 @@ import { isKnownUnit } from './cells/units';
 import { createColumnNamePredicate, hasColumn } from './columns';
 import type { Vocabulary } from './vocabulary';
 
+const RULE_CELL = /^[-=_*~`]*$/;
+
+/** True for a row such as `-----`, which would otherwise become an item or ingredient of that name. */
+function isHorizontalRule({ cells }: TableRow): boolean {
+  return cells.every((cell) => RULE_CELL.test(cell));
+}
+
 function removeBrackets(cell: string): string {
   return cell.replace(/[()[\]]/g, '');
 }
@@ -42,7 +49,7 @@ export async function readSpreadsheet(
   const rows: TableRow[] = [];
   for (const batch of rowBatches) {
     if (rows.length > 0) await waitForDelay(0);
-    rows.push(...batch);
+    rows.push(...batch.filter((row) => !isHorizontalRule(row)));
   }
   const table = mergeUnitsRow({ header, rows }, hasDateColumn);
   if (table.rows.length === 0) throw new TableError('empty');

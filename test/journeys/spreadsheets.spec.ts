@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { groupBy } from '@pawmanac/core/collections';
 import { toEntity } from '@pawmanac/core/entities/entity';
 import { LIMITS } from '@pawmanac/core/limits';
 import type { Page } from '@playwright/test';
@@ -243,7 +244,7 @@ test.describe('a diary with one entry in every list', () => {
 
   async function pullEntities(account: TestAccount) {
     const { rows } = await account.pullPage();
-    return Object.groupBy(rows.map(toEntity), ({ type }) => type);
+    return Object.fromEntries(groupBy(rows.map(toEntity), ({ type }) => type));
   }
 
   test('is exported, and imported into a new account in another time zone', async ({

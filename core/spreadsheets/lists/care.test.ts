@@ -55,6 +55,10 @@ test('a first item without digits is not taken for a row of units', async () => 
   expect(listData(await createCatDiary().planFile('Item,Quantity,Unit\nLitter,,kg'))).toHaveLength(1);
 });
 
+test('a horizontal rule does not become an item', async () => {
+  expect(listData(await createCatDiary().planFile('Item,Quantity\n-----,---\nLitter,2'))).toHaveLength(1);
+});
+
 test('one date column settles the order of day and month for the others', async () => {
   const plan = await createCatDiary().planFile('Item,Opened,Expires\nKibble,01/03/2026,25/12/2026');
   expect(listData(plan)).toMatchObject([{ openedAt: '2026-03-01' }]);

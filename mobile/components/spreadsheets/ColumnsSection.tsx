@@ -1,3 +1,4 @@
+import { listUnique } from '@pawmanac/core/collections';
 import { findMissingField, listUnusedColumnNames } from '@pawmanac/core/spreadsheets/columns';
 import type { ColumnField } from '@pawmanac/core/spreadsheets/fields';
 import { getList } from '@pawmanac/core/spreadsheets/lists/registry';
@@ -13,8 +14,6 @@ import { MappingCard, MappingRow } from './MappingRow';
 import type { OptionsSectionProps } from './sectionProps';
 
 const NO_COLUMN = 'none';
-/** Only the ingredients' nutrients exceed it. */
-const INITIAL_FIELD_COUNT = 14;
 
 export function ColumnsSection({
   header,
@@ -24,6 +23,8 @@ export function ColumnsSection({
   const { t } = useTranslation();
   const { openSheet } = useOverlays();
   const missingField = findMissingField(columns, listType);
+  const { fields } = getList(listType);
+  const mainFields = fields.filter((field) => columns[field] !== undefined || field === missingField);
   const columnNames = header.map(
     (name, index) => truncateCell(name) || t('spreadsheets.columns.unnamed', { number: index + 1 }),
   );
@@ -57,8 +58,8 @@ export function ColumnsSection({
     <Section title={t('spreadsheets.columns.title')}>
       <MappingCard>
         <ExpandableList
-          items={getList(listType).fields}
-          initialCount={INITIAL_FIELD_COUNT}
+          items={listUnique([...mainFields, ...fields])}
+          initialCount={mainFields.length}
           renderItem={renderField}
         />
       </MappingCard>

@@ -20,7 +20,8 @@ export function ExpandableList<Item>({
   renderItem,
 }: ExpandableListProps<Item>): ReactNode {
   const { t } = useTranslation();
-  const [shownCount, setShownCount] = useState(initialCount);
+  const [pageCount, setPageCount] = useState(0);
+  const shownCount = initialCount + pageCount * PAGE_ITEM_COUNT;
   return (
     <>
       {items.slice(0, shownCount).map(renderItem)}
@@ -28,7 +29,7 @@ export function ExpandableList<Item>({
         <Button
           variant="plain"
           label={t('spreadsheets.preview.showMore', { rowCount: formatNumber(items.length - shownCount) })}
-          onPress={() => setShownCount(shownCount + PAGE_ITEM_COUNT)}
+          onPress={() => setPageCount(pageCount + 1)}
           isCompact
         />
       )}

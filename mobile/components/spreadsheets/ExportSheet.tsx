@@ -19,6 +19,8 @@ function ExportRow({ listType }: { listType: ListType }): ReactNode {
   const isHistoryComplete = useIsHistoryComplete();
   const count = useEntities(listType).length;
   const name = t(`spreadsheets.lists.${listType}`);
+  if (count === 0 && isHistoryComplete)
+    return <ListRow {...LIST_APPEARANCES[listType]} title={name} caption={t('spreadsheets.export.empty')} />;
   return (
     <ListRow
       {...LIST_APPEARANCES[listType]}

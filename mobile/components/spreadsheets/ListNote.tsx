@@ -3,8 +3,11 @@ import type { ListType } from '@pawmanac/core/spreadsheets/model';
 import type { ImportPlan } from '@pawmanac/core/spreadsheets/planImport';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SPACING } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Column } from '../ui/Layout';
 
 const NOTE_KEYS: Partial<Record<ListType, 'author' | 'completions'>> = {
   feedLog: 'author',
@@ -19,11 +22,14 @@ export function ListNote({ plan, listType }: { plan: ImportPlan; listType: ListT
   const navigation = useAppNavigation();
   if (plan.skippedRows.some(({ problem }) => problem.code === 'freePetLimit'))
     return (
-      <Banner
-        tone="warning"
-        message={t('spreadsheets.notes.freePetLimit', { petCount: LIMITS.freePets })}
-        action={{ label: t('spreadsheets.notes.premium'), onPress: () => navigation.navigate('Paywall') }}
-      />
+      <Column gap={SPACING.sm}>
+        <Banner message={t('spreadsheets.notes.freePetLimit', { petCount: LIMITS.freePets })} />
+        <Button
+          variant="secondary"
+          label={t('spreadsheets.notes.premium')}
+          onPress={() => navigation.navigate('Paywall')}
+        />
+      </Column>
     );
   const noteKey = NOTE_KEYS[listType];
   return noteKey && plan.newRows.length > 0 ? <Banner message={t(`spreadsheets.notes.${noteKey}`)} /> : null;

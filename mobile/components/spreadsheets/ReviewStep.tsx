@@ -75,12 +75,12 @@ export function ReviewStep({ file, onChooseFile, onChangeOptions, onImport }: Re
               rows={plan.duplicateRows}
               plan={plan}
             />
-            <ColumnsSection header={table.header} {...sectionProps} />
-            <UnitsSection plan={plan} {...sectionProps} />
             <CategoryNamesSection plan={plan} {...sectionProps} />
             <RecordTypeNamesSection plan={plan} {...sectionProps} />
             <ItemCategoryNamesSection plan={plan} {...sectionProps} />
             <IngredientNamesSection plan={plan} {...sectionProps} />
+            <ColumnsSection header={table.header} {...sectionProps} />
+            <UnitsSection plan={plan} {...sectionProps} />
           </>
         ) : (
           <LoadingRows />

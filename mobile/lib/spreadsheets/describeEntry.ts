@@ -120,7 +120,7 @@ const DESCRIBERS: {
     ...GROUP_BADGES[group],
     title: name,
     caption: joinDetails([
-      i18n.t(`kitchen.groups.${group}`),
+      group !== 'other' && i18n.t(`kitchen.groups.${group}`),
       pricePerKg && formatUnitPrice(pricePerKg, currency ?? context.currency, context.priceUnit),
       kcalPer100g !== null && i18n.t('kitchen.foods.energy', { kcal: formatNumber(kcalPer100g, 0) }),
     ]),

@@ -91,6 +91,7 @@ export const spreadsheets = {
       caption: 'For Excel, Numbers or Google Sheets',
       entryCount_one: '{{count}} entry',
       entryCount_other: '{{count, number}} entries',
+      empty: 'Nothing to export yet',
       action: 'Export',
       namedAction: 'Export {{name}}',
       hint: 'Expenses are the ones you paid. Photos, videos and PDFs are only in the full archive.',

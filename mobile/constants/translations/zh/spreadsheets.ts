@@ -93,6 +93,7 @@ export const spreadsheets: typeof english = {
       caption: '可用 Excel、Numbers 或 WPS 打开',
       entryCount_one: '{{count}} 条',
       entryCount_other: '{{count, number}} 条',
+      empty: '暂无可导出的内容',
       action: '导出',
       namedAction: '导出{{name}}',
       hint: '支出只包含你支付的部分。照片、视频和 PDF 只在完整存档中。',
