@@ -40,7 +40,7 @@ interface HeaderCandidate {
 const SEPARATORS = [',', ';', '\t', '|'];
 const TEXT_START: TextPosition = { offset: 0, lineNumber: 1 };
 const HEADER_SEARCH_ROW_COUNT = 50;
-const BATCH_ROW_COUNT = 4000;
+const BATCH_ROW_COUNT = 2000;
 /** Bounds the time spent on empty rows. A full Excel sheet has 1,048,576. */
 const MAX_LINE_COUNT = 2_000_000;
 

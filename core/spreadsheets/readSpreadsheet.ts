@@ -48,8 +48,8 @@ export async function readSpreadsheet(
   if (!hasDateColumn && header.some(isDate)) throw new TableError('noHeader');
   const rows: TableRow[] = [];
   for (const batch of rowBatches) {
-    if (rows.length > 0) await waitForDelay(0);
     rows.push(...batch.filter((row) => !isHorizontalRule(row)));
+    await waitForDelay(0);
   }
   const table = mergeUnitsRow({ header, rows }, hasDateColumn);
   if (table.rows.length === 0) throw new TableError('empty');

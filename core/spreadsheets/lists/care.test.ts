@@ -64,6 +64,11 @@ test('one date column settles the order of day and month for the others', async 
   expect(listData(plan)).toMatchObject([{ openedAt: '2026-03-01' }]);
 });
 
+test('a dose without a unit takes that of its header', async () => {
+  const plan = await createCatDiary().planFile('Medicine,Dose (mg)\nGabapentin,50\nInsulin,2 units');
+  expect(listData(plan)).toMatchObject([{ dose: '50 mg' }, { dose: '2 units' }]);
+});
+
 test('times of day can be written with am and pm', async () => {
   const plan = await createCatDiary().planFile('Medicine,Times\nInsulin,8pm and 7:30 AM');
   expect(listData(plan)).toMatchObject([{ times: ['07:30', '20:00'] }]);

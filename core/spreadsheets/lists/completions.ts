@@ -7,6 +7,7 @@ import type { ColumnField } from '../fields';
 import type { ExportContext, ImportContext, ImportEntry } from '../model';
 import { normalizeName } from '../names';
 import { chooseExportZone, readInstant, toEpochMinute, writeInstant } from '../rows/instants';
+import { readDose } from '../rows/readDose';
 import { readPets } from '../rows/readPets';
 import { RowError } from '../rows/rowError';
 import type { ImportScope, RowReader } from '../rows/rowReader';
@@ -88,7 +89,7 @@ function readAnswer(row: RowReader, { now, timeZone }: ImportContext): Answer {
     dueAt: row.hasValue('dueAt') ? readInstant(row, 'dueAt', timeZone) : null,
     status: outcome === 'skipped' ? 'skipped' : 'done',
     title: row.getCell('taskName') ? row.readText('title') : row.readName('title'),
-    dose: row.readText('dose'),
+    dose: readDose(row),
   };
 }
 

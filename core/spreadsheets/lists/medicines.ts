@@ -7,6 +7,7 @@ import { LIMITS } from '../../limits';
 import { parseTimeOfDay } from '../cells/parseDate';
 import type { ExportContext, ImportEntry } from '../model';
 import { normalizeName } from '../names';
+import { readDose } from '../rows/readDose';
 import { readPets } from '../rows/readPets';
 import { RowError } from '../rows/rowError';
 import type { ImportScope, RowReader } from '../rows/rowReader';
@@ -52,7 +53,7 @@ function readRow(row: RowReader, scope: ImportScope): ImportEntry<'medicine'>[] 
   const startDate = row.hasColumn('startDate') ? row.readDate('startDate') : toCalendarDate(now);
   const data = {
     name: row.readName('medicine'),
-    dose: row.readText('dose'),
+    dose: readDose(row),
     instructions: row.readText('instructions', LIMITS.textLength),
     ...readRecurrence(row, scope, { startDate, defaultRepeat: 'daily' }),
     times: readTimes(row, scope),
