@@ -25,24 +25,24 @@ type Answer = Pick<EntityData<'completion'>, 'at' | 'dose'> & {
 type Link = Pick<EntityData<'completion'>, 'taskId' | 'dueAt'>;
 
 /** Identifies the tasks of one space, type and name. */
-export function deriveTaskNameId(space: string, type: Task['type'], name: string): string {
-  return deriveId('taskName', space, type, normalizeName(name));
+export function createTaskKey(space: string, type: Task['type'], name: string): string {
+  return `${space}/${type}/${normalizeName(name)}`;
 }
 
 /**
  * The `taskId` of a completion that is imported before its task, until the import of that task replaces it.
  * It records `isDueTimeKnown`, since a null `dueAt` otherwise means a dose outside the schedule.
  */
-function derivePendingTaskId(taskNameId: string, isDueTimeKnown: boolean): string {
-  return isDueTimeKnown ? taskNameId : deriveId('unknownDueTime', taskNameId);
+function derivePendingTaskId(taskKey: string, isDueTimeKnown: boolean): string {
+  return deriveId('pendingTask', taskKey, Number(isDueTimeKnown));
 }
 
-export function isPendingTaskId(taskId: string, taskNameId: string): boolean {
-  return [true, false].some((isDueTimeKnown) => taskId === derivePendingTaskId(taskNameId, isDueTimeKnown));
+export function isPendingTaskId(taskId: string, taskKey: string): boolean {
+  return [true, false].some((isDueTimeKnown) => taskId === derivePendingTaskId(taskKey, isDueTimeKnown));
 }
 
-function getTaskNameId(task: Task): string {
-  return deriveTaskNameId(task.space, task.type, getTaskTitle(task));
+function getTaskKey(task: Task): string {
+  return createTaskKey(task.space, task.type, getTaskTitle(task));
 }
 
 export function listTasks({ listEntities }: DiarySnapshot): Task[] {
@@ -72,22 +72,22 @@ function isWithinCourse(schedule: VersionedSchedule, instant: number): boolean {
 
 /** Finds the task and occurrence that a completion answers. Files hold names, not ids, and tasks can share a name. */
 export class TaskLinker {
-  private readonly candidatesByNameId: Map<string, { task: Task; schedule: VersionedSchedule | undefined }[]>;
+  private readonly candidatesByKey: Map<string, { task: Task; schedule: VersionedSchedule | undefined }[]>;
   private readonly answeredOccurrenceKeys = new Set<string>();
 
   constructor(tasks: readonly Task[], deviceTimeZone: string) {
     const candidates = tasks.map((task) => ({ task, schedule: getTaskSchedule(task, deviceTimeZone) }));
-    this.candidatesByNameId = groupBy(candidates, ({ task }) => getTaskNameId(task));
+    this.candidatesByKey = groupBy(candidates, ({ task }) => getTaskKey(task));
   }
 
-  hasTask(taskNameId: string): boolean {
-    return this.candidatesByNameId.has(taskNameId);
+  hasTask(taskKey: string): boolean {
+    return this.candidatesByKey.has(taskKey);
   }
 
   /** Without a matching task, the link holds a pending task id. */
-  linkAnswer(taskNameId: string, answer: Answer): Link {
-    const link = this.findBestLink(taskNameId, answer) ?? {
-      taskId: derivePendingTaskId(taskNameId, answer.dueAt !== undefined),
+  linkAnswer(taskKey: string, answer: Answer): Link {
+    const link = this.findBestLink(taskKey, answer) ?? {
+      taskId: derivePendingTaskId(taskKey, answer.dueAt !== undefined),
       dueAt: answer.dueAt ?? null,
     };
     if (link.dueAt) this.answeredOccurrenceKeys.add(`${link.taskId}/${link.dueAt}`);
@@ -95,8 +95,8 @@ export class TaskLinker {
   }
 
   /** A due time outside every course links to none, because its own course may be imported later. */
-  private findBestLink(taskNameId: string, answer: Answer): Link | undefined {
-    const matches = (this.candidatesByNameId.get(taskNameId) ?? []).map(({ task, schedule }) => {
+  private findBestLink(taskKey: string, answer: Answer): Link | undefined {
+    const matches = (this.candidatesByKey.get(taskKey) ?? []).map(({ task, schedule }) => {
       const dueAt = schedule && findDueTime(schedule, answer);
       return {
         link: { taskId: task.id, dueAt: dueAt ?? answer.dueAt ?? null },
@@ -124,8 +124,9 @@ function findPendingTaskId(completion: Entity<'completion'>, { findRow }: Import
   const { space, taskType, taskId, title } = completion;
   const row = findRow(space, taskId);
   if (row?.type !== taskType) return taskId;
-  if (row.data.purged) return deriveTaskNameId(space, taskType, title);
-  return row.data.deleted ? getTaskNameId(toEntity<Task['type']>(row)) : undefined;
+  if (!row.data.deleted && !row.data.purged) return undefined;
+  const taskName = row.data.purged ? title : getTaskTitle(toEntity<Task['type']>(row));
+  return derivePendingTaskId(createTaskKey(space, taskType, taskName), true);
 }
 
 /** Attaches to new tasks the completions that were imported before them, or whose namesake was deleted. */
@@ -140,11 +141,11 @@ export async function buildRelinkWrites(
   const linker = new TaskLinker(newTasks, context.timeZone);
   const targetByPendingId = new Map(
     newTasks
-      .map(getTaskNameId)
-      .flatMap((taskNameId) =>
+      .map(getTaskKey)
+      .flatMap((taskKey) =>
         [true, false].map(
           (isDueTimeKnown) =>
-            [derivePendingTaskId(taskNameId, isDueTimeKnown), { taskNameId, isDueTimeKnown }] as const,
+            [derivePendingTaskId(taskKey, isDueTimeKnown), { taskKey, isDueTimeKnown }] as const,
         ),
       ),
   );
@@ -153,7 +154,7 @@ export async function buildRelinkWrites(
     const target = targetByPendingId.get(findPendingTaskId(completion, context) ?? '');
     if (!target || !context.canChange(completion)) return;
     const dueAt = target.isDueTimeKnown ? completion.dueAt : undefined;
-    const link = linker.linkAnswer(target.taskNameId, { ...completion, dueAt });
+    const link = linker.linkAnswer(target.taskKey, { ...completion, dueAt });
     if (newTaskIds.has(link.taskId)) writes.push(buildUndoableEdit(completion, link));
   });
   return writes;

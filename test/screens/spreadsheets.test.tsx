@@ -23,7 +23,7 @@ async function chooseSample(fileName: string) {
 }
 
 test.each([
-  ['expenses.csv', 'Cat tree', 4],
+  ['expenses.csv', /Biscuit · Knee, left/, 4],
   ['weights.csv', / · Biscuit$/, 3],
   ['records.csv', 'Ear drops · 2 drops', 3],
   ['meals.csv', '42.5 g', 3],

@@ -11,7 +11,7 @@ import { readDose } from '../rows/readDose';
 import { readPets } from '../rows/readPets';
 import { RowError } from '../rows/rowError';
 import type { ImportScope, RowReader } from '../rows/rowReader';
-import { deriveTaskNameId, isPendingTaskId, listTasks, TASK_TYPES, TaskLinker } from '../taskLinker';
+import { createTaskKey, isPendingTaskId, listTasks, TASK_TYPES, TaskLinker } from '../taskLinker';
 import type { Choices } from '../vocabulary';
 import type { ExportRow, ListDefinition, ListReader } from './definition';
 
@@ -45,7 +45,7 @@ function writeRows(completions: readonly Completion[], context: ExportContext): 
   function getTaskName({ space, taskType, taskId, title }: Completion): string {
     const task = taskById.get(taskId);
     if (task) return getTaskTitle(task);
-    return isPendingTaskId(taskId, deriveTaskNameId(space, taskType, title))
+    return isPendingTaskId(taskId, createTaskKey(space, taskType, title))
       ? title
       : choiceNames.taskName.deleted;
   }
@@ -105,9 +105,9 @@ function createReader(scope: ImportScope): ListReader<'completion'> {
   }
 
   /** Two doses of one day without times would both be logged at noon, and flagged as a double dose. */
-  function assertOneUntimedDosePerDay(taskNameId: string, { at, title }: Answer): void {
-    if (untimedDoseKeys.has(`${taskNameId}/${at}`)) throw new RowError('untimedDose', 'time', title);
-    untimedDoseKeys.add(`${taskNameId}/${at}`);
+  function assertOneUntimedDosePerDay(taskKey: string, { at, title }: Answer): void {
+    if (untimedDoseKeys.has(`${taskKey}/${at}`)) throw new RowError('untimedDose', 'time', title);
+    untimedDoseKeys.add(`${taskKey}/${at}`);
   }
 
   function readEntry(row: RowReader, space: string): ImportEntry<'completion'> {
@@ -115,12 +115,12 @@ function createReader(scope: ImportScope): ListReader<'completion'> {
     const taskName = row.readText('taskName') || answer.title;
     const taskType =
       row.readChoice('taskType') ??
-      TASK_TYPES.find((type) => linker.hasTask(deriveTaskNameId(space, type, taskName))) ??
+      TASK_TYPES.find((type) => linker.hasTask(createTaskKey(space, type, taskName))) ??
       'medicine';
-    const taskNameId = deriveTaskNameId(space, taskType, taskName);
-    if (!isTimed(row)) assertOneUntimedDosePerDay(taskNameId, answer);
+    const taskKey = createTaskKey(space, taskType, taskName);
+    if (!isTimed(row)) assertOneUntimedDosePerDay(taskKey, answer);
     const dueAt = isTimed(row) && !row.hasColumn('dueAt') ? undefined : answer.dueAt;
-    const link = linker.linkAnswer(taskNameId, { ...answer, dueAt });
+    const link = linker.linkAnswer(taskKey, { ...answer, dueAt });
     return { type: 'completion', space, data: { ...answer, taskType, ...link } };
   }
 

@@ -239,7 +239,7 @@ export const spreadsheets: typeof english = {
       dateOrder: '{{field}}“{{cell}}”早于这一行中本应在它之前的日期。',
       roundedNumber: '“{{cell}}”已被表格软件舍入。请把{{field}}列设为文本后重新输入。',
       untimedDose: '“{{cell}}”当天不止一行，请为每行填写时间。',
-      freePetLimit: '添加{{cell}}需要高级版。',
+      freePetLimit: '添加“{{cell}}”需要高级版。',
       petLimit: '每个账号最多有 {{maxPetCount}} 只宠物。',
       lineLimit: '“{{cell}}”的食材超过 {{maxLineCount}} 种。',
       targetSum: '四项目标比例之和须为 100%。',
