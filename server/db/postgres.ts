@@ -1,7 +1,6 @@
 import { SECOND_MS } from '@pawmanac/core/limits';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { resolveServerPath } from '../paths';
@@ -74,20 +73,26 @@ function createClientContext(client: pg.PoolClient): ClientContext {
   return { connection, stores: createStores(connection) };
 }
 
+/** Sends BEGIN and COMMIT through the driver, because Drizzle builds both statements again for each transaction. */
 async function runInTransaction<Result>(
   pool: pg.Pool,
   run: (context: ClientContext) => Promise<Result>,
-  config?: PgTransactionConfig,
+  beginStatement = 'begin',
 ): Promise<Result> {
   const client = await pool.connect();
   const context = contextByClient.get(client) ?? createClientContext(client);
   contextByClient.set(client, context);
   let isBroken = false;
   try {
+    await client.query(beginStatement);
     // `context` sends every statement through `client`, and so inside this transaction.
-    return await context.connection.transaction(() => run(context), config);
+    const result = await run(context);
+    await client.query('commit');
+    return result;
   } catch (error) {
+    // The pool closes a broken client, which also rolls back.
     isBroken = isTransientError(error);
+    if (!isBroken) await client.query('rollback').catch(() => (isBroken = true));
     throw error;
   } finally {
     client.release(isBroken);
@@ -110,10 +115,7 @@ export async function openPostgres(databaseUrl: string, logger: Logger): Promise
     stores: createStores(connection),
     transaction: (run) => runInTransaction(pool, ({ stores }) => run(stores)),
     readSnapshot: (run) =>
-      runInTransaction(pool, ({ stores }) => run(stores), {
-        isolationLevel: 'repeatable read',
-        accessMode: 'read only',
-      }),
+      runInTransaction(pool, ({ stores }) => run(stores), 'begin isolation level repeatable read read only'),
     runExclusively: (name, job) =>
       runInSession(config, async (client) => {
         const { rowCount } = await client.query('select where pg_try_advisory_lock(hashtext($1))', [name]);
