@@ -2,7 +2,6 @@ import { ARCHIVE_LIMITS } from '@pawmanac/core/archive/limits';
 import type { ArchivePreview, ImportProgress } from '@pawmanac/core/archive/protocol';
 import { importRequestSchema } from '@pawmanac/core/archive/schemas';
 import { parseInput } from '@pawmanac/core/entities/validate';
-import { AppError } from '@pawmanac/core/errors';
 import { Router, type Response } from 'express';
 import type { ServerContext } from '../context';
 import { enforceHourlyLimit } from '../rateLimits/enforce';
@@ -69,8 +68,9 @@ export function createArchiveRouter(context: ServerContext): Router {
         ),
       );
       // If the client has disconnected, the upload stays so that it can retry and learn the outcome.
-      if (!response.destroyed) await deleteUpload(context, upload);
+      if (response.destroyed) return;
       sendProgress(response, { progress: 1, result });
       response.end();
+      await deleteUpload(context, upload);
     });
 }

@@ -10,7 +10,7 @@ import type { StoredUpload } from './uploadStore';
 import type { ZipSource } from './zipReader';
 
 /** An upload is stored as several blobs, because one S3 request or one transaction cannot take 11 GB. */
-export const PART_BYTES = 16 * MEGABYTE;
+export const PART_BYTES = 4 * MEGABYTE;
 
 /** `start` is inclusive and `end` exclusive; both are offsets in the upload. */
 interface Part {

@@ -1,22 +1,30 @@
 import { Readable } from 'node:stream';
-import { and, eq } from 'drizzle-orm';
-import { getOnlyRow } from '../db/connection';
+import { and, eq, sql } from 'drizzle-orm';
 import type { PostgresDatabase } from '../db/postgres';
 import { blobChunks } from '../db/schema/media';
 import type { BlobStore, ByteRange } from './blobStore';
 
 /** Part of the stored format: a chunk's offset is its index times this size. */
 const CHUNK_BYTES = 512 * 1024;
+/** A chunk is read as rows of this size. For one large row, pg allocates many times its size outside the heap. */
+const SLICE_BYTES = 32 * 1024;
 
 export function createPostgresBlobStore({ connection, runTransaction }: PostgresDatabase): BlobStore {
   async function* readChunks(blobId: string, { start, end }: ByteRange): AsyncGenerator<Buffer> {
     for (let chunkIndex = Math.floor(start / CHUNK_BYTES); chunkIndex * CHUNK_BYTES <= end; chunkIndex++) {
-      const rows = await connection
-        .select({ bytes: blobChunks.bytes })
+      // SQL counts bytes from 1.
+      const first = Math.max(0, start - chunkIndex * CHUNK_BYTES) + 1;
+      const last = Math.min(CHUNK_BYTES, end - chunkIndex * CHUNK_BYTES + 1);
+      const slices = await connection
+        .select({
+          bytes: sql<Buffer>`substr(${blobChunks.bytes}, slice_start, least(${SLICE_BYTES}, ${last} - slice_start + 1))`,
+        })
         .from(blobChunks)
-        .where(and(eq(blobChunks.blobId, blobId), eq(blobChunks.chunkIndex, chunkIndex)));
-      const offset = chunkIndex * CHUNK_BYTES;
-      yield getOnlyRow(rows).bytes.subarray(Math.max(0, start - offset), end - offset + 1);
+        .crossJoin(sql`generate_series(${first}::integer, ${last}, ${SLICE_BYTES}) as slice_start`)
+        .where(and(eq(blobChunks.blobId, blobId), eq(blobChunks.chunkIndex, chunkIndex)))
+        .orderBy(sql`slice_start`);
+      if (slices.length === 0) throw new Error(`blob ${blobId} has no chunk ${chunkIndex}`);
+      for (const { bytes } of slices) yield bytes;
     }
   }
 

@@ -154,6 +154,8 @@ describe.each(BACKENDS)('archive format on %s', (backend) => {
     const uploadFixture = async () => (await uploadArchive(server, account, archiveBytes)).body.uploadId;
     const startImport = (uploadId: string) => account.request('POST', '/archive/imports', { uploadId });
     const getFirstBlobId = () => vi.mocked(server.context.blobs.putBlob).mock.calls[0][0];
+    const waitForDeletion = (blobId: string) =>
+      vi.waitFor(() => expect(server.context.blobs.deleteBlob).toHaveBeenCalledWith(blobId), MINUTE_MS);
 
     beforeEach(() => {
       vi.spyOn(server.context.blobs, 'putBlob');
@@ -173,7 +175,7 @@ describe.each(BACKENDS)('archive format on %s', (backend) => {
       ['its expiry', () => runCleanupAfter(ARCHIVE_LIMITS.uploadLifetimeMs + MINUTE_MS)],
     ])('are deleted by %s', async (_description, runAction) => {
       await runAction(await uploadFixture());
-      expect(server.context.blobs.deleteBlob).toHaveBeenCalledWith(getFirstBlobId());
+      await waitForDeletion(getFirstBlobId());
     });
 
     test('are deleted if the client disconnects', async () => {
@@ -181,7 +183,7 @@ describe.each(BACKENDS)('archive format on %s', (backend) => {
       request.write(randomBytes(PART_BYTES));
       const blobId = await vi.waitFor(getFirstBlobId, MINUTE_MS);
       request.destroy();
-      await vi.waitFor(() => expect(server.context.blobs.deleteBlob).toHaveBeenCalledWith(blobId), MINUTE_MS);
+      await waitForDeletion(blobId);
     });
 
     test('outlast a clean-up within their lifetime', async () => {
