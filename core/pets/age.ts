@@ -1,5 +1,6 @@
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { toLocalDate } from '../dates/calendarDate';
 
 export type Age = { unit: 'days'; days: number } | { unit: 'months'; years: number; months: number };
@@ -12,7 +13,9 @@ export function calculateAge(
   if (!pet.birthDate) return undefined;
   const start = toLocalDate(pet.birthDate, '12:00');
   const end = toLocalDate(pet.deathDate ?? today, '12:00');
-  const monthCount = differenceInMonths(end, start);
+  // date-fns's differenceInMonths is off by one for some dates at the end of a month.
+  const calendarMonthCount = differenceInCalendarMonths(end, start);
+  const monthCount = addMonths(start, calendarMonthCount) > end ? calendarMonthCount - 1 : calendarMonthCount;
   if (monthCount < 1) return { unit: 'days', days: Math.max(0, differenceInCalendarDays(end, start)) };
   return { unit: 'months', years: Math.floor(monthCount / 12), months: monthCount % 12 };
 }
