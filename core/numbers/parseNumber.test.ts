@@ -41,3 +41,11 @@ test.each([
     }),
   );
 });
+
+test.each([
+  ['٤٫٢٥', 4.25],
+  ['۴٫۲۵۹', 4.259],
+  ['١٬٢٣٠', 1230],
+])('%s from an Arabic or Persian number pad is %d in any locale', (text, value) => {
+  expect(parseNumber(text, ',')).toEqual({ ok: true, value });
+});
