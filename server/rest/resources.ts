@@ -63,16 +63,39 @@ export async function toResources(
   }));
 }
 
+function findFixedResource(type: EntityType, id: unknown): RowData | undefined {
+  return REST_MAPPINGS[type]?.fixedResources?.find((resource) => resource.id === id);
+}
+
 /** Finds a live row by an unvalidated `id`, or throws `not_found`. */
-export async function findRow(scope: RestScope, type: EntityType, id: unknown): Promise<SyncRow> {
+async function findRow(scope: RestScope, type: EntityType, id: unknown): Promise<SyncRow> {
   const rowId = idField.safeParse(id).data;
   const rows = rowId ? await scope.stores.rows.findRows(scope.spaceIds, [rowId]) : [];
   const liveRows = rows.filter((row) => listRowTypes(type).includes(row.type) && !row.data.deleted);
-  const match = convertProjectedRows(type, liveRows).find(
-    (row) => !isOwnProjection(type, row, scope.user.id),
-  );
+  const candidates = convertProjectedRows(type, liveRows);
+  // A deleted record type remains only as archived copies in the spaces of the pets that use it.
+  const match =
+    candidates.find((row) => !isOwnProjection(type, row, scope.user.id)) ??
+    candidates.find((row) => REST_MAPPINGS[type]?.isUnlisted?.(row));
   if (!match) throw new AppError('not_found', `id: ${type} not found`);
   return match;
+}
+
+export async function readResource(
+  scope: RestScope,
+  type: EntityType,
+  id: unknown,
+): Promise<RowData | undefined> {
+  return findFixedResource(type, id) ?? (await toResources(scope, type, [await findRow(scope, type, id)]))[0];
+}
+
+/** Throws `forbidden` for a fixed resource and for a projection of a private row. */
+export async function findWritableRow(scope: RestScope, type: EntityType, id: unknown): Promise<SyncRow> {
+  if (findFixedResource(type, id)) throw new AppError('forbidden', `id: a built-in ${type} is read-only`);
+  const row = await findRow(scope, type, id);
+  if (ENTITY_POLICIES[type].spaceKind === 'user' && row.space !== scope.user.id)
+    throw new AppError('forbidden', `id: ${type} ${row.id} is a read-only copy in a pet's space`);
+  return row;
 }
 
 function filterListedRows(

@@ -12,7 +12,7 @@ import type { ServerContext } from '../context';
 import { applyWrites } from '../sync/push';
 import { assertPetVisible, type RestScope } from './mapping';
 import { REST_MAPPINGS } from './mappings';
-import { findRow, listResources, loadScope, toResources } from './resources';
+import { findWritableRow, listResources, loadScope, readResource, toResources } from './resources';
 
 /** Ignored in a body, so that a client can send back a resource that it read. */
 const READ_ONLY_FIELDS = new Set(['id', 'petId', 'ownerId', 'authorId', 'updatedAt', 'builtIn', 'deleted']);
@@ -97,12 +97,11 @@ function addCollectionRoutes(router: Router, context: ServerContext, type: Entit
   });
   router.get(`/${path}/:id`, async (request, response) => {
     const scope = await loadScope(context, response.locals.user);
-    const [resource] = await toResources(scope, type, [await findRow(scope, type, request.params.id)]);
-    response.json(resource);
+    response.json(await readResource(scope, type, request.params.id));
   });
   router.patch(`/${path}/:id`, async (request, response) => {
     const scope = await loadScope(context, response.locals.user);
-    const current = await findRow(scope, type, request.params.id);
+    const current = await findWritableRow(scope, type, request.params.id);
     const body = parseInput(bodySchema, request.body);
     assertPetUnchanged(scope, type, current, body);
     const target = { type, space: current.space, id: current.id, current };
@@ -110,7 +109,7 @@ function addCollectionRoutes(router: Router, context: ServerContext, type: Entit
   });
   router.delete(`/${path}/:id`, async (request, response) => {
     const scope = await loadScope(context, response.locals.user);
-    const row = await findRow(scope, type, request.params.id);
+    const row = await findWritableRow(scope, type, request.params.id);
     const write =
       (await REST_MAPPINGS[type]?.buildDeleteWrite?.(row, scope)) ??
       buildDelete({ ...row, type: row.type as EntityType });

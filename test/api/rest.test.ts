@@ -93,6 +93,43 @@ describe.each(BACKENDS)('REST collections on %s', (backend) => {
     expect((await carer.listItems('/record-types')).filter(({ builtIn }) => !builtIn)).toHaveLength(1);
   });
 
+  test.each([
+    ['GET', undefined, 200],
+    ['PATCH', { name: 'Renamed' }, 403],
+    ['DELETE', undefined, 403],
+  ])('%s of a built-in record type with body %j gets status %i', async (method, body, status) => {
+    const [{ id }] = await owner.listItems('/record-types');
+    expect((await owner.request(method, `/record-types/${id}`, body)).status).toBe(status);
+  });
+
+  describe('a record type that a shared pet uses', () => {
+    let typePath, carer;
+
+    beforeEach(async () => {
+      const { id } = await owner.createResource('/record-types', { name: 'Ear drops' });
+      typePath = `/record-types/${id}`;
+      await owner.createRecord(pet.id, { typeId: id });
+      carer = await createAccount(server);
+      await setCarer(server, pet.id, carer);
+    });
+
+    test.each(['PATCH', 'DELETE'])("refuses a carer's %s as forbidden", async (method) => {
+      expect((await carer.request(method, typePath, { name: 'Renamed' })).status).toBe(403);
+    });
+
+    test.each([
+      ['owner', () => owner],
+      ['carer', () => carer],
+    ])('is archived for the %s when deleted: unlisted, but still readable', async (_role, getAccount) => {
+      await owner.request('DELETE', typePath);
+      expect((await getAccount().listItems('/record-types')).filter(({ builtIn }) => !builtIn)).toEqual([]);
+      expect((await getAccount().request('GET', typePath)).body).toMatchObject({
+        name: 'Ear drops',
+        archived: true,
+      });
+    });
+  });
+
   test('a deleted pet’s records are not listed', async () => {
     await owner.createRecord(pet.id);
     await owner.request('DELETE', `/pets/${pet.id}`);

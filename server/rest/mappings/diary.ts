@@ -23,5 +23,6 @@ export const diaryMappings: RestMappings = {
       builtIn: true,
     })),
     readFields: (rows) => rows.map(() => ({ builtIn: false })),
+    isUnlisted: ({ data }) => data.archived === true,
   },
 };

@@ -1,6 +1,5 @@
 import { toEntity } from '@pawmanac/core/entities/entity';
 import { parseInput } from '@pawmanac/core/entities/validate';
-import { AppError } from '@pawmanac/core/errors';
 import { expenseDefinitions } from '@pawmanac/core/expenses/schemas';
 import type { SyncRow } from '@pawmanac/core/sync/protocol';
 import { assertPetVisible, type RestMappings, type RestScope } from '../mapping';
@@ -36,8 +35,6 @@ export const expenseMappings: RestMappings = {
       rows.map(({ type, space }) => (type === 'expensePortion' ? { petIds: [space] } : {})),
     async splitBody(body, { current }, scope) {
       const fields = { ...body };
-      if (current?.type === 'expensePortion')
-        throw new AppError('forbidden', `id: expense ${current.id} belongs to another user`);
       if (body.petIds !== undefined) fields.petNames = await loadPetNames(scope, body.petIds, current);
       if (!current) fields.currency ??= await loadUserCurrency(scope);
       return { fields, writes: [] };
