@@ -85,6 +85,15 @@ describe.each(BACKENDS)('sign-in on %s', (backend) => {
     expect((await account.request('GET', '/me')).status).toBe(401);
   });
 
+  test.each([
+    ['user@pawmanac.test', 400],
+    ['Sam (user@pawmanac.test)', 400],
+    ['@miso.the.cat', 200],
+  ])('the display name %j gets status %i', async (displayName, status) => {
+    const account = await createAccount(server);
+    expect((await account.request('PATCH', '/me', { displayName })).status).toBe(status);
+  });
+
   test('a client cannot make itself premium', async () => {
     const account = await createAccount(server);
     const { body } = await account.request('PATCH', '/me', { displayName: 'Owner', isPremium: true });

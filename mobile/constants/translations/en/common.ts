@@ -41,6 +41,7 @@ export const common = {
     number: 'Enter a number, like 4.25.',
     wholeNumber: 'Enter a whole number.',
     email: 'Enter an e-mail address, like you@example.com.',
+    containsEmail: 'Others will see this, so use a name and not an e-mail address.',
     chooseOne: 'Choose at least one.',
     exactLength: 'Enter all {{limit}} characters.',
     tooLong: 'Use at most {{limit}} characters.',

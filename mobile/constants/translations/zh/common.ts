@@ -43,6 +43,7 @@ export const common: typeof english = {
     number: '请输入数字，例如 4.25。',
     wholeNumber: '请输入整数。',
     email: '请输入邮箱地址，例如 you@example.com。',
+    containsEmail: '昵称会被其他人看到，请不要填写邮箱地址。',
     chooseOne: '请至少选择一项。',
     exactLength: '请输入完整的 {{limit}} 位。',
     tooLong: '最多 {{limit}} 个字。',
