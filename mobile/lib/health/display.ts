@@ -82,7 +82,12 @@ export function getPressureLineName(lineIndex: number): string {
 function describeLine(line: TrendLine, unit: string): string {
   const summary = summarizeLine(line);
   if (!summary) return '';
-  const formatValue = ({ value }: { value: number }): string => formatQuantity({ value, unit });
+  const formatValue = ({ value }: { value: number }): string =>
+    formatQuantity(
+      unit === 'kg' || unit === 'lb'
+        ? toDisplayWeight(convertWeight(value, unit, 'kg'), unit)
+        : { value, unit },
+    );
   const sentence = i18n.t('trends.summary', {
     count: line.points.length,
     total: formatNumber(line.points.length),
