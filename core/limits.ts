@@ -17,6 +17,8 @@ export const LIMITS = {
   requestsPerUserPerMinute: 6000,
   nameLength: 100,
   textLength: 10_000,
+  /** The distinct files or recipe lines that edits have added to, changed in or removed from one row. */
+  editedElements: 1000,
   pushMutations: 500,
   pushBytes: 2 * MEGABYTE,
   pullPageRows: 2000,

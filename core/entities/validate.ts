@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { AppError } from '../errors';
+import { LIMITS } from '../limits';
 import { findKeyField, getElementKey, type ElementEdit, type KeyedElement } from '../sync/keyedLists';
 import { parseElementPath, type ElementPath } from '../sync/merge';
 import type { RowData } from '../sync/protocol';
@@ -68,6 +69,13 @@ function assertLinkedFieldsComplete(type: EntityType, fields: RowData): void {
       );
     }
   }
+}
+
+/** Merging costs time for each element that a row has ever held, so their number is bounded. */
+export function assertElementPathLimit(paths: readonly string[], storedPaths: readonly string[] = []): void {
+  if (paths.length + storedPaths.length <= LIMITS.editedElements) return;
+  if (new Set([...paths, ...storedPaths].filter(parseElementPath)).size > LIMITS.editedElements)
+    throw new AppError('limit_exceeded', `a row is limited to ${LIMITS.editedElements} edited list elements`);
 }
 
 /** Returns the cleaned fields of one mutation, with defaults filled in when it creates the row. */

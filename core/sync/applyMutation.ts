@@ -2,7 +2,7 @@ import type { Role } from '../accounts/user';
 import { isJsonEqual } from '../collections';
 import { getUpdatedAt, listMediaKeys } from '../entities/entity';
 import { ENTITY_POLICIES, isEntityType, type EntityType } from '../entities/registry';
-import { validateFields } from '../entities/validate';
+import { assertElementPathLimit, validateFields } from '../entities/validate';
 import { AppError } from '../errors';
 import { LIMITS } from '../limits';
 import { isUploadedBy } from '../media/keys';
@@ -113,6 +113,7 @@ export function applyMutation(rows: WorkingSet, input: Mutation, context: WriteC
   assertWritableInSpace(type, input, context.user.id);
 
   const before = rows.findRow(input.space, input.row);
+  assertElementPathLimit(Object.keys(input.set), before && Object.keys(before.stamps));
   const set = validateFields(type, input.set, { isCreate: !before, today: context.today });
   // Another server process, whose clock is ahead of `context.now`, can have stamped the row.
   const latestStamp = Math.max(context.now, before ? getUpdatedAt(before) : 0);

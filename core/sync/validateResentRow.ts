@@ -3,7 +3,7 @@ import type { InputDefinition, RuleContext } from '../entities/definition';
 import { idField } from '../entities/fields';
 import { ENTITY_POLICIES, type EntityType } from '../entities/registry';
 import { ENTITY_DEFINITIONS } from '../entities/schemas';
-import { elementKeyField, parseInput } from '../entities/validate';
+import { assertElementPathLimit, elementKeyField, parseInput } from '../entities/validate';
 import { AppError } from '../errors';
 import { findKeyField } from './keyedLists';
 import { parseElementPath } from './merge';
@@ -60,6 +60,7 @@ export function validateResentRow(
   row: SyncRow,
   context: RuleContext & { now: number },
 ): SyncRow {
+  assertElementPathLimit(Object.keys(row.stamps));
   const metadata = parseInput(metadataSchema, row.data, 'data');
   const isErased = metadata.purged || (metadata.deleted && ENTITY_POLICIES[type].writer === 'server');
   const data = isErased

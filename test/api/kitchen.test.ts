@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { LIMITS } from '@pawmanac/core/limits';
 import { diffFields } from '@pawmanac/core/sync/writes';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createAccount } from '../support/account';
@@ -85,6 +86,17 @@ describe.each(BACKENDS)('kitchen API on %s', (backend) => {
     await owner.request('PATCH', `/recipes/${recipe.id}`, { lines: buildLines(400, 300) });
     await owner.pushWrites([{ type: 'recipe', space: owner.user.id, row: recipe.id, set: offlineEdit }]);
     expect((await owner.request('GET', `/recipes/${recipe.id}`)).body.lines).toEqual(buildLines(400, 50));
+  });
+
+  test('a recipe at the limit of edited lines refuses another line, but not other edits', async () => {
+    const recipe = await owner.createResource('/recipes', buildRecipeBody());
+    const buildRemovals = (length) =>
+      Object.fromEntries(Array.from({ length }, () => [`lines:${randomUUID()}.0`, null]));
+    const sets = [buildRemovals(LIMITS.editedElements), buildRemovals(1), { name: 'Renamed' }];
+    const results = await owner.pushWrites(
+      sets.map((set) => ({ type: 'recipe', space: owner.user.id, row: recipe.id, set })),
+    );
+    expect(results.map(({ error }) => error?.code)).toEqual([undefined, 'limit_exceeded', undefined]);
   });
 
   test("a recipe cannot use another user's ingredient", async () => {
