@@ -1,3 +1,4 @@
+import { DAY_MS } from '@pawmanac/core/limits';
 import type { Locator, Page } from '@playwright/test';
 import { createEmail } from '../support/account';
 import { getButton, getSheet, getVisibleText } from './support/actions';
@@ -120,6 +121,39 @@ for (const label of ['Record', 'Expense']) {
     await expect(getButton(page, label)).toBeFocused();
   });
 }
+
+test.describe('a list that recycles its rows', () => {
+  const ROW_COUNT = 30;
+  const getRow = (page: Page, number: number) => getButton(page, new RegExp(`Note ${number} `));
+
+  test.beforeEach(async ({ account }) => {
+    const pet = await account.createPet();
+    for (let number = 1; number <= ROW_COUNT; number++) {
+      const at = new Date(Date.now() - number * DAY_MS).toISOString();
+      await account.createRecord(pet.id, { text: `Note ${number}`, at });
+    }
+  });
+
+  test('Tab visits every row in order', async ({ account, openApp }) => {
+    const page = await openApp(account, 'records');
+    await focusWithKeyboard(getRow(page, 1));
+
+    for (let number = 2; number <= ROW_COUNT; number++) {
+      await getRow(page, number).waitFor();
+      await page.keyboard.press('Tab');
+      await expect(getRow(page, number)).toBeFocused();
+    }
+  });
+
+  test('Control+End moves to the control after it', async ({ account, openApp }) => {
+    const page = await openApp(account, 'records');
+    await focusWithKeyboard(getRow(page, 1));
+
+    await page.keyboard.press('Control+End');
+
+    await expect(getButton(page, 'Add record')).toBeFocused();
+  });
+});
 
 test('the focus never enters an inactive tab', async ({ account, openApp }) => {
   await account.createPet();

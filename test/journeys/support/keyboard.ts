@@ -31,7 +31,7 @@ export async function focusWithKeyboard(target: Locator) {
   throw new Error(`${target} did not receive the focus within ${MAX_KEY_COUNT} key presses`);
 }
 
-export async function activateWithKeyboard(target: Locator, pressCount = 1) {
+async function activateWithKeyboard(target: Locator, pressCount = 1) {
   await focusWithKeyboard(target);
   const page = target.page();
   const isCheckable = await page.evaluate(
@@ -43,7 +43,7 @@ export async function activateWithKeyboard(target: Locator, pressCount = 1) {
 
 /**
  * Makes the locators of this worker reach and activate their control by keyboard, so that the
- * journeys run unchanged. A click at a position, a hover and `page.mouse` test gestures, and stay.
+ * journeys run unchanged. A click on a chart, a hover and `page.mouse` test gestures, and stay.
  */
 export async function replacePointerActions(browser: Browser) {
   const page = await browser.newPage();
@@ -51,8 +51,9 @@ export async function replacePointerActions(browser: Browser) {
   await page.close();
   const { click, fill } = prototype;
   const keyboardActions: Partial<Locator> & ThisType<Locator> = {
-    click(options) {
-      return options?.position ? click.call(this, options) : activateWithKeyboard(this);
+    async click(options) {
+      const isChart = (await this.getAttribute('data-testid'))?.endsWith('-chart');
+      await (isChart ? click.call(this, options) : activateWithKeyboard(this));
     },
     dblclick() {
       return activateWithKeyboard(this, 2);

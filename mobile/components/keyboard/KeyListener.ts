@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
 import { listenForGroupKeys } from '@/services/groupKeys/listenForGroupKeys';
+import { listenForListKeys } from '@/services/listKeys/listKeys';
 
-export function GroupKeyListener(): null {
+export function KeyListener(): null {
   useEffect(() => listenForGroupKeys(), []);
+  useEffect(() => listenForListKeys(), []);
   return null;
 }
