@@ -29,9 +29,17 @@ export function getLanguage(): Language {
   return chooseLanguage([i18n.language]);
 }
 
-/** The current language's breed names, by English name. Empty in English. */
-export function getBreedNames(): Record<string, string> {
-  return i18n.getResourceBundle(i18n.language, 'breeds') ?? {};
+type CatalogTextKind = 'breedNames' | 'vitalNotes';
+
+/** The current language's catalogue texts, by English text. Empty in English. */
+export function getCatalogTexts(kind: CatalogTextKind): Record<string, string> {
+  return i18n.getResource(i18n.language, 'catalogs', kind) ?? {};
+}
+
+/** Text without a translation, such as a user's or an operator's own, is returned unchanged. */
+export function translateCatalogText(kind: CatalogTextKind, text: string): string {
+  const texts = getCatalogTexts(kind);
+  return (Object.hasOwn(texts, text) && texts[text]) || text;
 }
 
 export function resolveLanguage(setting: Language | null | undefined): Language {
@@ -40,11 +48,11 @@ export function resolveLanguage(setting: Language | null | undefined): Language 
 
 async function loadChinese(): Promise<void> {
   if (i18n.hasResourceBundle('zh', 'translation')) return;
-  const [{ zh }, { breedNames }] = await Promise.all([
+  const [{ zh }, { catalogTexts }] = await Promise.all([
     import('@/constants/translations/zh'),
-    import('@/constants/translations/zh/breedNames'),
+    import('@/constants/translations/zh/catalogTexts'),
   ]);
-  i18n.addResourceBundle('zh', 'breeds', breedNames);
+  i18n.addResourceBundle('zh', 'catalogs', catalogTexts);
   i18n.addResourceBundle('zh', 'translation', zh);
 }
 

@@ -1,18 +1,17 @@
 import { listUnique } from '@pawmanac/core/collections';
 import { normalizeText, searchItems } from '@pawmanac/core/text/search';
-import { getBreedNames } from '../i18n';
+import { getCatalogTexts, translateCatalogText } from '../i18n';
 
 const CHINESE_CHARACTERS = /[\u4e00-\u9fff]/g;
 
-/** The name of a stored breed or variety in the app's language. Other text is returned unchanged. */
+/** The name of a stored breed or variety in the app's language. */
 export function formatBreed(breed: string): string {
-  const names = getBreedNames();
-  return (Object.hasOwn(names, breed) && names[breed]) || breed;
+  return translateCatalogText('breedNames', breed);
 }
 
 /** The inverse of `formatBreed`. Pets store the weight references' English name, whatever the language. */
 export function parseBreed(text: string): string {
-  return Object.entries(getBreedNames()).find(([, name]) => name === text.trim())?.[0] ?? text;
+  return Object.entries(getCatalogTexts('breedNames')).find(([, name]) => name === text.trim())?.[0] ?? text;
 }
 
 /** Matches English and translated names, then Chinese abbreviations, such as 英短 for 英国短毛猫. */

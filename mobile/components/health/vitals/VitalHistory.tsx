@@ -9,6 +9,7 @@ import { useIsHistoryComplete } from '@/hooks/sync/useSyncStatus';
 import { useEntities } from '@/hooks/useEntities';
 import { useOverlays } from '@/hooks/useOverlays';
 import { formatVitalRanges } from '@/lib/health/display';
+import { translateCatalogText } from '@/lib/i18n';
 import type { RecordTypeOption } from '@/lib/records/recordTypes';
 import { PageList } from '../../lists/PageList';
 import { HistoryBanner } from '../../sync/HistoryBanner';
@@ -58,7 +59,10 @@ export function VitalHistory({ pet, type }: { pet: Entity<'pet'>; type: RecordTy
         icon={ranges?.source === 'vet' ? 'stethoscope' : 'arrow-expand-vertical'}
         label={t(`vitals.range.sources.${ranges?.source ?? 'species'}`)}
         range={ranges ? formatVitalRanges(ranges, getChartUnit(type)) : t('vitals.range.none')}
-        notes={[ranges?.note, ranges?.source === 'species' ? t('vitals.range.disclaimer') : undefined]}
+        notes={[
+          ranges?.note && translateCatalogText('vitalNotes', ranges.note),
+          ranges?.source === 'species' ? t('vitals.range.disclaimer') : undefined,
+        ]}
       >
         <Button
           variant="secondary"

@@ -43,7 +43,7 @@ export const account: typeof english = {
       pets: '自己的宠物',
       video: '在记录中添加视频',
       diary: '记录、照片和记账',
-      sharing: '共养',
+      sharing: '共同照顾',
       offline: '离线使用与同步',
     },
     promise: '即使高级版到期，你的宠物、视频和记录也照常可用。',

@@ -55,7 +55,7 @@ export const health: typeof english = {
   breedWeights: {
     link: '品种参考',
     title: '各品种成年体重',
-    search: '搜索品种（英文名）',
+    search: '搜索品种',
     adultRange: '成年范围',
     adultRangeValue: '成年范围：{{range}}',
     typical: '约 {{value}}',
