@@ -301,3 +301,20 @@ test.describe('shared doses and meals', () => {
     }
   });
 });
+
+test.describe('without a living pet', () => {
+  test.beforeEach(({ account }) => account.createPet({ status: 'deceased', deathDate: '2024-03-05' }));
+
+  test('Home does not offer a meal', async ({ account, openApp }) => {
+    const page = await openApp(account);
+    await expect(getButton(page, 'Record')).toBeVisible();
+    await expect(getButton(page, 'Feed')).toHaveCount(0);
+  });
+
+  test('Medicines offers a new pet instead of a new course', async ({ account, openApp }) => {
+    const page = await openApp(account);
+    await getButton(page, 'Medicine').click();
+    await expect(getVisibleText(page, 'Add a pet first, then their medicines.')).toBeVisible();
+    await expect(getButton(page, 'Add medicine')).toHaveCount(0);
+  });
+});

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLivingPets } from '@/hooks/care/useLivingPets';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useOverlays } from '@/hooks/useOverlays';
 import { CARE_APPEARANCE } from '@/lib/care/display';
@@ -11,6 +12,7 @@ import { RoundButton } from '../ui/RoundButton';
 export function FeedQuickAction(): ReactNode {
   const { t } = useTranslation();
   const { openSheet } = useOverlays();
+  if (useLivingPets().length === 0) return null;
   return (
     <ActionTile
       {...CARE_APPEARANCE.feedLog}

@@ -3,6 +3,8 @@ import { isCourseFinished } from '@pawmanac/core/care/supply';
 import { groupBy } from '@pawmanac/core/collections';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLivingPets } from '@/hooks/care/useLivingPets';
+import { useAddPet } from '@/hooks/pets/usePetActions';
 import { usePetFilter } from '@/hooks/pets/usePetFilter';
 import { useCurrentMinute } from '@/hooks/useClock';
 import { useEntities, usePets } from '@/hooks/useEntities';
@@ -19,16 +21,27 @@ import { MedicineRow } from './MedicineRow';
 
 const SECTION_NAMES = ['current', 'paused', 'finished'] as const;
 
+function NoMedicinesNotice(): ReactNode {
+  const { t } = useTranslation();
+  const addPet = useAddPet();
+  const hasLivingPet = useLivingPets().length > 0;
+  return (
+    <EmptyNotice
+      icon="pill"
+      title={t('medicines.emptyTitle')}
+      message={t(hasLivingPet ? 'medicines.emptyMessage' : 'medicines.noPetMessage')}
+      action={hasLivingPet ? undefined : { label: t('pets.add'), onPress: addPet }}
+    />
+  );
+}
+
 function MedicineSections({ petId }: { petId: string | undefined }): ReactNode {
   const { t } = useTranslation();
   const pets = usePets();
   const now = useCurrentMinute();
   const medicines = useEntities('medicine', petId);
   if (!useStoreSelector(selectIsCareLoaded)) return <LoadingRows />;
-  if (medicines.length === 0)
-    return (
-      <EmptyNotice icon="pill" title={t('medicines.emptyTitle')} message={t('medicines.emptyMessage')} />
-    );
+  if (medicines.length === 0) return <NoMedicinesNotice />;
 
   const medicinesBySection = groupBy(medicines, (medicine) => {
     if (isCourseFinished(medicine, now)) return 'finished';
@@ -47,18 +60,21 @@ export function MedicinesView(): ReactNode {
   const { t } = useTranslation();
   const { openSheet } = useOverlays();
   const [petId, setPetId] = usePetFilter();
+  const hasLivingPet = useLivingPets().length > 0;
   return (
     <StackPage title={t('medicines.title')}>
       <PageScroll>
         <PetFilter petId={petId} onChange={setPetId} />
         <MedicineSections petId={petId} />
       </PageScroll>
-      <RoundButton
-        variant="floating"
-        icon="add"
-        label={t('medicines.add')}
-        onPress={() => openSheet('medicine', { petId })}
-      />
+      {hasLivingPet && (
+        <RoundButton
+          variant="floating"
+          icon="add"
+          label={t('medicines.add')}
+          onPress={() => openSheet('medicine', { petId })}
+        />
+      )}
     </StackPage>
   );
 }

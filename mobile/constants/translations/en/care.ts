@@ -164,6 +164,7 @@ export const care = {
     loggedUnchecked: 'Dose logged. Couldn’t check with the other carers.',
     emptyTitle: 'No medicines yet',
     emptyMessage: 'Tap + to add a course. Everyone who shares the pet sees each dose.',
+    noPetMessage: 'Add a pet first, then their medicines.',
     noDosesTitle: 'No doses yet',
     noDosesMessage: 'Each dose you log shows here, with who gave it and when.',
     missingTitle: 'This medicine isn’t here',

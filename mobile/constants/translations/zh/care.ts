@@ -166,6 +166,7 @@ export const care: typeof english = {
     loggedUnchecked: '已记录给药，但无法与其他共养人核对。',
     emptyTitle: '还没有药物',
     emptyMessage: '点按 + 添加疗程，每位共养人都能看到每次给药。',
+    noPetMessage: '先添加宠物，再添加它的药物。',
     noDosesTitle: '还没有用药记录',
     noDosesMessage: '每次给药都会显示在这里，包括给药人和时间。',
     missingTitle: '找不到这个药物',
