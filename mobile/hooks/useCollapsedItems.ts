@@ -9,10 +9,12 @@ export function useCollapsedItems<Item>(
   isAlwaysVisible?: (item: Item) => boolean,
 ): { visibleItems: readonly Item[]; hiddenCount: number; expandItems: () => void } {
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleItems =
-    isExpanded || items.length <= MAX_UNCOLLAPSED_ITEM_COUNT
-      ? items
-      : items.filter((item, index) => index < COLLAPSED_ITEM_COUNT || isAlwaysVisible?.(item));
+  const collapsedItems = items.filter(
+    (item, index) => index < COLLAPSED_ITEM_COUNT || isAlwaysVisible?.(item),
+  );
+  // The control that expands the list takes the space of one item.
+  const savesSpace = items.length > MAX_UNCOLLAPSED_ITEM_COUNT && items.length - collapsedItems.length > 1;
+  const visibleItems = savesSpace && !isExpanded ? collapsedItems : items;
   return {
     visibleItems,
     hiddenCount: items.length - visibleItems.length,

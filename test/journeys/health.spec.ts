@@ -135,7 +135,5 @@ test('the breed list is searched by name and gives weights by sex', async ({ acc
   const page = await openApp(account, `pets/${(await account.createPet({ species: 'dog' })).id}/weight`);
   await getButton(page, 'Breeds').click();
   await page.getByRole('searchbox', { name: 'Search breeds' }).fill('labrador');
-  await expect(getVisibleText(page, /^Male .* · Female /)).toHaveText([
-    'Male 29.5–36.3 kg · Female 24.9–31.8 kg',
-  ]);
+  await expect(getVisibleText(page, /^Male /)).toHaveText(['Male 29.5–36.3 kg\nFemale 24.9–31.8 kg']);
 });

@@ -26,11 +26,22 @@ const BADGE_SIZE = 40;
 
 /** In a narrower window, or with larger text, the title needs the badge's space. */
 const MIN_WINDOW_WIDTH_FOR_BADGE = 350;
+/** In a narrower window, a title or caption past these lengths would be truncated beside the controls. */
+const MIN_WINDOW_WIDTH_FOR_LONG_TEXT = 480;
+const MAX_SHORT_TITLE_LENGTH = 32;
+const MAX_SHORT_CAPTION_LENGTH = 56;
 
 export function CareRow({ icon, tone, title, caption, status, onPress, children }: CareRowProps): ReactNode {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const hasBadge = width / fontScale >= MIN_WINDOW_WIDTH_FOR_BADGE;
+  const hasLongText = title.length > MAX_SHORT_TITLE_LENGTH || caption.length > MAX_SHORT_CAPTION_LENGTH;
+  const areControlsBelow = hasLongText && width / fontScale < MIN_WINDOW_WIDTH_FOR_LONG_TEXT;
+  const controls = children ? (
+    <Row gap={SPACING.xs} style={styles.controls}>
+      {children}
+    </Row>
+  ) : null;
   return (
     <View testID="care-row" style={styles.row}>
       <Row gap={SPACING.xs} isWrapping>
@@ -45,13 +56,14 @@ export function CareRow({ icon, tone, title, caption, status, onPress, children 
             </Typography>
           </Column>
         </Touchable>
-        {children ? (
-          <Row gap={SPACING.xs} style={styles.controls}>
-            {children}
-          </Row>
-        ) : null}
+        {!areControlsBelow && controls}
       </Row>
-      <View style={hasBadge && styles.indented}>{status}</View>
+      <Row gap={SPACING.xs} style={hasBadge && styles.indented}>
+        <Column gap={0} isFlexible>
+          {status}
+        </Column>
+        {areControlsBelow && controls}
+      </Row>
     </View>
   );
 }

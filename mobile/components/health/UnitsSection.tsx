@@ -7,7 +7,10 @@ import { Field, FieldPair } from '../sheets/Field';
 import { Card } from '../ui/Card';
 import { Segments } from '../ui/Segments';
 
-const UNIT_SETTINGS = ['weightUnit', 'lengthUnit', 'temperatureUnit', 'glucoseUnit'] as const;
+const UNIT_SETTING_PAIRS = [
+  ['weightUnit', 'lengthUnit'],
+  ['temperatureUnit', 'glucoseUnit'],
+] as const;
 
 export function UnitsSection(): ReactNode {
   const { t } = useTranslation();
@@ -15,18 +18,20 @@ export function UnitsSection(): ReactNode {
   const updateSettings = useUpdateSettings();
   return (
     <Card>
-      <FieldPair>
-        {UNIT_SETTINGS.map((setting) => (
-          <Field key={setting} label={t(`unitSettings.${setting}`)}>
-            <Segments
-              label={t(`unitSettings.${setting}`)}
-              options={UNIT_OPTIONS[setting].map((unit) => ({ value: unit, label: unit }))}
-              value={units[setting]}
-              onChange={(unit) => updateSettings({ [setting]: unit })}
-            />
-          </Field>
-        ))}
-      </FieldPair>
+      {UNIT_SETTING_PAIRS.map((settings) => (
+        <FieldPair key={settings[0]}>
+          {settings.map((setting) => (
+            <Field key={setting} label={t(`unitSettings.${setting}`)}>
+              <Segments
+                label={t(`unitSettings.${setting}`)}
+                options={UNIT_OPTIONS[setting].map((unit) => ({ value: unit, label: unit }))}
+                value={units[setting]}
+                onChange={(unit) => updateSettings({ [setting]: unit })}
+              />
+            </Field>
+          ))}
+        </FieldPair>
+      ))}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACING } from '@/constants/tokens';
 import type { SubjectIconName } from '@/lib/icons';
 import { Button } from './Button';
@@ -14,10 +14,18 @@ interface EmptyNoticeProps {
   action?: { label: string; onPress: () => void };
 }
 
+/** In a shorter window, the full-size notice puts its action under the tab bar or a floating button. */
+const MIN_WINDOW_HEIGHT_FOR_FULL_SIZE = 640;
+
 export function EmptyNotice({ icon, title, message, action }: EmptyNoticeProps): ReactNode {
+  const isCompact = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_FULL_SIZE;
   return (
-    <Column align="center" gap={SPACING.md} style={styles.notice}>
-      <IconBadge icon={icon} size={80} isRound />
+    <Column
+      align="center"
+      gap={isCompact ? SPACING.sm : SPACING.md}
+      style={[styles.notice, isCompact && styles.compact]}
+    >
+      <IconBadge icon={icon} size={isCompact ? 48 : 80} isRound />
       <Column gap={SPACING.xs}>
         <Typography role="heading" variant="heading" color="heading" isCentered>
           {title}
@@ -35,4 +43,8 @@ export function EmptyNotice({ icon, title, message, action }: EmptyNoticeProps):
   );
 }
 
-const styles = StyleSheet.create({ notice: { padding: SPACING.lg }, action: { minWidth: 180 } });
+const styles = StyleSheet.create({
+  notice: { padding: SPACING.lg },
+  compact: { paddingVertical: SPACING.sm },
+  action: { minWidth: 180 },
+});

@@ -14,8 +14,9 @@ interface InputFrameProps {
 
 export function InputFrame({ hasError, isFocused, children }: InputFrameProps): ReactNode {
   const styles = useStyles();
+  const focusedStyle = hasError ? styles.invalidFocused : styles.focused;
   return (
-    <View style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid]}>{children}</View>
+    <View style={[styles.frame, hasError && styles.invalid, isFocused && focusedStyle]}>{children}</View>
   );
 }
 
@@ -92,6 +93,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   invalid: { borderColor: colors.error },
+  invalidFocused: { boxShadow: `0 0 0 1px ${colors.error}` },
   // Below 16 points, Safari zooms the page when a field takes focus.
   input: {
     flex: 1,

@@ -44,6 +44,7 @@ const useStyles = createStyles(({ colors }) => ({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.md, backgroundColor: colors.track },
   segment: {
     flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xxs,

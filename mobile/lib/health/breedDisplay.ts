@@ -3,7 +3,7 @@ import type { WeightReference } from '@pawmanac/core/health/breedWeights';
 import { createRange, mapRange } from '@pawmanac/core/health/trend';
 import type { Species } from '@pawmanac/core/pets/options';
 import { convertWeight, type WeightUnit } from '@pawmanac/core/units/convert';
-import { formatQuantity, joinDetails } from '../format';
+import { formatQuantity } from '../format';
 import { i18n } from '../i18n';
 import { formatBreed } from '../pets/breeds';
 import { formatRange } from './display';
@@ -12,7 +12,7 @@ export interface BreedSummary {
   species: Species;
   breed: string;
   weight: string;
-  /** The weights by sex and variety. */
+  /** The weights by sex and variety, one per line. */
   details: string;
 }
 
@@ -48,9 +48,10 @@ export function listBreedSummaries(references: readonly WeightReference[], unit:
       species: firstRow.species,
       breed: firstRow.breed,
       weight: overallRow ? formatReferenceWeight(overallRow, unit) : '',
-      details: joinDetails(
-        rows.filter((row) => row !== overallRow).map((row) => describeSubgroup(row, unit)),
-      ),
+      details: rows
+        .filter((row) => row !== overallRow)
+        .map((row) => describeSubgroup(row, unit))
+        .join('\n'),
     };
   });
 }

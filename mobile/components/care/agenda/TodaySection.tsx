@@ -57,7 +57,7 @@ function TodayRows(): ReactNode {
       {medicines
         .filter(({ times }) => times.length > 0)
         .map((medicine) => (
-          <LowSupplyBanner key={medicine.id} medicine={medicine} />
+          <LowSupplyBanner key={medicine.id} medicine={medicine} showsNames />
         ))}
     </>
   );

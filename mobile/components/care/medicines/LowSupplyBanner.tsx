@@ -8,7 +8,13 @@ import { useOverlays } from '@/hooks/useOverlays';
 import { joinDetails } from '@/lib/format';
 import { Banner } from '../../ui/Banner';
 
-export function LowSupplyBanner({ medicine }: { medicine: Entity<'medicine'> }): ReactNode {
+interface LowSupplyBannerProps {
+  medicine: Entity<'medicine'>;
+  /** Names the medicine and its pet, for a screen that is not about this medicine. */
+  showsNames?: boolean;
+}
+
+export function LowSupplyBanner({ medicine, showsNames }: LowSupplyBannerProps): ReactNode {
   const { t } = useTranslation();
   const { openSheet } = useOverlays();
   const [pet] = useEntities('pet', medicine.space);
@@ -19,8 +25,7 @@ export function LowSupplyBanner({ medicine }: { medicine: Entity<'medicine'> }):
     <Banner
       tone="warning"
       message={joinDetails([
-        medicine.name,
-        pet?.name,
+        showsNames && joinDetails([medicine.name, pet?.name]),
         t('medicines.lowSupply', { count: supply.remainingDoseCount }),
       ])}
       action={

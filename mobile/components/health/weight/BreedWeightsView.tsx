@@ -1,4 +1,4 @@
-import { listUnique } from '@pawmanac/core/collections';
+import { SPECIES } from '@pawmanac/core/pets/options';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -51,7 +51,7 @@ export function BreedWeightsView({ route }: ScreenProps<'BreedWeights'>): ReactN
   const [query, setQuery] = useState('');
   const [chosenSpecies, setChosenSpecies] = useState(route.params?.species);
   const breeds = useMemo(() => listBreedSummaries(references ?? [], weightUnit), [references, weightUnit]);
-  const listedSpecies = listUnique(breeds.map((breed) => breed.species));
+  const listedSpecies = SPECIES.filter((value) => breeds.some((breed) => breed.species === value));
   const species = listedSpecies.find((listed) => listed === chosenSpecies);
   const results = searchBreeds(
     breeds.filter((breed) => !species || breed.species === species),

@@ -26,7 +26,9 @@ export function LitterView(): ReactNode {
   return (
     <StackPage title={t('litter.title')}>
       {members.length === 0 ? (
-        <NoPetsNotice />
+        <PageScroll>
+          <NoPetsNotice />
+        </PageScroll>
       ) : (
         <PageScroll>
           <Typography color="muted">{t('litter.introduction')}</Typography>

@@ -79,7 +79,7 @@ export function IngredientSheet({ ingredient, onSaved }: SheetProps['ingredient'
         foods={[{ name: name.slice(0, LIMITS.nameLength), tabooKey: ingredient.tabooKey }]}
         species={undefined}
       />
-      <FieldPair>
+      <FieldPair isCompact>
         <PriceField control={control} name="pricePerKg" ingredient={ingredient} />
         <NumberField control={control} name="stockG" label={t('kitchen.ingredients.stock')} unit="g" />
       </FieldPair>

@@ -129,6 +129,7 @@ export function PlanSheet({ recipe }: SheetProps['planBatch']): ReactNode {
       lines={plannedLines}
       servings={dayCount}
     >
+      <ServingsInput {...inputProps} label={t('kitchen.plan.days')} />
       <Field label={t('labels.pets')} hint={petIds.length === 0 ? t('validation.chooseOne') : undefined}>
         <ChipGroup label={t('labels.pets')}>
           {petNeeds.map(({ pet }) => (
@@ -142,7 +143,6 @@ export function PlanSheet({ recipe }: SheetProps['planBatch']): ReactNode {
           ))}
         </ChipGroup>
       </Field>
-      <ServingsInput {...inputProps} label={t('kitchen.plan.days')} />
       <SpeciesWarnings recipe={recipe} lines={lines} pets={chosenNeeds.map(({ pet }) => pet)} />
       {chosenNeeds.length > 0 && (
         <Section title={t('kitchen.plan.portions')}>
