@@ -38,9 +38,10 @@ for (const [householdName, views] of Object.entries(VIEWS_BY_HOUSEHOLD)) {
   for (const [viewName, view] of Object.entries(views)) {
     householdTest(`${householdName}/${viewName} has no axe violation`, async ({ session, language }) => {
       const { page } = session;
-      const prefix = `${householdName}/${viewName}/${language}`;
+      const isSheet = SHEET_NAME_PATTERN.test(viewName);
+      const prefix = `${householdName}/${isSheet ? 'sheets' : 'screens'}/${viewName}/${language}`;
       await openView(session, view);
-      if (SHEET_NAME_PATTERN.test(viewName)) await expect(getSheet(page)).toBeVisible();
+      if (isSheet) await expect(getSheet(page)).toBeVisible();
 
       for (const viewport of [...VIEWPORTS].reverse()) {
         await page.setViewportSize(viewport);
