@@ -1,5 +1,6 @@
 import { useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { LIST_CELL_PROPS } from '@/services/listKeys/listKeys';
 
 interface ListCellProps extends ViewProps {
   index: number;
@@ -18,5 +19,5 @@ export function ListCell({ index: _index, onLayout, ...viewProps }: ListCellProp
       currentHandler.current = undefined;
     };
   }, [onLayout]);
-  return <View {...viewProps} onLayout={(event) => currentHandler.current?.(event)} />;
+  return <View {...viewProps} {...LIST_CELL_PROPS} onLayout={(event) => currentHandler.current?.(event)} />;
 }
