@@ -21,6 +21,7 @@ test.each([
   ['食材,单价,库存', 'ingredient'],
   ['Food,Calories,Protein', 'ingredient'],
   ['Recipe,Ingredient,Grams', 'recipe'],
+  ['Date,Recipe,Ingredient,Grams', 'batch'],
 ])('the header %s is inferred as %s', (header, listType) => {
   expect(inferListType(header.split(','), VOCABULARIES)).toBe(listType);
 });

@@ -95,6 +95,7 @@ const SYNONYMS = {
   boneTarget: '',
   liverTarget: '',
   organsTarget: '',
+  batchNumber: '',
 };
 
 export type ColumnField = keyof typeof SYNONYMS | NutrientField;

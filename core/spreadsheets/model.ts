@@ -23,6 +23,7 @@ export const LIST_TYPES = [
   'item',
   'ingredient',
   'recipe',
+  'batch',
 ] as const;
 export type ListType = (typeof LIST_TYPES)[number];
 

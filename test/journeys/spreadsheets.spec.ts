@@ -204,6 +204,7 @@ test.describe('a diary with one entry in every list', () => {
     item: { name: 'Kibble', category: 'dryFood', expiresAt: '2099-01-01' },
     ingredient: { name: '鸡肉', pricePerKg: '20.00', currency: 'CNY', kcalPer100g: 121, fatPer100g: null },
     recipe: { name: '猫饭', kind: 'catRice', servings: 7 },
+    batch: { name: '猫饭', at, servings: 7, currency: 'CNY' },
   };
   /** Doses and recipes come before the medicines and ingredients that they refer to. */
   const LIST_NAMES = [
@@ -217,6 +218,7 @@ test.describe('a diary with one entry in every list', () => {
     'Reminders',
     'Items',
     'Recipes',
+    'Cooked batches',
     'Ingredients',
   ];
 
@@ -229,12 +231,11 @@ test.describe('a diary with one entry in every list', () => {
     await account.createResource('/reminders', FIELDS.reminder);
     await account.createResource('/items', FIELDS.item);
     const ingredient = await account.createResource('/ingredients', { ...FIELDS.ingredient, stockG: 500 });
-    await account.createResource('/recipes', {
-      ...FIELDS.recipe,
-      lines: [{ ingredientId: ingredient.id, grams: 300 }],
-    });
+    const line = { ingredientId: ingredient.id, grams: 300 };
+    const recipe = await account.createResource('/recipes', { ...FIELDS.recipe, lines: [line] });
+    const batch = { ...FIELDS.batch, recipeId: recipe.id, lines: [{ ...line, name: ingredient.name }] };
     const medicine = buildMedicineWrite(petId, FIELDS.medicine);
-    await account.pushWrites([medicine]);
+    await account.pushWrites([medicine, buildCareWrite('batch', account.user.id, batch)]);
     const carer = await createAccount(server, { displayName: 'Sam' });
     await setCarer(server, petId, carer);
     await carer.pushWrites([
@@ -276,6 +277,7 @@ test.describe('a diary with one entry in every list', () => {
       expense: [{ petIds: [entities.pet[0].id] }],
       completion: [{ taskId: entities.medicine[0].id }],
       recipe: [{ lines: [{ ingredientId, grams: 300 }] }],
+      batch: [{ lines: [{ ingredientId, grams: 300 }] }],
       stockMovement: [{ ingredientId, kind: 'count', grams: 500 }],
     });
   });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { ITEM_CATEGORIES, REPEATS } from '@pawmanac/core/care/options';
 import { findNextOccurrence } from '@pawmanac/core/care/occurrences';
 import { calculateSupply } from '@pawmanac/core/care/supply';
@@ -160,6 +161,13 @@ const ARBITRARIES = {
     rawTargets: fc.constantFrom(null, { meat: 77.5, bone: 12.5, liver: 10, organs: 0 }),
     isOnShoppingList: fc.boolean(),
   }),
+  batch: fc.record({
+    name,
+    at: instant,
+    servings: fc.integer({ min: 1, max: 1000 }),
+    currency: fc.constantFrom('USD', 'CNY'),
+    lines: fc.array(fc.record({ ingredientIndex: fc.nat(), grams: reading, pricePerKg: fc.option(reading) })),
+  }),
   completion: fc.record({
     taskIndex: fc.nat(),
     isScheduled: fc.boolean(),
@@ -175,7 +183,7 @@ export const diaryContent = fc.record(
   ),
 );
 
-export function fillDiary({ ingredient, recipe, completion, ...independentLists }, settings) {
+export function fillDiary({ ingredient, recipe, batch, completion, ...independentLists }, settings) {
   const diary = createDiary({ ...settings, pets: PETS });
   for (const [type, entries] of Object.entries(independentLists))
     for (const fields of entries) diary.addEntity(type, fields);
@@ -199,6 +207,14 @@ export function fillDiary({ ingredient, recipe, completion, ...independentLists 
     grams,
   });
   for (const fields of recipe) diary.addEntity('recipe', { ...fields, lines: fields.lines.map(toLine) });
+  for (const fields of batch) {
+    const lines = fields.lines.map((line) => ({
+      ...toLine(line),
+      name: 'Food',
+      pricePerKg: line.pricePerKg,
+    }));
+    diary.addEntity('batch', { ...fields, recipeId: randomUUID(), lines });
+  }
 
   const tasks = [...diary.listEntities('medicine'), ...diary.listEntities('reminder')];
   for (const { taskIndex, isScheduled, at, status } of completion) {
@@ -225,20 +241,21 @@ export function describeList(diary, listType) {
     ...numberedEntities.map((entity) => [entity.id, entity.name]),
     ...listTasks(diary).map((task) => [task.id, getTaskTitle(task)]),
   ]);
-  const stock = calculateStock(diary.listEntities('stockMovement'));
+  const stock = calculateStock([...diary.listEntities('stockMovement'), ...diary.listEntities('batch')]);
 
   const descriptions = diary.listEntities(listType).map((entity) => {
-    const { id, space, createdAt, updatedAt, petNames, trackedFrom, supplyCountedAt, ...fields } = entity;
+    const { id, space, createdAt, updatedAt, petNames, recipeId, trackedFrom, supplyCountedAt, ...fields } =
+      entity;
     return {
       ...fields,
       name: nameById.get(id),
       pet: labelByPetId.get(space),
       petIds: fields.petIds?.map((expensePetId) => labelByPetId.get(expensePetId)),
       taskId: nameById.get(fields.taskId),
-      lines: fields.lines?.map(({ ingredientId, grams }) => [nameById.get(ingredientId), grams]),
+      lines: fields.lines?.map((line) => [nameById.get(line.ingredientId), line.grams, line.pricePerKg]),
       supply:
         fields.supply && calculateSupply(entity, diary.listEntities('completion'), NOW).remainingDoseCount,
-      stockGrams: stock.get(id),
+      stockGrams: stock.get(id) ?? 0,
     };
   });
   return descriptions.sort((left, right) => (JSON.stringify(left) < JSON.stringify(right) ? -1 : 1));

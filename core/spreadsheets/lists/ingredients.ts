@@ -2,25 +2,13 @@ import { isJsonEqual } from '../../collections';
 import type { Entity } from '../../entities/entity';
 import { createBlankIngredient, type Ingredient } from '../../kitchen/ingredients';
 import { MICRONUTRIENTS, NUTRIENT_FIELDS } from '../../kitchen/nutrients';
-import { GRAMS_PER_UNIT } from '../../kitchen/prices';
-import { kitchenDefinitions, priceField, stockField } from '../../kitchen/schemas';
+import { kitchenDefinitions, stockField } from '../../kitchen/schemas';
 import { calculateStock, getNextEventTime, type StockEvent } from '../../kitchen/stock';
-import { convertWeight } from '../../units/convert';
-import { findKilogramsPerUnit } from '../cells/units';
 import type { ColumnField } from '../fields';
-import { splitPriceUnits } from '../fieldUnits';
 import { buildUndoableCreate } from '../importWrites';
-import type {
-  DiarySnapshot,
-  ExportContext,
-  ImportContext,
-  ImportEntry,
-  ImportOptions,
-  ImportWrite,
-} from '../model';
+import type { DiarySnapshot, ExportContext, ImportContext, ImportEntry, ImportWrite } from '../model';
 import { normalizeName, numberRepeatedNames } from '../names';
-import { readCurrency } from '../rows/readCurrency';
-import { RowError } from '../rows/rowError';
+import { readPrice } from '../rows/readPrice';
 import type { ImportScope, RowReader } from '../rows/rowReader';
 import type { ExportRow, ListDefinition, ListReader, NewEntry } from './definition';
 
@@ -61,27 +49,6 @@ function writeRows(ingredients: readonly Entity<'ingredient'>[], context: Export
     currency: pricePerKg && (currency ?? context.currency),
     stock: stock.get(id) ?? 0,
   }));
-}
-
-/** The weight that a price is for comes from the cell, the header, the unit column or `units`, in that order. */
-function readPrice(
-  row: RowReader,
-  { currency, units }: ImportOptions,
-): Pick<Ingredient, 'pricePerKg' | 'currency'> {
-  const price = row.readQuantity('price');
-  if (!price) return { pricePerKg: null, currency: null };
-  const cellUnits = splitPriceUnits(price.unit);
-  const headerUnits = splitPriceUnits(row.getHeaderUnit('price'));
-  const weightUnit = [...cellUnits, ...headerUnits].find(findKilogramsPerUnit) ?? row.getCell('unit');
-  const kilograms = weightUnit
-    ? findKilogramsPerUnit(weightUnit)
-    : convertWeight(GRAMS_PER_UNIT[units.priceUnit], 'g', 'kg');
-  if (!kilograms) throw new RowError('unknownUnit', 'price', weightUnit);
-  const toSign = (parts: string[]): string => parts.filter((part) => !findKilogramsPerUnit(part)).join('/');
-  return {
-    pricePerKg: row.validateValue('price', priceField, price.value / kilograms),
-    currency: readCurrency(row, { cellSign: toSign(cellUnits), headerSign: toSign(headerUnits) }, currency),
-  };
 }
 
 /** An empty cell leaves its figure unknown, which differs from zero. */

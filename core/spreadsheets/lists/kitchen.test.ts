@@ -94,3 +94,33 @@ describe('recipes', () => {
     expect([plan.writes, listProblemCodes(plan)]).toEqual([[], ['incompleteRecipe', code]]);
   });
 });
+
+describe('cooked batches', () => {
+  const HEADER = 'Date,Recipe,Ingredient,Amount,Price\n';
+
+  test('one recipe cooked on two days gives two batches', async () => {
+    const rows = '2026-03-01,Stew,Rice,100,\n,,Beef,200,\n2026-03-08,Stew,Rice,150,';
+    expect(listData(await createDiary().planFile(HEADER + rows))).toMatchObject([
+      { lines: [{ grams: 100 }, { grams: 200 }] },
+      { lines: [{ grams: 150 }] },
+    ]);
+  });
+
+  test('the first price sets the currency', async () => {
+    const plan = await createDiary().planFile(`${HEADER}2026-03-01,Stew,Rice,100,\n,,Beef,200,€9/kg`);
+    expect(listData(plan)).toMatchObject([
+      { currency: 'EUR', lines: [{ pricePerKg: null }, { pricePerKg: '9.00' }] },
+    ]);
+  });
+
+  test('a batch with prices in two currencies is left out', async () => {
+    const plan = await createDiary().planFile(`${HEADER}2026-03-01,Stew,Rice,100,£2\n,,Beef,200,€9`);
+    expect([plan.writes, listProblemCodes(plan)]).toEqual([[], ['incompleteRecipe', 'mixedCurrencies']]);
+  });
+
+  test('a batch with a future date is left out', async () => {
+    expect(listProblemCodes(await createDiary().planFile(`${HEADER}2099-03-01,Stew,Rice,100,`))).toEqual([
+      'futureDate',
+    ]);
+  });
+});

@@ -1,20 +1,16 @@
-import { listUnique } from '../../collections';
 import { toCalendarDate } from '../../dates/calendarDate';
 import type { Entity } from '../../entities/entity';
 import type { EntityData } from '../../entities/schemas';
 import { percentField } from '../../kitchen/composition';
 import { rawTargetsFormDefinition } from '../../kitchen/forms';
-import { createBlankIngredient } from '../../kitchen/ingredients';
-import { KITCHEN_LIMITS } from '../../kitchen/options';
-import type { RecipeLine } from '../../kitchen/recipes';
-import { gramsField, servingsField } from '../../kitchen/schemas';
+import { servingsField } from '../../kitchen/schemas';
 import { TARGET_FIELDS, type ColumnField } from '../fields';
-import { buildUndoableCreate } from '../importWrites';
-import type { ExportContext, ImportEntry, ImportWrite } from '../model';
+import type { ExportContext } from '../model';
 import { normalizeName, numberRepeatedNames } from '../names';
 import { RowError } from '../rows/rowError';
 import type { ImportScope, RowReader } from '../rows/rowReader';
-import type { ExportRow, ListDefinition, ListReader, NewEntry } from './definition';
+import type { ExportRow, ListDefinition } from './definition';
+import { createLineReader } from './lineReader';
 
 type Recipe = EntityData<'recipe'>;
 
@@ -27,7 +23,15 @@ const DETAIL_FIELDS: readonly ColumnField[] = [
   'isOnShoppingList',
   ...TARGET_FIELDS,
 ];
-const optionalServingsField = servingsField.default(1);
+export const optionalServingsField = servingsField.default(1);
+
+/** Returns a function that gives an ingredient's name in the ingredients file; undefined if it is deleted. */
+export function createIngredientLabeler({
+  listEntities,
+}: ExportContext): (ingredientId: string) => string | undefined {
+  const nameById = new Map(numberRepeatedNames(listEntities('ingredient')).map(({ id, name }) => [id, name]));
+  return (ingredientId) => nameById.get(ingredientId);
+}
 
 function writeRecipeCells(recipe: Recipe, { vocabulary: { choiceNames } }: ExportContext): ExportRow {
   return {
@@ -46,14 +50,13 @@ function writeRecipeCells(recipe: Recipe, { vocabulary: { choiceNames } }: Expor
 
 /** One row for each line, and one row without an ingredient for a recipe without lines. */
 function writeRows(recipes: readonly Entity<'recipe'>[], context: ExportContext): ExportRow[] {
-  const ingredients = numberRepeatedNames(context.listEntities('ingredient'));
-  const nameById = new Map(ingredients.map(({ id, name }) => [id, name]));
+  const getIngredientLabel = createIngredientLabeler(context);
   return recipes.flatMap((recipe) => {
     const recipeCells = writeRecipeCells(recipe, context);
     if (recipe.lines.length === 0) return recipeCells;
     return recipe.lines.map(({ ingredientId, grams }) => ({
       ...recipeCells,
-      ingredient: nameById.get(ingredientId) ?? context.getIngredientName(ingredientId),
+      ingredient: getIngredientLabel(ingredientId) ?? context.getIngredientName(ingredientId),
       lineGrams: grams,
     }));
   });
@@ -86,66 +89,6 @@ function readRecipe(row: RowReader, { context }: ImportScope): Recipe {
   };
 }
 
-function readLine(row: RowReader, { matchers }: ImportScope): RecipeLine | undefined {
-  if (!row.hasValue('ingredient') && !row.hasValue('lineGrams')) return undefined;
-  const name = row.readName('ingredient');
-  const grams = row.readGrams('lineGrams', gramsField);
-  const ingredientId = matchers.ingredient.matchName(name);
-  return ingredientId === undefined ? undefined : { ingredientId, grams };
-}
-
-function buildIngredientWrites(
-  newEntries: readonly NewEntry<'recipe'>[],
-  { context, matchers }: ImportScope,
-): ImportWrite[] {
-  const lines = newEntries.flatMap(({ entry }) => entry.data.lines);
-  return listUnique(lines.map(({ ingredientId }) => ingredientId)).flatMap((id) => {
-    const name = matchers.ingredient.newNameByValue.get(id);
-    return name
-      ? buildUndoableCreate({ type: 'ingredient', space: context.userId, id }, createBlankIngredient(name))
-      : [];
-  });
-}
-
-/**
- * A recipe's first row becomes its entry, and its other rows add lines to that entry. A row without a recipe
- * name continues the one above. A recipe with an unreadable row is left out whole, since it would lack food.
- */
-function createReader(scope: ImportScope): ListReader<'recipe'> {
-  const recipeByKey = new Map<string, Recipe>();
-  const incompleteKeys = new Set<string | undefined>();
-  let currentKey: string | undefined;
-
-  function updateCurrentKey(row: RowReader): void {
-    if (row.getCell('recipe')) currentKey = normalizeName(row.getCell('recipe'));
-  }
-
-  function readRow(row: RowReader): ImportEntry<'recipe'>[] {
-    updateCurrentKey(row);
-    if (currentKey === undefined) throw new RowError('emptyCell', 'recipe', '');
-    const line = readLine(row, scope);
-    const earlierRecipe = recipeByKey.get(currentKey);
-    const recipe = earlierRecipe ?? readRecipe(row, scope);
-    if (recipe.lines.length >= KITCHEN_LIMITS.recipeLines)
-      throw new RowError('lineLimit', 'recipe', recipe.name);
-    if (line) recipe.lines.push(line);
-    recipeByKey.set(currentKey, recipe);
-    return earlierRecipe ? [] : [{ type: 'recipe', space: scope.context.userId, data: recipe }];
-  }
-
-  return {
-    readRow,
-    onRowError(row) {
-      updateCurrentKey(row);
-      incompleteKeys.add(currentKey);
-    },
-    checkNewEntry({ data: { name } }) {
-      if (incompleteKeys.has(normalizeName(name))) throw new RowError('incompleteRecipe', 'recipe', name);
-    },
-    buildRelatedWrites: (newEntries) => buildIngredientWrites(newEntries, scope),
-  };
-}
-
 export const recipeList: ListDefinition<'recipe'> = {
   fields: ['recipe', 'ingredient', 'lineGrams', 'unit', ...DETAIL_FIELDS],
   exportFields: ['recipe', 'ingredient', 'lineGrams', ...DETAIL_FIELDS],
@@ -154,6 +97,11 @@ export const recipeList: ListDefinition<'recipe'> = {
   synonyms: { recipe: 'name 名称', ingredient: 'food item 食物' },
   listEntities: ({ listEntities }) => numberRepeatedNames(listEntities('recipe')),
   writeRows,
-  createReader,
+  createReader: (scope) =>
+    createLineReader<'recipe'>(scope, {
+      keyFields: ['recipe'],
+      readEntry: (row) => ({ type: 'recipe', space: scope.context.userId, data: readRecipe(row, scope) }),
+      addLine: (recipe, line) => recipe.lines.push(line),
+    }),
   listIdentifyingValues: ({ name }) => [normalizeName(name)],
 };

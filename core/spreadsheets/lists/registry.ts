@@ -1,5 +1,6 @@
 import type { Entity } from '../../entities/entity';
 import type { DiarySnapshot, ListType } from '../model';
+import { batchList } from './batches';
 import { completionList } from './completions';
 import type { ListDefinition } from './definition';
 import { expenseList } from './expenses';
@@ -25,6 +26,7 @@ const LISTS: { [Type in ListType]: ListDefinition<Type> } = {
   item: itemList,
   ingredient: ingredientList,
   recipe: recipeList,
+  batch: batchList,
 };
 
 export function getList<Type extends ListType>(listType: Type): ListDefinition<Type> {

@@ -28,6 +28,7 @@ export interface RowProblem {
     | 'lineLimit'
     | 'targetSum'
     | 'incompleteRecipe'
+    | 'mixedCurrencies'
     | 'tooLong'
     | 'invalidValue';
   field: ColumnField;

@@ -135,6 +135,10 @@ const DESCRIBERS: {
       ),
     ),
   }),
+  batch: ({ name, at, lines }) => ({
+    title: joinDetails([name, formatInstant(at, 'date')]),
+    caption: joinDetails(lines.map((line) => `${line.name} ${formatGrams(line.grams)}`)),
+  }),
 };
 
 /** What the import preview shows for `entry`. */

@@ -12,4 +12,5 @@ export const LIST_APPEARANCES: Record<ListType, { icon: SubjectIconName; tone: T
   completion: { icon: 'check-circle', tone: 'medicine' },
   ingredient: { icon: 'food-drumstick', tone: 'food' },
   recipe: { icon: 'chef-hat', tone: 'food' },
+  batch: { icon: 'pot-steam', tone: 'food' },
 };
