@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+export const IsCoveredContext = createContext(false);
 
 /** Hides `children` from screen readers while a modal layer is above them. */
 export function Coverable({ isCovered, children }: { isCovered: boolean; children: ReactNode }): ReactNode {
   return (
     <View aria-hidden={isCovered} collapsable={false} style={styles.layer}>
-      {children}
+      <IsCoveredContext value={isCovered}>{children}</IsCoveredContext>
     </View>
   );
 }

@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useState, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { Modal } from 'react-native';
+import { IsCoveredContext } from './Coverable';
 import type { ModalLayerProps } from './layerContract';
 
 /** One above react-native-web's `Modal`. */
@@ -16,8 +17,10 @@ export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps)
     },
     [opener],
   );
+  // `Modal` renders in a portal, outside the element that `Coverable` hides.
+  const isCovered = useContext(IsCoveredContext);
   return (
-    <Modal transparent aria-label={label} onRequestClose={onRequestClose}>
+    <Modal transparent aria-hidden={isCovered} aria-label={label} onRequestClose={onRequestClose}>
       {children}
     </Modal>
   );
