@@ -124,6 +124,16 @@ describe('a store of format version 2', () => {
   });
 });
 
+test('deleting 1,200 queue entries leaves the remaining one', async () => {
+  const storage = await openStorage(randomUUID());
+  const ids = Array.from({ length: 1201 }, (_, index) => String(index));
+  await storage.commit({ putEntries: ids.map((id) => ({ mutation: { id } })) });
+
+  await storage.commit({ deleteEntryIds: ids.slice(1) });
+
+  expect((await storage.readStartupData()).queue).toEqual([{ mutation: { id: '0' } }]);
+});
+
 test.each([
   { deleteEntryIds: ['a', 'b'], expectedIds: [] },
   { deleteEntryIds: ['a'], expectedIds: ['b'] },

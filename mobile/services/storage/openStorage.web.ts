@@ -55,14 +55,19 @@ const MIGRATIONS: ((database: IDBPDatabase<DiarySchema>, transaction: IDBTransac
   (_database, transaction) => mergeBucketAdditions(transaction),
 ];
 
+/** Issuing a request blocks the main thread, and a round of a large import deletes thousands of entries. */
+const MAX_DELETES_PER_TASK = 500;
+
 type QueueStore = IDBPObjectStore<DiarySchema, typeof STORE_NAMES, 'queue', 'readwrite'>;
 
 /** A round usually empties the queue, which takes one request instead of one for each entry. */
 async function deleteEntries(queue: QueueStore, ids: ReadonlySet<string>): Promise<void> {
   if (ids.size === 0) return;
   const storedIds = await queue.getAllKeys(undefined, ids.size + 1);
-  if (storedIds.every((id) => ids.has(id))) await queue.clear();
-  else await Promise.all([...ids].map((id) => queue.delete(id)));
+  if (storedIds.every((id) => ids.has(id))) return queue.clear();
+  const remainingIds = [...ids];
+  while (remainingIds.length > 0)
+    await Promise.all(remainingIds.splice(0, MAX_DELETES_PER_TASK).map((id) => queue.delete(id)));
 }
 
 /** Takes the native transaction, which allocates no promise for each entry of a large import. */
