@@ -7,10 +7,12 @@ import { MEGABYTE } from '@pawmanac/core/limits';
 import type { ServerContext } from '../context';
 import type { BlobStore } from '../media/blobStore';
 import type { StoredUpload } from './uploadStore';
-import type { ZipSource } from './zipReader';
+import type { ByteSource } from './zipReader';
 
 /** An upload is stored as several blobs, because one S3 request or one transaction cannot take 11 GB. */
 export const PART_BYTES = 4 * MEGABYTE;
+/** For a larger row, pg allocates many times its size outside the heap, on top of an import's image decoding. */
+const DOWNLOAD_SLICE_BYTES = 32 * 1024;
 
 /** `start` is inclusive and `end` exclusive; both are offsets in the upload. */
 interface Part {
@@ -64,13 +66,14 @@ export async function storeParts(
 }
 
 /** Reads from `directory`, to which it downloads each missing part on first use. */
-export function openParts(context: ServerContext, upload: StoredUpload, directory: string): ZipSource {
+export function openParts(context: ServerContext, upload: StoredUpload, directory: string): ByteSource {
   const downloadByPath = new Map<string, Promise<void>>();
 
   async function downloadPart({ blobId, start, end }: Part, partPath: string): Promise<void> {
     if (existsSync(partPath)) return;
     await renewUpload(context, upload.userId, upload.id);
-    await writeFile(partPath, await context.blobs.readBlob(blobId, { start: 0, end: end - start - 1 }));
+    const range = { start: 0, end: end - start - 1 };
+    await writeFile(partPath, await context.blobs.readBlob(blobId, range, DOWNLOAD_SLICE_BYTES));
   }
 
   return {

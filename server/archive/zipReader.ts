@@ -13,7 +13,7 @@ export interface ZippedFile {
   readChunks(): AsyncGenerator<Buffer>;
 }
 
-export interface ZipSource {
+export interface ByteSource {
   byteCount: number;
   /** `end` is exclusive. A damaged file can ask for bytes past `byteCount`, which are left out. */
   readRange(start: number, end: number): AsyncIterable<Buffer>;
@@ -22,7 +22,7 @@ export interface ZipSource {
 /** Carries a failure of the source through yauzl, so that it is not taken for a damaged file. */
 class SourceError extends Error {}
 
-async function* readSourceRange(source: ZipSource, start: number, end: number): AsyncGenerator<Buffer> {
+async function* readSourceRange(source: ByteSource, start: number, end: number): AsyncGenerator<Buffer> {
   try {
     yield* source.readRange(start, end);
   } catch (cause) {
@@ -31,7 +31,7 @@ async function* readSourceRange(source: ZipSource, start: number, end: number): 
 }
 
 class SourceReader extends yauzl.RandomAccessReader {
-  constructor(private readonly source: ZipSource) {
+  constructor(private readonly source: ByteSource) {
     super();
   }
 
@@ -83,7 +83,7 @@ async function* readChunks(zip: ZipFile, entry: Entry): AsyncGenerator<Buffer> {
 
 /** Opens the ZIP file for the duration of `run`. */
 export async function readZip<Result>(
-  source: ZipSource,
+  source: ByteSource,
   run: (files: ZippedFile[]) => Promise<Result>,
 ): Promise<Result> {
   const options = { lazyEntries: true, autoClose: false };
