@@ -29,8 +29,8 @@ export const ExpenseRow = memo(function ExpenseRow({ entry }: { entry: LedgerEnt
       title={source.note || categoryName}
       caption={joinDetails([
         source.note && categoryName,
-        isPartial ? t('expenses.portionOf', { name: petNames }) : petNames,
         source.type === 'expensePortion' && t('expenses.paidBy', { name: authorName }),
+        isPartial ? t('expenses.portionOf', { name: petNames }) : petNames,
       ])}
       value={formatMoney(hundredths, currency)}
       onPress={() => openSheet('expenseDetail', { expenseId: source.id, spaceId: source.space })}

@@ -32,7 +32,7 @@ export function describeEntry(entry: TimelineEntry, { getType }: RecordTypes): E
   return {
     icon,
     tone,
-    title: joinDetails([title, dose]),
-    value: joinDetails([describeOutcome(entry), dueTime]),
+    title,
+    value: joinDetails([dose, describeOutcome(entry), dueTime]),
   };
 }
