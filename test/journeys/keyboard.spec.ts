@@ -167,3 +167,16 @@ test('the focus never enters an inactive tab', async ({ account, openApp }) => {
     await expect(page.locator('[aria-hidden="true"] :focus')).toHaveCount(0);
   }
 });
+
+test('Alt+T moves the focus to Undo', async ({ account, openApp }) => {
+  await account.createRecord((await account.createPet()).id, { text: 'Sneezed' });
+  const page = await openApp(account, 'records');
+  await getButton(page, /Sneezed/).click();
+  await getButton(page, 'Delete').click();
+  await expect(getSheet(page)).toBeHidden();
+  await getButton(page, 'Undo').waitFor();
+
+  await page.keyboard.press('Alt+T');
+
+  await expect(getButton(page, 'Undo')).toBeFocused();
+});

@@ -32,7 +32,7 @@ export function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () =>
   return (
     // Without an action, taps pass through to the header underneath.
     <View style={[styles.anchor, action ? styles.interactive : styles.passive, { top }]}>
-      <Row role="status" style={styles.card}>
+      <Row id="toast" role="status" style={styles.card}>
         <ControlIcon name={icon} tone={isError ? 'danger' : 'brand'} size={22} />
         <Column isFlexible>
           <Typography variant="strong">{message}</Typography>

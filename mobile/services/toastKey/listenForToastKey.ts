@@ -1,0 +1,4 @@
+/** iOS and Android move the focus of a hardware keyboard themselves. */
+export function listenForToastKey(): () => void {
+  return () => undefined;
+}
