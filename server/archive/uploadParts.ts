@@ -11,8 +11,6 @@ import type { ByteSource } from './zipReader';
 
 /** An upload is stored as several blobs, because one S3 request or one transaction cannot take 11 GB. */
 export const PART_BYTES = 4 * MEGABYTE;
-/** For a larger row, pg allocates many times its size outside the heap, on top of an import's image decoding. */
-const DOWNLOAD_SLICE_BYTES = 32 * 1024;
 
 /** `start` is inclusive and `end` exclusive; both are offsets in the upload. */
 interface Part {
@@ -72,8 +70,7 @@ export function openParts(context: ServerContext, upload: StoredUpload, director
   async function downloadPart({ blobId, start, end }: Part, partPath: string): Promise<void> {
     if (existsSync(partPath)) return;
     await renewUpload(context, upload.userId, upload.id);
-    const range = { start: 0, end: end - start - 1 };
-    await writeFile(partPath, await context.blobs.readBlob(blobId, range, DOWNLOAD_SLICE_BYTES));
+    await writeFile(partPath, await context.blobs.readBlob(blobId, { start: 0, end: end - start - 1 }));
   }
 
   return {

@@ -10,8 +10,7 @@ export interface ByteRange {
 export interface BlobStore {
   /** `content` can be backed by a file (`fs.openAsBlob`), so a store must not read it whole. */
   putBlob(blobId: string, content: Blob): Promise<void>;
-  /** `sliceBytes` is a hint for the size of the stream's buffers. */
-  readBlob(blobId: string, range: ByteRange, sliceBytes?: number): Promise<Readable>;
+  readBlob(blobId: string, range: ByteRange): Promise<Readable>;
   /** Does nothing for an unknown id. */
   deleteBlob(blobId: string): Promise<void>;
 }

@@ -10,10 +10,10 @@ export function openBlobStore(database: PostgresDatabase, s3Settings: S3Settings
   const s3 = createS3BlobStore(s3Settings);
   return {
     putBlob: s3.putBlob,
-    readBlob: (blobId, range, sliceBytes) =>
+    readBlob: (blobId, range) =>
       s3.readBlob(blobId, range).catch((error: unknown) => {
         if (!isMissingObjectError(error)) throw error;
-        return postgres.readBlob(blobId, range, sliceBytes);
+        return postgres.readBlob(blobId, range);
       }),
     async deleteBlob(blobId) {
       await postgres.deleteBlob(blobId);

@@ -6,23 +6,21 @@ import type { BlobStore, ByteRange } from './blobStore';
 
 /** Part of the stored format: a chunk's offset is its index times this size. */
 const CHUNK_BYTES = 512 * 1024;
+/** A chunk is read as rows of this size. For one large row, pg allocates many times its size outside the heap. */
+const SLICE_BYTES = 32 * 1024;
 
 export function createPostgresBlobStore({ connection, runTransaction }: PostgresDatabase): BlobStore {
-  async function* readChunks(
-    blobId: string,
-    { start, end }: ByteRange,
-    sliceBytes: number,
-  ): AsyncGenerator<Buffer> {
+  async function* readChunks(blobId: string, { start, end }: ByteRange): AsyncGenerator<Buffer> {
     for (let chunkIndex = Math.floor(start / CHUNK_BYTES); chunkIndex * CHUNK_BYTES <= end; chunkIndex++) {
       // SQL counts bytes from 1.
       const first = Math.max(0, start - chunkIndex * CHUNK_BYTES) + 1;
       const last = Math.min(CHUNK_BYTES, end - chunkIndex * CHUNK_BYTES + 1);
       const slices = await connection
         .select({
-          bytes: sql<Buffer>`substr(${blobChunks.bytes}, slice_start, least(${sliceBytes}, ${last} - slice_start + 1))`,
+          bytes: sql<Buffer>`substr(${blobChunks.bytes}, slice_start, least(${SLICE_BYTES}, ${last} - slice_start + 1))`,
         })
         .from(blobChunks)
-        .crossJoin(sql`generate_series(${first}::integer, ${last}, ${sliceBytes}) as slice_start`)
+        .crossJoin(sql`generate_series(${first}::integer, ${last}, ${SLICE_BYTES}) as slice_start`)
         .where(and(eq(blobChunks.blobId, blobId), eq(blobChunks.chunkIndex, chunkIndex)))
         .orderBy(sql`slice_start`);
       if (slices.length === 0) throw new Error(`blob ${blobId} has no chunk ${chunkIndex}`);
@@ -38,8 +36,8 @@ export function createPostgresBlobStore({ connection, runTransaction }: Postgres
           await transaction.insert(blobChunks).values({ blobId, chunkIndex: offset / CHUNK_BYTES, bytes });
         }
       }),
-    readBlob: (blobId, range, sliceBytes = CHUNK_BYTES) =>
-      Promise.resolve(Readable.from(readChunks(blobId, range, sliceBytes), { objectMode: false })),
+    readBlob: (blobId, range) =>
+      Promise.resolve(Readable.from(readChunks(blobId, range), { objectMode: false })),
     async deleteBlob(blobId) {
       await connection.delete(blobChunks).where(eq(blobChunks.blobId, blobId));
     },
