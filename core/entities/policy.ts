@@ -13,6 +13,8 @@ export interface EntityPolicy {
   setFields?: readonly string[];
   /** Lists of objects that merge per element. `keyField` is the element's field whose UUID identifies it. */
   keyedLists?: readonly { field: string; keyField: string }[];
+  /** An object field that names elements of a set field. Its entries merge, and leave with their element. */
+  elementNames?: { field: string; setField: string };
   /** Fields that hold a media key or a list of media keys. */
   mediaFields?: readonly string[];
   /** The date or instant field that makes rows history: bucketed by month and loaded after Home. */

@@ -6,6 +6,7 @@ export const recordPolicies = {
     writer: 'author',
     linkedFields: [['typeId', 'value', 'unit', 'diastolic']],
     setFields: ['mediaKeys'],
+    elementNames: { field: 'documentNames', setField: 'mediaKeys' },
     mediaFields: ['mediaKeys'],
     timeField: 'at',
     restPath: 'records',

@@ -35,6 +35,22 @@ test('photos added on two devices both survive', () => {
   expect(mergeAll(edits, created).data.mediaKeys).toEqual(['b', 'c']);
 });
 
+test('documents added on two devices both keep their names', () => {
+  const edits = [
+    [30, { 'mediaKeys:b': true, documentNames: { b: 'Blood panel' } }],
+    [20, { 'mediaKeys:c': true, documentNames: { c: 'X-ray' } }],
+  ];
+  expect(mergeAll(edits, created).data.documentNames).toEqual({ b: 'Blood panel', c: 'X-ray' });
+});
+
+test('a removed document loses its name', () => {
+  const edits = [
+    [20, { 'mediaKeys:b': true, documentNames: { b: 'Blood panel' } }],
+    [30, { 'mediaKeys:b': false, documentNames: null }],
+  ];
+  expect(mergeAll(edits, created).data.documentNames).toBeNull();
+});
+
 test('a delete holds against a later edit', () => {
   expect(
     mergeAll(

@@ -1,3 +1,4 @@
+import { ENTITY_POLICIES, isEntityType } from '../entities/registry';
 import { applyElementEdits, findKeyField, type ElementEdit, type KeyedElement } from './keyedLists';
 import { CREATION_STAMP, type Mutation, type RowData, type SyncRow } from './protocol';
 
@@ -60,6 +61,18 @@ function assignFields(type: string, data: RowData, entries: readonly [string, un
     data[field] = applyElementEdits((data[field] ?? []) as KeyedElement[], editByKey, keyField);
 }
 
+/** Gives `merged` the names that the losing side has for its elements. */
+function mergeElementNames(merged: SyncRow, stored: RowData, written: RowData): void {
+  const elementNames = isEntityType(merged.type) ? ENTITY_POLICIES[merged.type].elementNames : undefined;
+  if (!elementNames || !(elementNames.field in written)) return;
+  const { field, setField } = elementNames;
+  const elements = (merged.data[setField] ?? []) as string[];
+  const entries = [stored, written, merged.data]
+    .flatMap((data) => Object.entries(data[field] ?? {}))
+    .filter(([element]) => elements.includes(element));
+  merged.data[field] = entries.length > 0 ? Object.fromEntries(entries) : null;
+}
+
 /** Last write wins per field, and the later arrival wins a tie. A tombstone beats every stamp. */
 export function mergeMutation(row: SyncRow | undefined, mutation: Mutation, authorId: string): SyncRow {
   if (!row) {
@@ -80,6 +93,7 @@ export function mergeMutation(row: SyncRow | undefined, mutation: Mutation, auth
     ([path]) => mutation.at >= getFieldStamp(row, path),
   );
   assignFields(row.type, merged.data, newerEntries);
+  mergeElementNames(merged, row.data, mutation.set);
   for (const [path] of newerEntries) merged.stamps[path] = mutation.at;
   return merged;
 }

@@ -15,6 +15,7 @@ const metadataSchema = z.object({
   purged: z.literal(true).optional(),
 });
 const elementsSchema = z.array(z.unknown());
+const entriesSchema = z.record(z.string(), z.unknown());
 
 /** Checks elements one at a time, because concurrent additions can exceed the list's length limit. */
 function parseElements(listSchema: z.ZodType, value: unknown, field: string): unknown[] {
@@ -23,14 +24,23 @@ function parseElements(listSchema: z.ZodType, value: unknown, field: string): un
   );
 }
 
+/** Like `parseElements`, for an object. */
+function parseEntries(objectSchema: z.ZodType, value: unknown, field: string): RowData {
+  const entries = Object.entries(parseInput(entriesSchema, value, field)).flatMap(([key, entry]) =>
+    Object.entries(parseInput(objectSchema, { [key]: entry }, field) as RowData),
+  );
+  return Object.fromEntries(entries);
+}
+
 function parseFields(type: EntityType, data: RowData, context: RuleContext): RowData {
   const definition: InputDefinition = ENTITY_DEFINITIONS[type];
-  const { setFields = [], linkedFields = [] } = ENTITY_POLICIES[type];
+  const { setFields = [], linkedFields = [], elementNames } = ENTITY_POLICIES[type];
   const fields: RowData = {};
   for (const [field, schema] of Object.entries(definition.schema.shape)) {
     const isMergedList = setFields.includes(field) || findKeyField(type, field) !== undefined;
     const parseValue = isMergedList && field in data ? parseElements : parseInput;
-    const value = parseValue(schema, data[field], field);
+    const isMergedObject = field === elementNames?.field && Boolean(data[field]);
+    const value = (isMergedObject ? parseEntries : parseValue)(schema, data[field], field);
     if (value !== undefined) fields[field] = value;
   }
   // Two valid edits can break a rule between unlinked fields, so only linked ones are checked together.
