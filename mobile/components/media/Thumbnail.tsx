@@ -69,6 +69,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.md,
     overflow: 'hidden',
     backgroundColor: colors.track,
+    // A browser drops a click whose target, the placeholder, is replaced by the image during the press.
+    pointerEvents: 'none',
   },
   playMark: {
     width: 34,
