@@ -170,7 +170,7 @@ test('the form names the carer, who then sees only the shared pet’s portion', 
   await expect(getSheet(page)).toContainText('Sitter will see Miso’s share.');
   await saveSheet(page);
 
-  await expect(listRows(await openApp(carer, 'expenses'))).toHaveText([/FoodMiso · Paid by .*£15\.00$/]);
+  await expect(listRows(await openApp(carer, 'expenses'))).toHaveText([/FoodPaid by .* · Miso£15\.00$/]);
 });
 
 test('tapping a bar shows its entries', async ({ account, openApp }) => {
