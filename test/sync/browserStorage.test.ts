@@ -70,6 +70,27 @@ test('any sequence of additions, edits, moves and removals reads back the latest
   );
 });
 
+test('rows added one at a time are all read back after the additions have filled up', async () => {
+  const storage = await openStorage(randomUUID());
+  const rows = Array.from({ length: 120 }, (_, index) =>
+    buildRow(String(index), 'Added', '2026-01', index % 2 ? SPACE : OTHER_SPACE),
+  );
+
+  for (const row of rows) await storage.commit({ rows: [row] });
+
+  expect(sortByKey(await readHistory(storage))).toEqual(sortByKey(rows));
+});
+
+test('removing a space erases its rows among the additions', async () => {
+  const storage = await openStorage(randomUUID());
+  const keptRow = buildRow('kept', 'Kept');
+  await storage.commit({ rows: [keptRow, buildRow('removed', 'Removed', '2026-01', OTHER_SPACE)] });
+
+  await storage.commit({ removedSpaces: [OTHER_SPACE] });
+
+  expect(await readHistory(storage)).toEqual([keptRow]);
+});
+
 test('a row that is added twice is read once, in its later form', async () => {
   const { storage, row } = await openMergedStorage();
   const laterRow = buildRow(row.id, 'Later');

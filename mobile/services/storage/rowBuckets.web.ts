@@ -1,4 +1,4 @@
-import { listUnique } from '@pawmanac/core/collections';
+import { groupBy, listUnique } from '@pawmanac/core/collections';
 import { getRowKey, parseRowKey, type SyncRow } from '@pawmanac/core/sync/protocol';
 import type { DBSchema, IDBPObjectStore } from 'idb';
 import { getRowMonth, NO_MONTH, type StorageChange } from './contract';
@@ -27,6 +27,8 @@ type RowsStore<Mode extends IDBTransactionMode> = Pick<
  */
 const ADDITIONS = 'unmerged';
 const MAX_UNMERGED_ADDITIONS = 100;
+/** This many new rows of one space go directly into its bucket, so that they are not written twice. */
+const MIN_DIRECT_ADDITIONS = 10;
 
 async function writeBucket(
   store: RowsStore<'readwrite'>,
@@ -48,8 +50,19 @@ function extractSpace(additions: Bucket, space: string): Bucket {
   return extracted;
 }
 
+/** The spaces whose buckets `edit` rewrites. `additions` includes those of `edit`. */
+function listSpacesToMerge(edit: MonthEdit, additions: Bucket): string[] {
+  const isFull = additions.size > MAX_UNMERGED_ADDITIONS;
+  const keysBySpace = groupBy((isFull ? additions : edit.additions).keys(), (key) => parseRowKey(key).space);
+  const grownSpaces = [...keysBySpace]
+    .filter(([, keys]) => isFull || keys.length >= MIN_DIRECT_ADDITIONS)
+    .map(([space]) => space);
+  return listUnique([...edit.deletedRows.map(({ space }) => space), ...grownSpaces]);
+}
+
 async function editMonth(store: RowsStore<'readwrite'>, month: string, edit: MonthEdit): Promise<void> {
   const additions: Bucket = (await store.get([month, ADDITIONS])) ?? new Map();
+  const hadAdditions = additions.size > 0;
   for (const { space, id } of edit.deletedRows) additions.delete(getRowKey(space, id));
   for (const [rowKey, json] of edit.additions) additions.set(rowKey, json);
 
@@ -60,10 +73,11 @@ async function editMonth(store: RowsStore<'readwrite'>, month: string, edit: Mon
     await writeBucket(store, [month, space], bucket);
   }
 
-  const overflow = additions.size > MAX_UNMERGED_ADDITIONS ? [...additions.keys()].map(parseRowKey) : [];
-  const spaces = listUnique([...edit.deletedRows, ...overflow].map(({ space }) => space));
-  const merges = spaces.map((space) => mergeIntoBucket(space, extractSpace(additions, space)));
-  await Promise.all([...merges, writeBucket(store, [month, ADDITIONS], additions)]);
+  const writes = listSpacesToMerge(edit, additions).map((space) =>
+    mergeIntoBucket(space, extractSpace(additions, space)),
+  );
+  if (hadAdditions || additions.size > 0) writes.push(writeBucket(store, [month, ADDITIONS], additions));
+  await Promise.all(writes);
 }
 
 async function deleteSpaces(store: RowsStore<'readwrite'>, spaceIds: readonly string[]): Promise<void> {
