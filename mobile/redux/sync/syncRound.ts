@@ -59,23 +59,18 @@ async function savePage(parts: SyncParts, page: ReceivedPage, accepted: Mutation
   }));
 }
 
-/** Saves `page`, and returns the pages that were downloaded meanwhile as one, to share a transaction. */
-async function saveAndPrefetch(parts: SyncParts, page: ReceivedPage): Promise<ReceivedPage> {
-  let isSaving = true;
-  async function prefetchPages(): Promise<ReceivedPage> {
-    const earlierPages: ReceivedPage[] = [];
-    let lastPage = await receivePage(parts, page.cursor);
-    while (isSaving && lastPage.more && earlierPages.length + 1 < MAX_PAGES_PER_TRANSACTION) {
-      earlierPages.push(lastPage);
-      lastPage = await receivePage(parts, lastPage.cursor);
-    }
-    return joinPages(earlierPages, lastPage);
+/** Returns the next pages as one, so that they share a transaction. */
+async function receivePages(parts: SyncParts, cursor: string): Promise<ReceivedPage> {
+  const earlierPages: ReceivedPage[] = [];
+  let lastPage = await receivePage(parts, cursor);
+  while (lastPage.more && earlierPages.length + 1 < MAX_PAGES_PER_TRANSACTION) {
+    // A failure must not discard the pages received. The next call repeats the request, and can reject.
+    const nextPage = await receivePage(parts, lastPage.cursor).catch(() => undefined);
+    if (!nextPage) break;
+    earlierPages.push(lastPage);
+    lastPage = nextPage;
   }
-  const [nextPage] = await Promise.all([
-    prefetchPages(),
-    savePage(parts, page, []).finally(() => (isSaving = false)),
-  ]);
-  return nextPage;
+  return joinPages(earlierPages, lastPage);
 }
 
 /** Saves `firstPage` and all that follow it. The `accepted` mutations leave the queue with the last page. */
@@ -85,7 +80,8 @@ async function savePages(
   accepted: Mutation[] = [],
 ): Promise<void> {
   let page = firstPage;
-  while (page.more) page = await saveAndPrefetch(parts, page);
+  // The next pages download while this one is stored.
+  while (page.more) [page] = await Promise.all([receivePages(parts, page.cursor), savePage(parts, page, [])]);
   await savePage(parts, page, accepted);
   if (await healSpaces(parts, page)) await pullChanges(parts);
   if (parts.diary.checkpoint?.needsMediaCheck) await requeueLostMedia(parts);
