@@ -31,7 +31,7 @@ export interface PageListProps<Item> extends Pick<FlashListProps<Item>, Forwarde
 
 /** FlashList's default on phones. In a browser it is twice this, and every update renders the extra rows. */
 const DRAW_DISTANCE = 250;
-/** When the content is replaced, as by a search, rows outside the viewport wait this long. */
+/** After `scrollResetKey` changes, as on each keystroke of a search, rows outside the viewport wait this long. */
 const OFFSCREEN_ROW_DELAY_MS = 200;
 /** FlashList also renders its pooled rows on each update. */
 const MAX_POOLED_ROWS = 1;
@@ -55,8 +55,7 @@ export function PageList<Item>({
   const defaultRef = useRef<FlashListRef<Item>>(null);
   const listRef = ref ?? defaultRef;
   const { pagedItems, loadNextPage } = usePagedItems(items, pageSize);
-  const firstKey = items[0] === undefined ? undefined : getKey(items[0]);
-  const isContentSettled = useDebouncedValue(firstKey, OFFSCREEN_ROW_DELAY_MS) === firstKey;
+  const isContentSettled = useDebouncedValue(scrollResetKey, OFFSCREEN_ROW_DELAY_MS) === scrollResetKey;
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });

@@ -1,70 +1,94 @@
-import { toCalendarDate, toLocalDate } from '@pawmanac/core/dates/calendarDate';
+import { addCalendarDays, toCalendarDate, toLocalDate } from '@pawmanac/core/dates/calendarDate';
 import { addMonths } from 'date-fns/addMonths';
-import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Calendar, LocaleConfig } from 'react-native-calendars';
+import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/tokens';
-import { formatInstant } from '@/lib/format';
-import { getLanguage } from '@/lib/i18n';
+import { formatCalendarDate } from '@/lib/format';
 import { getFirstWeekday } from '@/lib/timeline/firstWeekday';
 import { Card } from '../ui/Card';
-import { CalendarDay } from './CalendarDay';
-import { CalendarHeader } from './CalendarHeader';
+import { Column, Row } from '../ui/Layout';
+import { PeriodStepper } from '../ui/PeriodStepper';
+import { Typography } from '../ui/Typography';
+import { MonthGrid, type CalendarView } from './MonthGrid';
 
-interface MonthCalendarProps {
-  selectedDate: string;
-  dottedDates: readonly string[];
+interface MonthCalendarProps extends CalendarView {
   onSelect: (date: string) => void;
 }
 
-const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+const REFERENCE_SUNDAY = '2023-01-01';
 
-/** `Calendar` announces each new month to screen readers with these names. */
-function localizeMonthNames(): void {
-  const language = getLanguage();
-  const monthNames = Array.from({ length: 12 }, (_, monthIndex) =>
-    formatInstant(new Date(2023, monthIndex), 'month'),
-  );
-  LocaleConfig.locales[language] = { ...LocaleConfig.locales[''], monthNames };
-  LocaleConfig.defaultLocale = language;
+function addCalendarMonths(date: string, monthCount: number): string {
+  return toCalendarDate(addMonths(toLocalDate(date, '12:00'), monthCount));
 }
 
-export function MonthCalendar({ selectedDate, dottedDates, onSelect }: MonthCalendarProps): ReactNode {
-  const [firstDay] = useState(getFirstWeekday);
-  useEffect(localizeMonthNames, []);
-  const markedDates = Object.fromEntries(
-    [...dottedDates, selectedDate].map((date) => [
-      date,
-      { marked: dottedDates.includes(date), selected: date === selectedDate },
-    ]),
-  );
+function listAdjacentViews(view: CalendarView): CalendarView[] {
+  return [-1, 0, 1].map((monthCount) => ({
+    ...view,
+    selectedDate: addCalendarMonths(view.selectedDate, monthCount),
+  }));
+}
 
-  /** `Calendar` holds the shown month in its own state. Changing both in one event renders the grid once. */
-  function stepMonth(monthCount: number, showMonth: () => void): void {
-    showMonth();
-    onSelect(toCalendarDate(addMonths(toLocalDate(selectedDate, '12:00'), monthCount)));
+const WeekdayRow = memo(function WeekdayRow({ firstDay }: { firstDay: number }): ReactNode {
+  const dates = Array.from({ length: 7 }, (_, index) => addCalendarDays(REFERENCE_SUNDAY, firstDay + index));
+  return (
+    <Row aria-hidden gap={0}>
+      {dates.map((date) => (
+        <Column key={date} isFlexible>
+          <Typography variant="overline" color="muted" isCentered>
+            {formatCalendarDate(date, 'weekday')}
+          </Typography>
+        </Column>
+      ))}
+    </Row>
+  );
+});
+
+/** The grids of the adjacent months are rendered in the background and hidden, so that a step only shows one. */
+export function MonthCalendar({
+  selectedDate,
+  petId,
+  typeId,
+  query,
+  onSelect,
+}: MonthCalendarProps): ReactNode {
+  const { t } = useTranslation();
+  const [firstDay] = useState(getFirstWeekday);
+  const shownView = useMemo(
+    () => ({ selectedDate, petId, typeId, query }),
+    [selectedDate, petId, typeId, query],
+  );
+  const deferredView = useDeferredValue<CalendarView | null>(shownView, null);
+  const views = deferredView ? [...listAdjacentViews(deferredView), shownView] : [shownView];
+  const viewByMonth = new Map(views.map((view) => [view.selectedDate.slice(0, 7), view]));
+
+  function stepMonth(monthCount: number): void {
+    const date = addCalendarMonths(selectedDate, monthCount);
+    onSelect(date);
+    AccessibilityInfo.announceForAccessibility(formatCalendarDate(date, 'monthAndYear'));
   }
 
   return (
     <Card style={styles.card}>
-      <Calendar
-        current={selectedDate}
-        firstDay={firstDay}
-        hideExtraDays
-        markedDates={markedDates}
-        customHeader={CalendarHeader}
-        dayComponent={CalendarDay}
-        onDayPress={({ dateString }) => onSelect(dateString)}
-        onPressArrowLeft={(showMonth) => stepMonth(-1, showMonth)}
-        onPressArrowRight={(showMonth) => stepMonth(1, showMonth)}
-        theme={CALENDAR_THEME}
-        style={styles.grid}
-      />
+      <PeriodStepper
+        previous={{ label: t('calendar.previousMonth'), onPress: () => stepMonth(-1) }}
+        next={{ label: t('calendar.nextMonth'), onPress: () => stepMonth(1) }}
+      >
+        <Typography role="heading" variant="heading" color="heading" isCentered>
+          {formatCalendarDate(selectedDate, 'monthAndYear')}
+        </Typography>
+      </PeriodStepper>
+      <WeekdayRow firstDay={firstDay} />
+      {[...viewByMonth].map(([month, view]) => (
+        <View key={month} style={view !== shownView && styles.hidden}>
+          <MonthGrid {...view} firstDay={firstDay} onSelect={onSelect} />
+        </View>
+      ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginTop: SPACING.xs, padding: SPACING.sm },
-  grid: { gap: SPACING.xs, paddingLeft: 0, paddingRight: 0 },
+  card: { gap: SPACING.xs, marginTop: SPACING.xs, padding: SPACING.sm },
+  hidden: { display: 'none' },
 });

@@ -1,33 +1,31 @@
 import { toCalendarDate } from '@pawmanac/core/dates/calendarDate';
 import { getRowKey } from '@pawmanac/core/sync/protocol';
 import type { ReactNode } from 'react';
+import { useTimelineRows, type TimelineView } from '@/hooks/timeline/useTimelineRows';
 import { useToday } from '@/hooks/useClock';
 import type { RecordTypes } from '@/lib/records/recordTypes';
 import type { TimelineEntry } from '@/lib/timeline/entries';
 import { PageList, type PageListProps } from '../lists/PageList';
 import { EntryRow } from './EntryRow';
 
-interface TimelineListProps extends Pick<
-  PageListProps<TimelineEntry>,
-  'scrollResetKey' | 'header' | 'emptyNotice' | 'onEndReached'
-> {
-  entries: readonly TimelineEntry[];
+interface TimelineListProps extends Pick<PageListProps<TimelineEntry>, 'header' | 'emptyNotice'> {
+  view: TimelineView;
   types: RecordTypes;
-  showsPetName: boolean;
 }
 
-export function TimelineList({ entries, types, showsPetName, ...listProps }: TimelineListProps): ReactNode {
+export function TimelineList({ view, types, ...listProps }: TimelineListProps): ReactNode {
   const today = useToday();
+  const { rows, loadNextPage } = useTimelineRows(view, types);
 
   function renderRow(entry: TimelineEntry, index: number): ReactNode {
     const date = toCalendarDate(entry.at);
-    const previousEntry = entries[index - 1];
+    const previousEntry = rows[index - 1];
     const isFirstOfDay = !previousEntry || toCalendarDate(previousEntry.at) !== date;
     return (
       <EntryRow
         entry={entry}
         types={types}
-        showsPetName={showsPetName}
+        showsPetName={view.petId === undefined}
         isFirstOfDay={isFirstOfDay}
         today={today}
       />
@@ -37,7 +35,9 @@ export function TimelineList({ entries, types, showsPetName, ...listProps }: Tim
   return (
     <PageList
       {...listProps}
-      items={entries}
+      items={rows}
+      onEndReached={loadNextPage}
+      scrollResetKey={`${view.query}/${view.calendarDate === undefined}`}
       getKey={({ space, id }) => getRowKey(space, id)}
       renderRow={renderRow}
       pageSize={Infinity}

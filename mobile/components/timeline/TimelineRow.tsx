@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/constants/themes';
 import { RADIUS, ROW_GAP, SPACING } from '@/constants/tokens';
@@ -6,7 +6,7 @@ import { createStyles } from '@/hooks/useTheme';
 import { formatInstant } from '@/lib/format';
 import type { SubjectIconName } from '@/lib/icons';
 import { Typography } from '../ui/Typography';
-import { TimelineRail } from './TimelineRail';
+import { NODE_SIZE, TimelineNode } from './TimelineNode';
 
 interface TimelineRowProps {
   at: string;
@@ -15,6 +15,14 @@ interface TimelineRowProps {
   tone: Tone;
   children: ReactNode;
 }
+
+const TIME_WIDTH = 50;
+const COLUMN_GAP = 6;
+const LINE_WIDTH = 1.5;
+
+const TimelineLine = memo(function TimelineLine(): ReactNode {
+  return <View style={useStyles().line} />;
+});
 
 export function TimelineRow({ at, heading, icon, tone, children }: TimelineRowProps): ReactNode {
   const styles = useStyles();
@@ -29,7 +37,8 @@ export function TimelineRow({ at, heading, icon, tone, children }: TimelineRowPr
         <Typography variant="small" color="muted" style={styles.time}>
           {formatInstant(at, 'time')}
         </Typography>
-        <TimelineRail icon={icon} tone={tone} />
+        <TimelineLine />
+        <TimelineNode icon={icon} tone={tone} />
         <View testID="timeline-entry" style={styles.card}>
           {children}
         </View>
@@ -40,8 +49,16 @@ export function TimelineRow({ at, heading, icon, tone, children }: TimelineRowPr
 
 const useStyles = createStyles(({ colors, shadows }) => ({
   heading: { paddingTop: ROW_GAP, paddingBottom: SPACING.xs },
-  row: { flexDirection: 'row', gap: 6 },
-  time: { width: 50, paddingTop: 24, textAlign: 'right' },
+  row: { flexDirection: 'row', gap: COLUMN_GAP },
+  time: { width: TIME_WIDTH, paddingTop: 24, textAlign: 'right' },
+  line: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: TIME_WIDTH + COLUMN_GAP + (NODE_SIZE - LINE_WIDTH) / 2,
+    width: LINE_WIDTH,
+    backgroundColor: colors.border,
+  },
   card: {
     flex: 1,
     gap: SPACING.xs,

@@ -1,30 +1,26 @@
 import { mapValues } from '@pawmanac/core/collections';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/themes';
 import { RADIUS } from '@/constants/tokens';
 import { createStyles } from '@/hooks/useTheme';
 import type { SubjectIconName } from '@/lib/icons';
 import { SubjectIcon } from '../ui/Icon';
 
-const NODE_SIZE = 34;
+export const NODE_SIZE = 34;
 
-/** A row's part of the vertical line, with a ringed icon on it. */
-export const TimelineRail = memo(function TimelineRail({
+/** The ringed icon on the vertical line. */
+export const TimelineNode = memo(function TimelineNode({
   icon,
   tone,
 }: {
   icon: SubjectIconName;
   tone: Tone;
 }): ReactNode {
-  const styles = useStyles();
   const toneStyles = useToneStyles();
   return (
-    <View style={styles.rail}>
-      <View style={styles.line} />
-      <View style={[styles.node, toneStyles[tone]]}>
-        <SubjectIcon name={icon} tone={tone} size={17} />
-      </View>
+    <View style={[styles.node, toneStyles[tone]]}>
+      <SubjectIcon name={icon} tone={tone} size={17} />
     </View>
   );
 });
@@ -36,9 +32,7 @@ const useToneStyles = createStyles(({ tones }) =>
   })),
 );
 
-const useStyles = createStyles(({ colors }) => ({
-  rail: { alignItems: 'center' },
-  line: { position: 'absolute', top: 0, bottom: 0, width: 1.5, backgroundColor: colors.border },
+const styles = StyleSheet.create({
   node: {
     width: NODE_SIZE,
     height: NODE_SIZE,
@@ -48,4 +42,4 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.pill,
     borderWidth: 1.5,
   },
-}));
+});
