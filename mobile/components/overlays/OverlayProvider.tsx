@@ -10,15 +10,17 @@ import {
 import { Keyboard } from 'react-native';
 import { useFeatures } from '@/hooks/useFeatures';
 import { CloseSheetContext, OverlaysContext, type Overlays, type Toast } from '@/hooks/useOverlays';
+import { useUrgentState } from '@/hooks/useUrgentState';
 import type { Feature, SheetProps } from '@/lib/features';
 import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
-import { Coverable } from './Coverable';
+import { Coverable, IsCoveredContext } from './Coverable';
 import { TopLayer } from './Layers';
 import { ToastCard } from './ToastCard';
 
 interface OpenSheet {
   name: keyof SheetProps;
   element: ReactElement;
+  close: () => void;
 }
 
 function getSheetComponent<Name extends keyof SheetProps>(
@@ -35,10 +37,11 @@ function getSheetComponent<Name extends keyof SheetProps>(
 /** Hosts the sheet stack, the confirmation dialog and the toast above `children`. */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
   const features = useFeatures();
-  const [sheets, setSheets] = useState<OpenSheet[]>([]);
+  // A saved form then closes, and its toast shows, in the frame that shows the saved entry.
+  const [sheets, setSheets] = useUrgentState<OpenSheet[]>([]);
   const [confirmation, setConfirmation] = useState<ConfirmDialogProps>();
-  const [toast, setToast] = useState<Toast>();
-  const dismissToast = useCallback(() => setToast(undefined), []);
+  const [toast, setToast] = useUrgentState<Toast | undefined>(undefined);
+  const dismissToast = useCallback(() => setToast(() => undefined), [setToast]);
 
   const overlays = useMemo<Overlays>(
     () => ({
@@ -46,13 +49,14 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
         // A covered field would keep the focus and go on receiving keystrokes.
         Keyboard.dismiss();
         const element = createElement(getSheetComponent(features, name), props);
+        const close = (): void => setSheets((open) => open.filter((sheet) => sheet.element !== element));
         // A double tap opens one sheet.
         setSheets((open) =>
-          open.some((sheet) => sheet.name === name) ? open : [...open, { name, element }],
+          open.some((sheet) => sheet.name === name) ? open : [...open, { name, element, close }],
         );
       },
-      closeAllSheets: () => setSheets([]),
-      showToast: setToast,
+      closeAllSheets: () => setSheets(() => []),
+      showToast: (nextToast) => setToast(() => nextToast),
       requestConfirmation: (request) =>
         new Promise((resolve) => {
           Keyboard.dismiss();
@@ -65,20 +69,22 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
           });
         }),
     }),
-    [features],
+    [features, setSheets, setToast],
   );
 
   return (
     <OverlaysContext value={overlays}>
       <Coverable isCovered={sheets.length > 0 || Boolean(confirmation)}>{children}</Coverable>
-      {sheets.map((sheet) => (
-        <CloseSheetContext
-          key={sheet.name}
-          value={() => setSheets((open) => open.filter((other) => other !== sheet))}
-        >
-          <Coverable isCovered={sheet !== sheets.at(-1) || Boolean(confirmation)}>{sheet.element}</Coverable>
-        </CloseSheetContext>
-      ))}
+      {sheets.map((sheet) => {
+        const isCovered = sheet !== sheets.at(-1) || Boolean(confirmation);
+        return (
+          <CloseSheetContext key={sheet.name} value={sheet.close}>
+            <IsCoveredContext value={isCovered}>
+              <Coverable isCovered={isCovered}>{sheet.element}</Coverable>
+            </IsCoveredContext>
+          </CloseSheetContext>
+        );
+      })}
       {confirmation && <ConfirmDialog {...confirmation} />}
       {toast && (
         <TopLayer>

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@pawmanac/core/limits';
-import { useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, RADIUS, SPACING } from '@/constants/tokens';
@@ -13,7 +13,13 @@ import { Typography } from '../ui/Typography';
 const SHORT_DURATION_MS = 2.5 * SECOND_MS;
 const LONG_DURATION_MS = 8 * SECOND_MS;
 
-export function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactNode {
+export const ToastCard = memo(function ToastCard({
+  toast,
+  onDismiss,
+}: {
+  toast: Toast;
+  onDismiss: () => void;
+}): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { message, isError, action, icon = isError ? 'alert-circle' : 'checkmark-circle' } = toast;
@@ -41,7 +47,7 @@ export function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () =>
       </Row>
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, shadows }) => ({
   anchor: { position: 'absolute', left: 0, right: 0, padding: SPACING.sm },
