@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { OverlayProvider } from '@/components/overlays/OverlayProvider';
 import { PreloadedTab } from '@/components/shell/PreloadedTab';
 import { TabBar } from '@/components/shell/TabBar';
+import { TabPreloader } from '@/components/shell/TabPreloader';
 import { TabScene } from '@/components/shell/TabScene';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { Slot } from '@/components/ui/Slot';
@@ -24,14 +25,17 @@ function MainTabs(): ReactNode {
   const { i18n } = useTranslation();
   return (
     <Tabs.Navigator
-      screenOptions={{ headerShown: false, lazy: false }}
+      screenOptions={{ headerShown: false }}
       tabBar={({ state, navigation }) => (
-        <TabBar tabs={MAIN_TABS} activeIndex={state.index} onSelect={(name) => navigation.navigate(name)} />
+        <>
+          <TabBar tabs={MAIN_TABS} activeIndex={state.index} onSelect={navigation.navigate} />
+          <TabPreloader tabs={MAIN_TABS} onPreload={navigation.preload} />
+        </>
       )}
       // The key remounts each tab on a language change, which discards memoized dates and numbers.
-      screenLayout={({ route, children }) => (
+      screenLayout={({ children }) => (
         <TabScene>
-          <PreloadedTab tabIndex={MAIN_TABS.findIndex(({ name }) => name === route.name)}>
+          <PreloadedTab>
             <ErrorBoundary key={i18n.language}>{children}</ErrorBoundary>
           </PreloadedTab>
         </TabScene>

@@ -1,8 +1,11 @@
+import { MINUTE_MS } from '@pawmanac/core/limits';
+import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/tokens';
 import { useWasFocused } from '@/hooks/useWasFocused';
+import { communityApi } from '@/redux/community/api';
 import { TabPage } from '../shell/TabPage';
 import { LoadingRows } from '../ui/LoadingRows';
 import { CommunityToolbar, type SectionName } from './CommunityToolbar';
@@ -20,6 +23,14 @@ function AfterFirstVisit({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+function StatusPoller(): null {
+  const isFocused = useDeferredValue(useIsFocused());
+  communityApi.endpoints.getStatus.useQuerySubscription(undefined, {
+    pollingInterval: isFocused ? MINUTE_MS : 0,
+  });
+  return null;
+}
+
 export function CommunityView(): ReactNode {
   const { t } = useTranslation();
   const [section, setSection] = useState<SectionName>('feed');
@@ -27,6 +38,7 @@ export function CommunityView(): ReactNode {
     <TabPage title={t('community.title')}>
       <CommunityToolbar section={section} onSelect={setSection} />
       <AfterFirstVisit>
+        <StatusPoller />
         {section === 'feed' && <FeedSection />}
         {section === 'questions' && <QuestionsSection />}
         {section === 'coupons' && <CouponsSection />}

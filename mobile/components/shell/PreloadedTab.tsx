@@ -1,22 +1,9 @@
-import { startTransition, useEffect, useState, type ReactNode } from 'react';
-import { useIsHistoryComplete } from '@/hooks/sync/useSyncStatus';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useWasFocused } from '@/hooks/useWasFocused';
 
-/** Tabs mount one after another, which leaves the main thread free in between. */
-const PRELOAD_INTERVAL_MS = 400;
-
-/** Mounts a tab on its first visit or, once the history has loaded, in an interruptible background render. */
-export function PreloadedTab({ tabIndex, children }: { tabIndex: number; children: ReactNode }): ReactNode {
+/** Renders a tab at once if the user opens it, and in an interruptible background render if it is preloaded. */
+export function PreloadedTab({ children }: { children: ReactNode }): ReactNode {
   const wasFocused = useWasFocused();
-  const isHistoryComplete = useIsHistoryComplete();
-  const [isPreloaded, setIsPreloaded] = useState(false);
-
-  useEffect(() => {
-    if (!isHistoryComplete) return undefined;
-    const preload = (): void => startTransition(() => setIsPreloaded(true));
-    const timer = setTimeout(preload, (tabIndex + 1) * PRELOAD_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, [isHistoryComplete, tabIndex]);
-
-  return wasFocused || isPreloaded ? children : null;
+  const isDeferredRender = useDeferredValue(true, false);
+  return wasFocused || isDeferredRender ? children : null;
 }

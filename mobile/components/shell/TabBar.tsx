@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,46 +15,55 @@ interface TabBarProps {
   onSelect: (name: string) => void;
 }
 
+interface TabButtonProps extends Pick<TabBarProps, 'onSelect'> {
+  tab: MainTabDefinition;
+  isActive: boolean;
+}
+
+const TabButton = memo(function TabButton({ tab, isActive, onSelect }: TabButtonProps): ReactNode {
+  const { name, labelKey, icon, activeIcon, isRaised } = tab;
+  const styles = useStyles();
+  const label = useTranslation().t(labelKey);
+  const color = isActive ? 'accent' : 'tabIcon';
+  const iconName = isActive ? activeIcon : icon;
+  return (
+    <Touchable
+      role="tab"
+      label={label}
+      aria-selected={isActive}
+      onPress={() => onSelect(name)}
+      style={styles.tab}
+    >
+      {isRaised ? (
+        <View style={styles.disc}>
+          <ControlIcon name={iconName} color="onBrand" size={24} />
+        </View>
+      ) : (
+        <ControlIcon name={iconName} color={color} size={24} />
+      )}
+      <Typography
+        variant="small"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={[styles.label, isActive && styles.activeLabel]}
+      >
+        {label}
+      </Typography>
+      <View style={[styles.dot, isActive && styles.activeDot]} />
+    </Touchable>
+  );
+});
+
 export function TabBar({ tabs, activeIndex, onSelect }: TabBarProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ name, labelKey, icon, activeIcon, isRaised }, index) => {
-          const isActive = index === activeIndex;
-          const color = isActive ? 'accent' : 'tabIcon';
-          const iconName = isActive ? activeIcon : icon;
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              label={t(labelKey)}
-              aria-selected={isActive}
-              onPress={() => onSelect(name)}
-              style={styles.tab}
-            >
-              {isRaised ? (
-                <View style={styles.disc}>
-                  <ControlIcon name={iconName} color="onBrand" size={24} />
-                </View>
-              ) : (
-                <ControlIcon name={iconName} color={color} size={24} />
-              )}
-              <Typography
-                variant="small"
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
-                style={[styles.label, isActive && styles.activeLabel]}
-              >
-                {t(labelKey)}
-              </Typography>
-              <View style={[styles.dot, isActive && styles.activeDot]} />
-            </Touchable>
-          );
-        })}
+        {tabs.map((tab, index) => (
+          <TabButton key={tab.name} tab={tab} isActive={index === activeIndex} onSelect={onSelect} />
+        ))}
       </View>
     </View>
   );

@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
-import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
+import { useNavigationState, useRoute } from '@react-navigation/native';
+import { memo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getSyncLabel, useSyncStatus, useSyncSummary } from '@/hooks/sync/useSyncStatus';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useStoreSelector } from '@/hooks/useSession';
-import { selectSyncSummary } from '@/redux/selectors/sync';
+import { selectSyncSummary, type SyncSummary } from '@/redux/selectors/sync';
 import { RoundButton } from '../ui/RoundButton';
 import { Tag } from '../ui/Tag';
 
@@ -14,18 +16,28 @@ const STATUS_ICONS = {
   storageFailure: 'alert-circle-outline',
 } as const;
 
-export function SyncMark(): ReactNode {
+const SyncButton = memo(function SyncButton(summary: SyncSummary): ReactNode {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { status, label, notSavedCount, waitingCount } = useSyncStatus();
   return (
     <RoundButton
       variant="hero"
-      icon={STATUS_ICONS[status]}
-      label={label}
-      badgeCount={notSavedCount || waitingCount}
+      icon={STATUS_ICONS[summary.status]}
+      label={getSyncLabel(summary, t)}
+      badgeCount={summary.notSavedCount || summary.waitingCount}
       onPress={() => navigation.navigate('Sync')}
     />
   );
+});
+
+/** Every tab has a mark, and every save changes it twice, so only the selected tab's is updated. */
+export function SyncMark(): ReactNode {
+  const { key } = useRoute();
+  const isTabSelected = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  const summary = useSyncSummary();
+  const [shownSummary, setShownSummary] = useState(summary);
+  if (isTabSelected && shownSummary !== summary) setShownSummary(summary);
+  return <SyncButton {...shownSummary} />;
 }
 
 function SyncStatusTag(): ReactNode {

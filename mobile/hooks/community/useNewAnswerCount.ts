@@ -1,12 +1,6 @@
-import { MINUTE_MS } from '@pawmanac/core/limits';
-import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { communityApi } from '@/redux/community/api';
-import { useWasFocused } from '../useWasFocused';
 
-/** The unseen answers to the user's questions. Requested once the screen is shown, and polled while it is. */
+/** The unseen answers to the user's questions, as of the last status request. */
 export function useNewAnswerCount(): number {
-  const pollingInterval = useIsFocused() ? MINUTE_MS : 0;
-  const skip = !useDeferredValue(useWasFocused());
-  return communityApi.useGetStatusQuery(undefined, { pollingInterval, skip }).data?.newAnswerCount ?? 0;
+  return communityApi.endpoints.getStatus.useQueryState(undefined).data?.newAnswerCount ?? 0;
 }

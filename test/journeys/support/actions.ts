@@ -62,8 +62,10 @@ export async function chooseFiles(
   await chooser.setFiles(files);
 }
 
+/** Reads the sync mark of the selected tab, also while another screen covers it. */
 export function waitUntilSynced(page: Page, label = 'All saved') {
-  return expect(page.getByLabel(label, { exact: true }).first()).toBeAttached();
+  const outsideInactiveTabs = page.locator(':not([style*="content-visibility"] *)');
+  return expect(page.getByLabel(label, { exact: true }).and(outsideInactiveTabs).first()).toBeAttached();
 }
 
 /** Makes the API unreachable while the app's own files still load. */
