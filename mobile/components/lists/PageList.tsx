@@ -2,7 +2,6 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 import { SPACING } from '@/constants/tokens';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePagedItems } from '@/hooks/usePagedItems';
 import { Column } from '../ui/Layout';
 import { PAGE_LIST_PADDING } from '../ui/Page';
@@ -12,6 +11,7 @@ import { RecycledRow } from './RecycledRow';
 type ForwardedPropName = 'keyboardDismissMode' | 'onEndReached' | 'refreshControl';
 
 export interface PageListProps<Item> extends Pick<FlashListProps<Item>, ForwardedPropName> {
+  /** Must not change in a transition: FlashList updates its layout while rendering, which React could interrupt. */
   items: readonly Item[];
   getKey: (item: Item) => string;
   renderRow: (item: Item, index: number) => ReactNode;
@@ -31,10 +31,6 @@ export interface PageListProps<Item> extends Pick<FlashListProps<Item>, Forwarde
 
 /** FlashList's default on phones. In a browser it is twice this, and every update renders the extra rows. */
 const DRAW_DISTANCE = 250;
-/** After `scrollResetKey` changes, as on each keystroke of a search, rows outside the viewport wait this long. */
-const OFFSCREEN_ROW_DELAY_MS = 200;
-/** FlashList also renders its pooled rows on each update. */
-const MAX_POOLED_ROWS = 1;
 
 /** A page's long list: recycled rows that scroll together with `header` and `footer`. */
 export function PageList<Item>({
@@ -55,7 +51,6 @@ export function PageList<Item>({
   const defaultRef = useRef<FlashListRef<Item>>(null);
   const listRef = ref ?? defaultRef;
   const { pagedItems, loadNextPage } = usePagedItems(items, pageSize);
-  const isContentSettled = useDebouncedValue(scrollResetKey, OFFSCREEN_ROW_DELAY_MS) === scrollResetKey;
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
@@ -82,8 +77,7 @@ export function PageList<Item>({
       ListFooterComponent={footer ? <View>{footer}</View> : undefined}
       ListEmptyComponent={emptyNotice}
       onEndReached={loadNextPage}
-      drawDistance={isContentSettled ? DRAW_DISTANCE : 0}
-      maxItemsInRecyclePool={MAX_POOLED_ROWS}
+      drawDistance={DRAW_DISTANCE}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ ...PAGE_LIST_PADDING, paddingTop }}

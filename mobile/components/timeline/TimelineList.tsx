@@ -1,10 +1,9 @@
 import { toCalendarDate } from '@pawmanac/core/dates/calendarDate';
-import { getRowKey } from '@pawmanac/core/sync/protocol';
 import type { ReactNode } from 'react';
 import { useTimelineRows, type TimelineView } from '@/hooks/timeline/useTimelineRows';
 import { useToday } from '@/hooks/useClock';
 import type { RecordTypes } from '@/lib/records/recordTypes';
-import type { TimelineEntry } from '@/lib/timeline/entries';
+import { getEntryKey, type TimelineEntry } from '@/lib/timeline/entries';
 import { PageList, type PageListProps } from '../lists/PageList';
 import { EntryRow } from './EntryRow';
 
@@ -38,7 +37,7 @@ export function TimelineList({ view, types, ...listProps }: TimelineListProps): 
       items={rows}
       onEndReached={loadNextPage}
       scrollResetKey={`${view.query}/${view.calendarDate === undefined}`}
-      getKey={({ space, id }) => getRowKey(space, id)}
+      getKey={getEntryKey}
       renderRow={renderRow}
       pageSize={Infinity}
       paddingTop={0}

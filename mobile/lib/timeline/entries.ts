@@ -1,4 +1,5 @@
 import type { Entity } from '@pawmanac/core/entities/entity';
+import { getRowKey } from '@pawmanac/core/sync/protocol';
 
 export type TimelineEntry = Entity<'record' | 'completion' | 'feedLog'>;
 
@@ -12,4 +13,8 @@ export function isCareKind(typeId: string | undefined): boolean {
 export function getCareKind(entry: Entity<'completion' | 'feedLog'>): (typeof CARE_KINDS)[number] {
   if (entry.type === 'feedLog') return 'feedLog';
   return entry.taskType === 'medicine' ? 'medicine' : 'reminder';
+}
+
+export function getEntryKey({ space, id }: TimelineEntry): string {
+  return getRowKey(space, id);
 }
