@@ -153,7 +153,8 @@ describe.each(BACKENDS)('POST /sync on %s', (backend) => {
     test('is archived when deleted in use', async () => {
       await owner.createRecord(pet.id, { typeId: type.id });
       await owner.request('DELETE', `/record-types/${type.id}`);
-      expect(await findCarerCopy()).toMatchObject({ name: 'Ear drops', archived: true });
+      const { body } = await carer.request('GET', `/record-types/${type.id}`);
+      expect(body).toMatchObject({ name: 'Ear drops', archived: true });
     });
   });
 
