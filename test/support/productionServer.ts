@@ -1,13 +1,19 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-export const SERVER_BUILD_DIRECTORY = path.join(import.meta.dirname, '../../server/dist');
+const PROJECT_DIRECTORY = path.join(import.meta.dirname, '../..');
+export const SERVER_BUILD_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server/dist');
 
-/** Starts the output of `npm run build` as its own process on loopback. */
+const { scripts } = JSON.parse(readFileSync(path.join(PROJECT_DIRECTORY, 'package.json'), 'utf8'));
+const [, ...NODE_ARGUMENTS] = scripts.start.split(' ');
+
+/** Starts the output of `npm run build` as its own process on loopback, with the arguments of `npm start`. */
 export async function startProductionServer(settings: Record<string, string>) {
-  const child = spawn(process.execPath, [path.join(SERVER_BUILD_DIRECTORY, 'main.js')], {
+  const child = spawn(process.execPath, NODE_ARGUMENTS, {
+    cwd: PROJECT_DIRECTORY,
     env: {
       PATH: process.env.PATH,
       HOST: '127.0.0.1',
