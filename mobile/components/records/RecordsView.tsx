@@ -5,23 +5,30 @@ import { usePetFilter } from '@/hooks/pets/usePetFilter';
 import { usePets } from '@/hooks/useEntities';
 import { NoPetsNotice } from '../pets/NoPetsNotice';
 import { PetFilter } from '../pets/PetFilter';
+import { PauseWhileHidden } from '../shell/PauseWhileHidden';
 import { TabPage } from '../shell/TabPage';
 import { TimelineBrowser } from '../timeline/TimelineBrowser';
 import { PageScroll } from '../ui/Page';
 
-export function RecordsView(): ReactNode {
-  const { t } = useTranslation();
+function RecordsContent(): ReactNode {
   const hasPets = usePets().length > 0;
   const [petId, setPetId] = usePetFilter();
+  return hasPets ? (
+    <TimelineBrowser petId={petId} petFilter={<PetFilter petId={petId} onChange={setPetId} />} />
+  ) : (
+    <PageScroll>
+      <NoPetsNotice />
+    </PageScroll>
+  );
+}
+
+export function RecordsView(): ReactNode {
+  const { t } = useTranslation();
   return (
     <TabPage title={t('records.title')}>
-      {hasPets ? (
-        <TimelineBrowser petId={petId} petFilter={<PetFilter petId={petId} onChange={setPetId} />} />
-      ) : (
-        <PageScroll>
-          <NoPetsNotice />
-        </PageScroll>
-      )}
+      <PauseWhileHidden>
+        <RecordsContent />
+      </PauseWhileHidden>
     </TabPage>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useIsHistoryComplete } from '@/hooks/sync/useSyncStatus';
 import type { MainTabDefinition } from '@/lib/features';
@@ -13,12 +14,13 @@ interface TabPreloaderProps {
 /** Preloads each tab once the history has loaded, so that a first visit costs no more than a later one. */
 export function TabPreloader({ tabs, onPreload }: TabPreloaderProps): null {
   const isHistoryComplete = useIsHistoryComplete();
+  const areTabsShown = useIsFocused();
   useEffect(() => {
-    if (!isHistoryComplete) return undefined;
+    if (!isHistoryComplete || !areTabsShown) return undefined;
     const timers = tabs.map(({ name }, index) =>
       setTimeout(() => onPreload(name), (index + 1) * PRELOAD_INTERVAL_MS),
     );
     return () => timers.forEach(clearTimeout);
-  }, [isHistoryComplete, tabs, onPreload]);
+  }, [isHistoryComplete, areTabsShown, tabs, onPreload]);
   return null;
 }
