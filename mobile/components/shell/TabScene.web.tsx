@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { CSSProperties, ReactNode } from 'react';
+import { useIsTabSelected } from '@/hooks/useIsTabSelected';
 
 const ACTIVE_STYLE: CSSProperties = {
   display: 'flex',
@@ -13,5 +13,5 @@ const INACTIVE_STYLE: CSSProperties = { ...ACTIVE_STYLE, contentVisibility: 'hid
 
 /** An inactive tab stays in the DOM and keeps its layout, but is neither painted nor focusable. */
 export function TabScene({ children }: { children: ReactNode }): ReactNode {
-  return <div style={useIsFocused() ? ACTIVE_STYLE : INACTIVE_STYLE}>{children}</div>;
+  return <div style={useIsTabSelected() ? ACTIVE_STYLE : INACTIVE_STYLE}>{children}</div>;
 }

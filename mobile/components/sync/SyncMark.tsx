@@ -1,8 +1,8 @@
-import { useNavigationState, useRoute } from '@react-navigation/native';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getSyncLabel, useSyncStatus, useSyncSummary } from '@/hooks/sync/useSyncStatus';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsTabSelected } from '@/hooks/useIsTabSelected';
 import { useStoreSelector } from '@/hooks/useSession';
 import { selectSyncSummary, type SyncSummary } from '@/redux/selectors/sync';
 import { RoundButton } from '../ui/RoundButton';
@@ -32,8 +32,7 @@ const SyncButton = memo(function SyncButton(summary: SyncSummary): ReactNode {
 
 /** Every tab has a mark, and every save changes it twice, so only the selected tab's is updated. */
 export function SyncMark(): ReactNode {
-  const { key } = useRoute();
-  const isTabSelected = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  const isTabSelected = useIsTabSelected();
   const summary = useSyncSummary();
   const [shownSummary, setShownSummary] = useState(summary);
   if (isTabSelected && shownSummary !== summary) setShownSummary(summary);
