@@ -11,6 +11,7 @@ function findNextKey(element: Element, controlSelector: string) {
   if (!control) throw new Error(`no control contains ${element.outerHTML.slice(0, 200)}`);
   const focused = document.activeElement;
   if (focused === control) return null;
+  if (control.closest('#toast')) return 'Alt+T';
   const findGroup = (option: Element) =>
     option.matches('[role="radio"], [role="tab"]') && option.closest('[role="radiogroup"], [role="tablist"]');
   const isAhead = Boolean(focused.compareDocumentPosition(control) & Node.DOCUMENT_POSITION_FOLLOWING);
