@@ -1,4 +1,3 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactNode } from 'react';
@@ -6,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { OverlayProvider } from '@/components/overlays/OverlayProvider';
 import { PreloadedTab } from '@/components/shell/PreloadedTab';
 import { TabBar } from '@/components/shell/TabBar';
+import { TabNavigator } from '@/components/shell/TabNavigator';
 import { TabPreloader } from '@/components/shell/TabPreloader';
-import { TabScene } from '@/components/shell/TabScene';
+import { Tabs } from '@/components/shell/tabs';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { Slot } from '@/components/ui/Slot';
 import { useTheme } from '@/hooks/useTheme';
@@ -16,7 +16,6 @@ import { FEATURES } from './features';
 import { LINKING } from './linking';
 
 const Stack = createNativeStackNavigator();
-const Tabs = createBottomTabNavigator();
 
 const MAIN_TABS = sortByOrder(FEATURES.flatMap(({ tabs = [] }) => tabs));
 const SCREENS = FEATURES.flatMap(({ screens = {} }) => Object.entries(screens));
@@ -24,9 +23,9 @@ const SCREENS = FEATURES.flatMap(({ screens = {} }) => Object.entries(screens));
 function MainTabs(): ReactNode {
   const { i18n } = useTranslation();
   return (
-    <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={({ state, navigation }) => (
+    <TabNavigator
+      tabBarPosition="bottom"
+      renderTabBar={({ state, navigation }) => (
         <>
           <TabBar tabs={MAIN_TABS} activeIndex={state.index} onSelect={navigation.navigate} />
           <TabPreloader tabs={MAIN_TABS} onPreload={navigation.preload} />
@@ -34,17 +33,15 @@ function MainTabs(): ReactNode {
       )}
       // The key remounts each tab on a language change, which discards memoized dates and numbers.
       screenLayout={({ children }) => (
-        <TabScene>
-          <PreloadedTab>
-            <ErrorBoundary key={i18n.language}>{children}</ErrorBoundary>
-          </PreloadedTab>
-        </TabScene>
+        <PreloadedTab>
+          <ErrorBoundary key={i18n.language}>{children}</ErrorBoundary>
+        </PreloadedTab>
       )}
     >
       {MAIN_TABS.map(({ name, component }) => (
         <Tabs.Screen key={name} name={name} component={component} />
       ))}
-    </Tabs.Navigator>
+    </TabNavigator>
   );
 }
 

@@ -1,4 +1,3 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,15 +8,14 @@ import { useFeatures } from '@/hooks/useFeatures';
 import { sortByOrder, type ScreenProps } from '@/lib/features';
 import { joinDetails } from '@/lib/format';
 import { describePet, formatPetAge } from '@/lib/pets/display';
-import { TabScene } from '../shell/TabScene';
+import { TabNavigator } from '../shell/TabNavigator';
+import { Tabs } from '../shell/tabs';
 import { StackPage } from '../ui/Page';
 import { Segments } from '../ui/Segments';
 import { Slot } from '../ui/Slot';
 import { Typography } from '../ui/Typography';
 import { EditPetButton } from './EditPetButton';
 import { MissingPetView } from './MissingPetView';
-
-const Tabs = createBottomTabNavigator();
 
 export function PetDetailView({ route }: ScreenProps<'PetDetail'>): ReactNode {
   const { t } = useTranslation();
@@ -38,11 +36,10 @@ export function PetDetailView({ route }: ScreenProps<'PetDetail'>): ReactNode {
       }
       actions={<Slot name="petHeaderActions" props={{ pet }} />}
     >
-      <Tabs.Navigator
+      <TabNavigator
         backBehavior="none"
-        screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
-        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-        tabBar={({ state, navigation }) => (
+        tabBarPosition="top"
+        renderTabBar={({ state, navigation }) => (
           <View style={styles.tabBar}>
             <Segments
               isTabList
@@ -59,7 +56,7 @@ export function PetDetailView({ route }: ScreenProps<'PetDetail'>): ReactNode {
             {() => <TabContent pet={pet} />}
           </Tabs.Screen>
         ))}
-      </Tabs.Navigator>
+      </TabNavigator>
     </StackPage>
   );
 }

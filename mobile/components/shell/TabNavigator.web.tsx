@@ -1,0 +1,60 @@
+import { memo, useState, type CSSProperties, type ReactElement, type ReactNode } from 'react';
+import { Tabs, type TabLayoutProps, type TabNavigatorProps } from './tabs';
+
+const CONTAINER_STYLE: CSSProperties = { position: 'relative', flex: 1 };
+const SELECTED_SCENE_STYLE: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  display: 'flex',
+  flexDirection: 'column',
+  contain: 'strict',
+};
+const HIDDEN_SCENE_STYLE: CSSProperties = {
+  ...SELECTED_SCENE_STYLE,
+  zIndex: -1,
+  contentVisibility: 'hidden',
+};
+
+interface TabSceneProps {
+  descriptor: TabLayoutProps['descriptors'][string] | undefined;
+  isSelected: boolean;
+  isPreloaded: boolean;
+}
+
+/** Mounts when first selected or preloaded. While hidden it keeps its layout, but is neither painted nor focusable. */
+const TabScene = memo(function TabScene({ descriptor, isSelected, isPreloaded }: TabSceneProps): ReactNode {
+  const [isMounted, setIsMounted] = useState(false);
+  if (!isMounted && (isSelected || isPreloaded)) setIsMounted(true);
+  return (
+    <div aria-hidden={!isSelected} style={isSelected ? SELECTED_SCENE_STYLE : HIDDEN_SCENE_STYLE}>
+      {isMounted && descriptor?.render()}
+    </div>
+  );
+});
+
+/**
+ * Replaces the navigator's own layout. In a browser that one leaves hidden tabs focusable, and its
+ * `pointerEvents` toggle restyles every element of a tab each time it is selected.
+ */
+export function TabNavigator({ tabBarPosition, renderTabBar, ...props }: TabNavigatorProps): ReactNode {
+  function renderLayout(layoutProps: TabLayoutProps): ReactElement {
+    const { state, descriptors } = layoutProps;
+    return (
+      <>
+        {tabBarPosition === 'top' && renderTabBar(layoutProps)}
+        <div style={CONTAINER_STYLE}>
+          {state.routes.map(({ key }, index) => (
+            <TabScene
+              key={key}
+              descriptor={descriptors[key]}
+              isSelected={index === state.index}
+              isPreloaded={state.preloadedRouteKeys.includes(key)}
+            />
+          ))}
+        </div>
+        {tabBarPosition === 'bottom' && renderTabBar(layoutProps)}
+      </>
+    );
+  }
+  return <Tabs.Navigator {...props} layout={renderLayout} />;
+}
