@@ -1,6 +1,7 @@
 import type { Credentials } from '@pawmanac/core/accounts/user';
 import { createSerialExecutor } from '@pawmanac/core/async';
 import { randomUUID } from 'expo-crypto';
+import { waitForFrame } from '@/lib/frames';
 import { revokeToken } from '@/services/api/auth';
 import { createApiClient } from '@/services/api/client';
 import { clearCredentials } from '@/services/credentials';
@@ -87,7 +88,8 @@ export async function openSession({
   const channel = openInstanceChannel<InstanceMessage>(user.id, handleMessage);
   const diary = new LocalDiary(store, storage, (change) => {
     channel.postMessage({ kind: 'changed', change });
-    leader?.handleChange(change);
+    // The change is drawn before its request is prepared.
+    void waitForFrame().then(() => leader?.handleChange(change));
   });
   const parts: SyncParts = {
     store,

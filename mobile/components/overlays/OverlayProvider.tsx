@@ -10,8 +10,8 @@ import {
 import { Keyboard } from 'react-native';
 import { useFeatures } from '@/hooks/useFeatures';
 import { CloseSheetContext, OverlaysContext, type Overlays, type Toast } from '@/hooks/useOverlays';
-import { useUrgentState } from '@/hooks/useUrgentState';
 import type { Feature, SheetProps } from '@/lib/features';
+import { waitForFrame } from '@/lib/frames';
 import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
 import { Coverable, IsCoveredContext } from './Coverable';
 import { TopLayer } from './Layers';
@@ -37,11 +37,10 @@ function getSheetComponent<Name extends keyof SheetProps>(
 /** Hosts the sheet stack, the confirmation dialog and the toast above `children`. */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
   const features = useFeatures();
-  // A saved form then closes, and its toast shows, in the frame that shows the saved entry.
-  const [sheets, setSheets] = useUrgentState<OpenSheet[]>([]);
+  const [sheets, setSheets] = useState<OpenSheet[]>([]);
   const [confirmation, setConfirmation] = useState<ConfirmDialogProps>();
-  const [toast, setToast] = useUrgentState<Toast | undefined>(undefined);
-  const dismissToast = useCallback(() => setToast(() => undefined), [setToast]);
+  const [toast, setToast] = useState<Toast>();
+  const dismissToast = useCallback(() => setToast(undefined), []);
 
   const overlays = useMemo<Overlays>(
     () => ({
@@ -56,7 +55,8 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
         );
       },
       closeAllSheets: () => setSheets(() => []),
-      showToast: (nextToast) => setToast(() => nextToast),
+      // The change that a toast confirms is drawn first.
+      showToast: (nextToast) => void waitForFrame().then(() => setToast(nextToast)),
       requestConfirmation: (request) =>
         new Promise((resolve) => {
           Keyboard.dismiss();
@@ -69,7 +69,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
           });
         }),
     }),
-    [features, setSheets, setToast],
+    [features],
   );
 
   return (

@@ -5,7 +5,7 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Sheet, type SheetFrameProps } from './Sheet';
 
-interface FormSheetProps extends Omit<SheetFrameProps, 'footer'> {
+interface FormSheetProps extends Omit<SheetFrameProps, 'footer' | 'ref'> {
   form: SheetSubmission;
   submitLabel?: string;
   /** Holds the submit button, as while a photo is being prepared. */
@@ -13,7 +13,7 @@ interface FormSheetProps extends Omit<SheetFrameProps, 'footer'> {
 }
 
 export function FormSheet({
-  form,
+  form: { sheetRef, ...form },
   submitLabel,
   isBusy = false,
   children,
@@ -33,7 +33,7 @@ export function FormSheet({
     </>
   );
   return (
-    <Sheet {...frameProps} footer={footer}>
+    <Sheet {...frameProps} ref={sheetRef} footer={footer}>
       {form.discardDraft && (
         <Banner
           tone="brand"

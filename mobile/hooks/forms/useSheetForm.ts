@@ -1,13 +1,19 @@
 import { isJsonEqual } from '@pawmanac/core/collections';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
+import { waitForFrame } from '@/lib/frames';
 import type { Session } from '@/redux/session';
 import { useCloseSheet } from '../useOverlays';
 import { useSession } from '../useSession';
 import { useValidatedForm, type FormOptions, type Submission, type ValidatedForm } from './useValidatedForm';
 
+export interface Hideable {
+  hide: () => void;
+}
+
 export interface SheetSubmission extends Submission {
+  sheetRef: RefObject<Hideable | null>;
   /** Defined while the form holds a restored draft. */
   discardDraft: (() => void) | undefined;
 }
@@ -31,6 +37,7 @@ export function useSheetForm<Values extends FieldValues, Schema extends z.ZodObj
   const [initialValues] = useState(options.defaultValues);
   const [draft, setDraft] = useState(() => drafts.get(draftKey));
   const isSaved = useRef(false);
+  const sheetRef = useRef<Hideable>(null);
 
   const form = useValidatedForm<Values, Schema>({
     ...options,
@@ -41,6 +48,9 @@ export function useSheetForm<Values extends FieldValues, Schema extends z.ZodObj
       isSaved.current = true;
       // A sheet that was closed during a slow save has already stored its draft.
       drafts.delete(draftKey);
+      // Unmounting the form would delay the frame that shows the saved entry.
+      sheetRef.current?.hide();
+      await waitForFrame();
       closeSheet();
     },
   });
@@ -61,5 +71,5 @@ export function useSheetForm<Values extends FieldValues, Schema extends z.ZodObj
     setDraft(undefined);
   }
 
-  return { ...form, discardDraft: draft && discardDraft };
+  return { ...form, sheetRef, discardDraft: draft && discardDraft };
 }
