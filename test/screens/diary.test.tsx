@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildPetWrite, buildRecordWrite } from '../support/writes';
 import { enterText, pressLabel, renderApp, renderSignedOutApp } from './support/renderApp';
 
@@ -30,6 +30,22 @@ test('a record opens from Pet detail into its form', async () => {
   await pressLabel(/Slept all day/);
   await pressLabel('Edit');
   expect(await screen.findByDisplayValue('Slept all day')).toBeOnTheScreen();
+});
+
+test('a saved record shows in the timeline and its form closes', async () => {
+  await renderApp('records', { writes });
+  await pressLabel('Add record');
+  await enterText('Notes', 'Ate well');
+  await pressLabel('Save');
+  await waitFor(() => expect(screen.queryByLabelText('Save')).toBeNull());
+  expect(screen.getByText('Ate well')).toBeOnTheScreen();
+});
+
+test('a search narrows the timeline', async () => {
+  await renderApp('records', { writes: [...writes, buildRecordWrite(pet.row, { text: 'Ate well' })] });
+  await screen.findByText('Slept all day');
+  await enterText('Search records', 'well');
+  expect(screen.getByTestId('timeline-entry')).toHaveTextContent(/Ate well/);
 });
 
 test('the calendar dots the day of a record', async () => {

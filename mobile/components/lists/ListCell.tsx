@@ -1,6 +1,7 @@
-import { useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { LIST_CELL_PROPS } from '@/services/listKeys/listKeys';
+import { FocusCountContext } from './RecycledRow';
 
 interface ListCellProps extends ViewProps {
   index: number;
@@ -12,6 +13,7 @@ interface ListCellProps extends ViewProps {
  * list, and FlashList 2.0 throws on the stale index, so events go to the current handler or nowhere.
  */
 export function ListCell({ index: _index, onLayout, ...viewProps }: ListCellProps): ReactNode {
+  const [focusCount, setFocusCount] = useState(0);
   const currentHandler = useRef(onLayout);
   useLayoutEffect(() => {
     currentHandler.current = onLayout;
@@ -19,5 +21,14 @@ export function ListCell({ index: _index, onLayout, ...viewProps }: ListCellProp
       currentHandler.current = undefined;
     };
   }, [onLayout]);
-  return <View {...viewProps} {...LIST_CELL_PROPS} onLayout={(event) => currentHandler.current?.(event)} />;
+  return (
+    <FocusCountContext value={focusCount}>
+      <View
+        {...viewProps}
+        {...LIST_CELL_PROPS}
+        onLayout={(event) => currentHandler.current?.(event)}
+        onFocus={() => setFocusCount(focusCount + 1)}
+      />
+    </FocusCountContext>
+  );
 }

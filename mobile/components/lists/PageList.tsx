@@ -1,5 +1,10 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 import { SPACING } from '@/constants/tokens';
 import { usePagedItems } from '@/hooks/usePagedItems';
@@ -8,7 +13,8 @@ import { PAGE_LIST_PADDING } from '../ui/Page';
 import { ListCell } from './ListCell';
 import { RecycledRow } from './RecycledRow';
 
-type ForwardedPropName = 'keyboardDismissMode' | 'onEndReached' | 'refreshControl';
+type ForwardedPropName =
+  'keyboardDismissMode' | 'onCommitLayoutEffect' | 'onEndReached' | 'onScroll' | 'refreshControl';
 
 export interface PageListProps<Item> extends Pick<FlashListProps<Item>, ForwardedPropName> {
   /** Must not change in a transition: FlashList updates its layout while rendering, which React could interrupt. */
@@ -56,16 +62,24 @@ export function PageList<Item>({
     listRef.current?.scrollToTop({ animated: false });
   }, [listRef, scrollResetKey]);
 
+  const renderItem = useCallback(
+    ({ item, index }: ListRenderItemInfo<Item>) => {
+      const row = renderRow(item, index);
+      return (
+        <RecycledRow itemKey={getKey(item)}>
+          {rowGap > 0 ? <View style={{ paddingBottom: rowGap }}>{row}</View> : row}
+        </RecycledRow>
+      );
+    },
+    [getKey, renderRow, rowGap],
+  );
+
   return (
     <FlashList
       ref={listRef}
       data={pagedItems}
       keyExtractor={getKey}
-      renderItem={({ item, index }) => (
-        <RecycledRow itemKey={getKey(item)} style={{ paddingBottom: rowGap }}>
-          {renderRow(item, index)}
-        </RecycledRow>
-      )}
+      renderItem={renderItem}
       CellRendererComponent={ListCell}
       ListHeaderComponent={
         header ? (

@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/tokens';
 import { createStyles } from '@/hooks/useTheme';
 import { formatCalendarDate } from '@/lib/format';
+import { i18n } from '@/lib/i18n';
 import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
 
@@ -28,13 +28,12 @@ const EntryDot = memo(function EntryDot({
 
 export function CalendarDay({ date, state, marking, onPress }: CalendarDayProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
   if (!date) return null;
   const { marked = false, selected = false } = marking ?? {};
   const dateText = formatCalendarDate(date.dateString);
   return (
     <Touchable
-      label={marked ? t('calendar.dayWithEntries', { date: dateText }) : dateText}
+      label={marked ? i18n.t('calendar.dayWithEntries', { date: dateText }) : dateText}
       onPress={() => onPress?.(date)}
       style={[styles.day, state === 'today' && styles.today, selected && styles.selected]}
     >

@@ -1,12 +1,11 @@
-import { toCalendarDate } from '@pawmanac/core/dates/calendarDate';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '@/constants/tokens';
 import { useIsPossibleDouble } from '@/hooks/care/useDoseStatus';
 import { useEntryCaption } from '@/hooks/timeline/useEntryCaption';
 import { useOpenEntry } from '@/hooks/timeline/useOpenEntry';
-import { formatRelativeDay, joinDetails } from '@/lib/format';
+import { joinDetails } from '@/lib/format';
+import { i18n } from '@/lib/i18n';
 import type { RecordTypes } from '@/lib/records/recordTypes';
 import { describeEntry } from '@/lib/timeline/describeEntry';
 import type { TimelineEntry } from '@/lib/timeline/entries';
@@ -19,8 +18,7 @@ interface EntryRowProps {
   entry: TimelineEntry;
   types: RecordTypes;
   showsPetName: boolean;
-  isFirstOfDay: boolean;
-  today: string;
+  heading: string | undefined;
 }
 
 /** One component for every kind of entry, so that the list can recycle any row for any other. */
@@ -28,16 +26,14 @@ export const EntryRow = memo(function EntryRow({
   entry,
   types,
   showsPetName,
-  isFirstOfDay,
-  today,
+  heading,
 }: EntryRowProps): ReactNode {
-  const { t } = useTranslation();
   const record = entry.type === 'record' ? entry : undefined;
   const isPossibleDouble = useIsPossibleDouble(entry.type === 'completion' ? entry : undefined);
   const caption = useEntryCaption(entry, showsPetName);
   const openEntry = useOpenEntry(entry);
   const { icon, tone, title, value } = describeEntry(entry, types);
-  const status = joinDetails([value, isPossibleDouble && t('medicines.possibleDouble')]);
+  const status = joinDetails([value, isPossibleDouble && i18n.t('medicines.possibleDouble')]);
 
   const summary = (
     <>
@@ -58,12 +54,7 @@ export const EntryRow = memo(function EntryRow({
     </>
   );
   return (
-    <TimelineRow
-      at={entry.at}
-      heading={isFirstOfDay ? formatRelativeDay(toCalendarDate(entry.at), today) : undefined}
-      icon={icon}
-      tone={tone}
-    >
+    <TimelineRow at={entry.at} heading={heading} icon={icon} tone={tone}>
       {openEntry ? (
         <Touchable
           label={joinDetails([title, status, record?.text, caption])}

@@ -1,8 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ROW_GAP, SPACING } from '@/constants/tokens';
 import { useRecordTypes } from '@/hooks/records/useRecordTypes';
+import { useSearchIndexing } from '@/hooks/timeline/useSearchIndexing';
 import { useOverlays } from '@/hooks/useOverlays';
 import { isCareKind } from '@/lib/timeline/entries';
 import { HistoryBanner } from '../sync/HistoryBanner';
@@ -11,7 +12,6 @@ import { Column, Row } from '../ui/Layout';
 import { RoundButton } from '../ui/RoundButton';
 import { EmptyTimeline } from './EmptyTimeline';
 import { MonthCalendar } from './MonthCalendar';
-import { SearchIndexer } from './SearchIndexer';
 import { TimelineActions } from './TimelineActions';
 import { TimelineList } from './TimelineList';
 import { TypeFilter } from './TypeFilter';
@@ -27,13 +27,16 @@ export function TimelineBrowser({
   const { t } = useTranslation();
   const { openSheet } = useOverlays();
   const types = useRecordTypes();
+  useSearchIndexing(types);
   const [query, setQuery] = useState('');
   const [typeId, setTypeId] = useState<string>();
   // Undefined while the timeline shows instead of the calendar.
   const [calendarDate, setCalendarDate] = useState<string>();
 
-  const addRecord = (): void =>
-    openSheet('record', { petId, typeId: isCareKind(typeId) ? undefined : typeId, date: calendarDate });
+  const addRecord = useCallback(
+    () => openSheet('record', { petId, typeId: isCareKind(typeId) ? undefined : typeId, date: calendarDate }),
+    [openSheet, petId, typeId, calendarDate],
+  );
   const isFiltered = query.trim() !== '' || typeId !== undefined;
 
   function clearFilters(): void {
@@ -79,7 +82,6 @@ export function TimelineBrowser({
         }
       />
       <RoundButton variant="floating" icon="add" label={t('records.add')} onPress={addRecord} />
-      <SearchIndexer types={types} />
     </>
   );
 }

@@ -1,43 +1,44 @@
-import { toCalendarDate } from '@pawmanac/core/dates/calendarDate';
-import type { ReactNode } from 'react';
-import { useTimelineRows, type TimelineView } from '@/hooks/timeline/useTimelineRows';
+import { useCallback, type ReactNode } from 'react';
+import { useTimelineItems, type TimelineView } from '@/hooks/timeline/useTimelineItems';
 import { useToday } from '@/hooks/useClock';
+import { useVisibleItemsFirst } from '@/hooks/useVisibleItemsFirst';
+import { formatRelativeDay } from '@/lib/format';
 import type { RecordTypes } from '@/lib/records/recordTypes';
-import { getEntryKey, type TimelineEntry } from '@/lib/timeline/entries';
+import { getItemKey, type TimelineItem } from '@/lib/timeline/timelineItems';
 import { PageList, type PageListProps } from '../lists/PageList';
 import { EntryRow } from './EntryRow';
 
-interface TimelineListProps extends Pick<PageListProps<TimelineEntry>, 'header' | 'emptyNotice'> {
+interface TimelineListProps extends Pick<PageListProps<TimelineItem>, 'header' | 'emptyNotice'> {
   view: TimelineView;
   types: RecordTypes;
 }
 
 export function TimelineList({ view, types, ...listProps }: TimelineListProps): ReactNode {
   const today = useToday();
-  const { rows, loadNextPage } = useTimelineRows(view, types);
+  const { items, loadNextPage } = useTimelineItems(view, types);
+  const contentKey = JSON.stringify([view, items[0]?.key]);
+  const itemProps = useVisibleItemsFirst(items, contentKey);
 
-  function renderRow(entry: TimelineEntry, index: number): ReactNode {
-    const date = toCalendarDate(entry.at);
-    const previousEntry = rows[index - 1];
-    const isFirstOfDay = !previousEntry || toCalendarDate(previousEntry.at) !== date;
-    return (
+  const showsPetName = view.petId === undefined;
+  const renderRow = useCallback(
+    ({ entry, date, isFirstOfDay }: TimelineItem) => (
       <EntryRow
         entry={entry}
+        heading={isFirstOfDay ? formatRelativeDay(date, today) : undefined}
         types={types}
-        showsPetName={view.petId === undefined}
-        isFirstOfDay={isFirstOfDay}
-        today={today}
+        showsPetName={showsPetName}
       />
-    );
-  }
+    ),
+    [types, showsPetName, today],
+  );
 
   return (
     <PageList
       {...listProps}
-      items={rows}
-      onEndReached={loadNextPage}
+      {...itemProps}
+      onEndReached={itemProps.items === items ? loadNextPage : undefined}
       scrollResetKey={`${view.query}/${view.calendarDate === undefined}`}
-      getKey={getEntryKey}
+      getKey={getItemKey}
       renderRow={renderRow}
       pageSize={Infinity}
       paddingTop={0}

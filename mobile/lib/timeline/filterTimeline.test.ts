@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { buildEntity } from '../../../test/support/care';
-import { filterTimeline } from './filterTimeline';
+import { filterTimeline, listDayEntries } from './filterTimeline';
 
 vi.mock('expo-localization', () => ({
   getLocales: () => [{ regionCode: 'US' }],
@@ -41,4 +41,14 @@ test('a search finds records by the new name of a renamed type', () => {
   const monthLists = [[buildRecord('2027-03-03', 'left side')]];
   expect(listTexts(monthLists, { query: 'eye' }, createTypes('Ear drops'))).toEqual([]);
   expect(listTexts(monthLists, { query: 'eye' }, createTypes('Eye drops'))).toEqual(['left side']);
+});
+
+test('a day on which the clocks go back has 25 hours of entries', () => {
+  const entries = [
+    buildRecord('2027-11-06T23:59-07:00', 'Saturday'),
+    buildRecord('2027-11-07T00:00-07:00', 'first'),
+    buildRecord('2027-11-07T23:59-08:00', 'last'),
+    buildRecord('2027-11-08T00:00-08:00', 'Monday'),
+  ];
+  expect(listDayEntries(entries, '2027-11-07').map(({ text }) => text)).toEqual(['last', 'first']);
 });

@@ -1,4 +1,5 @@
-import { toLocalDate } from '@pawmanac/core/dates/calendarDate';
+import { addCalendarDays, toLocalDate } from '@pawmanac/core/dates/calendarDate';
+import { compareNewestFirst } from '@pawmanac/core/entities/history';
 import { searchIndexes, type SearchIndex } from '@pawmanac/core/text/search';
 import { addMonths } from 'date-fns/addMonths';
 import type { RecordTypes } from '../records/recordTypes';
@@ -65,4 +66,11 @@ export function filterTimeline(
     if (matches.length === limit) break;
   }
   return matches;
+}
+
+/** The `entries` of a local day, newest first. */
+export function listDayEntries(entries: readonly TimelineEntry[], calendarDate: string): TimelineEntry[] {
+  const start = toLocalDate(calendarDate).toISOString();
+  const end = toLocalDate(addCalendarDays(calendarDate, 1)).toISOString();
+  return entries.filter(({ at }) => at >= start && at < end).sort(compareNewestFirst);
 }

@@ -18,10 +18,6 @@ function getSearchText(entry: TimelineEntry, { getType }: RecordTypes): string {
   return `${type.name} ${entry.text} ${value ?? ''} ${documentNames}`;
 }
 
-export function hasSearchIndex(entries: readonly TimelineEntry[], types: RecordTypes): boolean {
-  return cache.get(entries)?.types === types;
-}
-
 export function getSearchIndex(
   entries: readonly TimelineEntry[],
   types: RecordTypes,
@@ -31,4 +27,19 @@ export function getSearchIndex(
   const index = createSearchIndex(entries, (entry) => getSearchText(entry, types));
   cache.set(entries, { types, index });
   return index;
+}
+
+/** Indexes unindexed months until `minEntryCount` entries are done, and returns the number of entries indexed. */
+export function indexNextMonths(
+  monthLists: readonly (readonly TimelineEntry[])[],
+  types: RecordTypes,
+  minEntryCount: number,
+): number {
+  let entryCount = 0;
+  for (const entries of monthLists.filter((list) => cache.get(list)?.types !== types)) {
+    getSearchIndex(entries, types);
+    entryCount += entries.length;
+    if (entryCount >= minEntryCount) break;
+  }
+  return entryCount;
 }
