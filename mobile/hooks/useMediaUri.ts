@@ -24,7 +24,8 @@ export function useMediaUri(key: string | null | undefined, size: MediaSize): st
       }
     }
     if (key) void resolveWithRetry(key);
-    return () => controller.abort();
+    // Without a reason, `abort` builds an exception with a stack trace, which is slow for a list of photos.
+    return () => controller.abort('superseded');
   }, [mediaFiles, key, size, isOffline, isKept]);
 
   return resolved && resolved.key === key ? resolved.uri : undefined;

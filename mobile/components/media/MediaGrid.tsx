@@ -1,12 +1,11 @@
 import { filterKeysByKind, getPosterKey } from '@pawmanac/core/media/keys';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SPACING } from '@/constants/tokens';
 import { useOverlays } from '@/hooks/useOverlays';
+import { i18n } from '@/lib/i18n';
 import { Column, Row } from '../ui/Layout';
-import { Touchable } from '../ui/Touchable';
 import { DocumentRow } from './DocumentRow';
-import { Thumbnail } from './Thumbnail';
+import { PhotoTile } from './PhotoTile';
 import { VideoTile } from './VideoTile';
 
 interface MediaGridProps {
@@ -16,7 +15,6 @@ interface MediaGridProps {
 }
 
 export function MediaGrid({ mediaKeys, documentNames, size = 64 }: MediaGridProps): ReactNode {
-  const { t } = useTranslation();
   const { openSheet } = useOverlays();
   if (mediaKeys.length === 0) return null;
   const photoKeys = filterKeysByKind(mediaKeys, 'photo');
@@ -29,13 +27,13 @@ export function MediaGrid({ mediaKeys, documentNames, size = 64 }: MediaGridProp
           return <VideoTile key={key} video={{ key }} poster={poster} height={size} />;
         })}
         {photoKeys.map((key, index) => (
-          <Touchable
+          <PhotoTile
             key={key}
-            label={t('photos.open', { number: index + 1 })}
+            mediaKey={key}
+            label={i18n.t('photos.open', { number: index + 1 })}
+            size={size}
             onPress={() => openSheet('photoViewer', { mediaKeys: photoKeys, initialIndex: index })}
-          >
-            <Thumbnail attachment={{ key }} size={size} />
-          </Touchable>
+          />
         ))}
       </Row>
       {filterKeysByKind(mediaKeys, 'document').map((key) => (

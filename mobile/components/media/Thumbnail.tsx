@@ -31,15 +31,19 @@ function ThumbnailImage({
   );
 }
 
+export function ThumbnailFrame({ size, children }: { size: number; children?: ReactNode }): ReactNode {
+  return <View style={[useStyles().frame, { width: size, height: size }]}>{children}</View>;
+}
+
 export function Thumbnail({ attachment, size }: { attachment: Attachment; size: number }): ReactNode {
   return (
-    <View style={[useStyles().frame, { width: size, height: size }]}>
+    <ThumbnailFrame size={size}>
       <ThumbnailImage
         attachment={attachment}
         placeholder={<ControlIcon name="image-outline" color="muted" />}
       />
       <UploadMark mediaKey={attachment.key} />
-    </View>
+    </ThumbnailFrame>
   );
 }
 
