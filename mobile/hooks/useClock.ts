@@ -5,12 +5,26 @@ import { AppState } from 'react-native';
 
 const CLOCK_POLL_INTERVAL_MS = 5 * SECOND_MS;
 
-function subscribeToClock(onTick: () => void): () => void {
-  const timer = setInterval(onTick, CLOCK_POLL_INTERVAL_MS);
-  const subscription = AppState.addEventListener('change', onTick);
+const listeners = new Set<() => void>();
+let stopClock: (() => void) | undefined;
+
+function startClock(): () => void {
+  const notifyListeners = (): void => listeners.forEach((listener) => listener());
+  const timer = setInterval(notifyListeners, CLOCK_POLL_INTERVAL_MS);
+  const subscription = AppState.addEventListener('change', notifyListeners);
   return () => {
     clearInterval(timer);
     subscription.remove();
+  };
+}
+
+/** All listeners share one timer, so that a new minute is one render. */
+function subscribeToClock(listener: () => void): () => void {
+  if (listeners.size === 0) stopClock = startClock();
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) stopClock?.();
   };
 }
 

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsHistoryComplete } from '@/hooks/sync/useSyncStatus';
+import { i18n } from '@/lib/i18n';
 import { Banner } from '../ui/Banner';
 
 /** Goes beside a total or a search result, which can lack older entries while they load. */
 export function HistoryBanner(): ReactNode {
-  const { t } = useTranslation();
-  return useIsHistoryComplete() ? null : <Banner message={t('sync.historyLoading')} />;
+  return useIsHistoryComplete() ? null : <Banner message={i18n.t('sync.historyLoading')} />;
 }

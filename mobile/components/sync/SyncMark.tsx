@@ -1,6 +1,7 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getSyncLabel, useSyncStatus, useSyncSummary } from '@/hooks/sync/useSyncStatus';
+import { shallowEqual } from 'react-redux';
+import { getSyncLabel, useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsTabSelected } from '@/hooks/useIsTabSelected';
 import { useStoreSelector } from '@/hooks/useSession';
@@ -33,10 +34,11 @@ const SyncButton = memo(function SyncButton(summary: SyncSummary): ReactNode {
 /** Every tab has a mark, and every save changes it twice, so only the selected tab's is updated. */
 export function SyncMark(): ReactNode {
   const isTabSelected = useIsTabSelected();
-  const summary = useSyncSummary();
-  const [shownSummary, setShownSummary] = useState(summary);
-  if (isTabSelected && shownSummary !== summary) setShownSummary(summary);
-  return <SyncButton {...shownSummary} />;
+  const summary = useStoreSelector(
+    selectSyncSummary,
+    (shown, current) => !isTabSelected || shallowEqual(shown, current),
+  );
+  return <SyncButton {...summary} />;
 }
 
 function SyncStatusTag(): ReactNode {

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { ROW_GAP, SPACING } from '@/constants/tokens';
@@ -9,8 +10,13 @@ interface LayoutProps extends ViewProps {
   isFlexible?: boolean;
 }
 
+const getSpacingStyle = weakMapMemoize(
+  (gap: number, alignItems: ViewStyle['alignItems']) =>
+    StyleSheet.create({ spacing: { gap, alignItems } }).spacing,
+);
+
 export function Column({ gap = ROW_GAP, align, isFlexible, style, ...viewProps }: LayoutProps): ReactNode {
-  return <View {...viewProps} style={[{ gap, alignItems: align }, isFlexible && styles.flexible, style]} />;
+  return <View {...viewProps} style={[getSpacingStyle(gap, align), isFlexible && styles.flexible, style]} />;
 }
 
 export function Row({

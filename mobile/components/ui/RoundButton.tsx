@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '@/constants/themes';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/tokens';
@@ -25,7 +25,7 @@ interface RoundButtonProps {
   isDisabled?: boolean;
 }
 
-export function RoundButton({
+export const RoundButton = memo(function RoundButton({
   label,
   icon,
   onPress,
@@ -46,7 +46,7 @@ export function RoundButton({
       )}
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, shadows }) => ({
   button: {

@@ -12,7 +12,7 @@ import {
   type RecordFormValues,
 } from '@/lib/records/recordForm';
 import type { RecordTypeOption } from '@/lib/records/recordTypes';
-import { selectEntities } from '@/redux/selectors/entities';
+import { selectMonthLists } from '@/redux/selectors/entities';
 import { useNextDue } from '../care/useNextDue';
 import { useSheetForm, type SheetSubmission } from '../forms/useSheetForm';
 import type { ValidatedForm } from '../forms/useValidatedForm';
@@ -46,7 +46,9 @@ export function useRecordForm({ record, petId, typeId, date }: SheetProps['recor
   const { showToast } = useOverlays();
   const { buildFollowUpToast } = useNextDue();
   const types = useRecordTypes();
-  const lastUsedPetId = useStoreSelector((state) => selectEntities(state, 'record')[0]?.space);
+  const lastUsedPetId = useStoreSelector(
+    (state) => selectMonthLists(state, 'record').find(({ length }) => length > 0)?.[0]?.space,
+  );
   const defaultPetId = useDefaultPetId(lastUsedPetId);
 
   const getType = (id: string): RecordTypeOption => getEditableType(types.getType(id), record);

@@ -4,10 +4,6 @@ import { shallowEqual } from 'react-redux';
 import { selectIsHistoryComplete, selectSyncSummary, type SyncSummary } from '@/redux/selectors/sync';
 import { useStoreSelector } from '../useSession';
 
-export function useSyncSummary(): SyncSummary {
-  return useStoreSelector(selectSyncSummary, shallowEqual);
-}
-
 export function getSyncLabel({ status, notSavedCount, waitingCount }: SyncSummary, t: TFunction): string {
   if (status === 'storageFailure') return t('recovery.failingStore.status');
   return t(`sync.status.${status}`, { count: notSavedCount || waitingCount });
@@ -15,7 +11,7 @@ export function getSyncLabel({ status, notSavedCount, waitingCount }: SyncSummar
 
 export function useSyncStatus(): SyncSummary & { label: string; explanation: string } {
   const { t } = useTranslation();
-  const summary = useSyncSummary();
+  const summary = useStoreSelector(selectSyncSummary, shallowEqual);
   const explanation = t(
     summary.status === 'storageFailure'
       ? 'recovery.failingStore.explanation'

@@ -13,11 +13,12 @@ export type MonthLists<Item> = readonly (readonly Item[])[];
 
 interface Collection<Item> {
   monthLists: MonthLists<Item>;
-  entities: readonly Item[];
+  /** Joins the months on the first call. */
+  getEntities: () => readonly Item[];
 }
 
 const NO_ENTITIES: readonly never[] = [];
-const EMPTY_COLLECTION: Collection<never> = { monthLists: [], entities: NO_ENTITIES };
+const EMPTY_COLLECTION: Collection<never> = { monthLists: [], getEntities: () => NO_ENTITIES };
 
 /** Memoized by bucket identity, so that a save re-sorts one month. */
 const mergeBuckets = weakMapMemoize((...buckets: (readonly Entity[])[]): readonly Entity[] =>
@@ -33,7 +34,7 @@ function collectEntities(typeBuckets: TypeBuckets, spaceIds: readonly string[]):
   const monthLists = months.map((month) =>
     mergeBuckets(...spaces.map((buckets) => buckets[month] ?? NO_ENTITIES)),
   );
-  return { monthLists, entities: ([] as Entity[]).concat(...monthLists) };
+  return { monthLists, getEntities: lruMemoize(() => ([] as Entity[]).concat(...monthLists)) };
 }
 
 /** The user's private space and the space of each pet that is not deleted. */
@@ -77,7 +78,7 @@ export function selectEntities<Type extends EntityType>(
   type: Type,
   spaceId?: string,
 ): readonly Entity<Type>[] {
-  return selectCollection(state, type, spaceId).entities;
+  return selectCollection(state, type, spaceId).getEntities();
 }
 
 export function selectDeletedEntities<Type extends EntityType>(
