@@ -119,6 +119,19 @@ describe('a full device store', () => {
   });
 });
 
+test('a pull keeps the pages that arrived before a request failed', async () => {
+  const pagedDevice = await openDevice(server, account, { pageSize: 1 });
+  await syncDevices(pagedDevice);
+  await account.pushWrites(Array.from({ length: 5 }, () => buildRecordWrite(pet.id)));
+  let requestCount = 0;
+  server.setFault(() => (++requestCount > 3 ? { kind: 'fail' } : undefined));
+
+  await expect(pagedDevice.runSyncRound()).rejects.toThrow();
+  server.setFault(undefined);
+
+  await expect.poll(() => pagedDevice.listEntities('record')).toHaveLength(3);
+});
+
 test('a record moved to an earlier month keeps its new date after a restart', async () => {
   const record = await account.createRecord(pet.id, { at: '2026-03-01T12:00:00.000Z' });
   await syncDevices(device);
