@@ -8,11 +8,7 @@ import { toZonedDate } from './zonedTime';
 
 type Medicine = Entity<'medicine'>;
 
-/** Epoch milliseconds. */
-interface DoseTimes {
-  at: number;
-  dueAt: number | null;
-}
+type DoseTimes = Pick<Completion, 'at' | 'dueAt'>;
 
 /** Without a minimum gap, an unscheduled dose this close to another may be the same dose given twice. */
 const DUPLICATE_WINDOW_MS = 30 * MINUTE_MS;
@@ -29,24 +25,33 @@ export interface DoseEntry {
 }
 
 /** Each new dose is compared with the whole course, and parsing its instants would take most of that time. */
-const timesByDose = new WeakMap<Completion, DoseTimes>();
+const givenTimeByDose = new WeakMap<DoseTimes, number>();
 
-function getDoseTimes(dose: Completion): DoseTimes {
-  let times = timesByDose.get(dose);
-  if (!times) {
-    times = { at: Date.parse(dose.at), dueAt: dose.dueAt === null ? null : Date.parse(dose.dueAt) };
-    timesByDose.set(dose, times);
+/** Epoch milliseconds. */
+function getGivenTime(dose: DoseTimes): number {
+  let time = givenTimeByDose.get(dose);
+  if (time === undefined) {
+    time = Date.parse(dose.at);
+    givenTimeByDose.set(dose, time);
   }
-  return times;
+  return time;
+}
+
+function toIsoInstant(time: number): string {
+  return new Date(time).toISOString();
+}
+
+function getMinGapMs({ minGapHours }: Medicine, areScheduled: boolean): number {
+  if (minGapHours !== null) return minGapHours * HOUR_MS;
+  return areScheduled ? 0 : DUPLICATE_WINDOW_MS;
 }
 
 /** True if two doses answer the same occurrence or are closer than the medicine's minimum gap. */
-function areDosesInConflict({ minGapHours }: Medicine, left: DoseTimes, right: DoseTimes): boolean {
+function areDosesInConflict(medicine: Medicine, left: DoseTimes, right: DoseTimes): boolean {
   const areScheduled = left.dueAt !== null && right.dueAt !== null;
   if (areScheduled && left.dueAt === right.dueAt) return true;
-  const distanceMs = Math.abs(left.at - right.at);
-  if (minGapHours !== null) return distanceMs < minGapHours * HOUR_MS;
-  return !areScheduled && distanceMs < DUPLICATE_WINDOW_MS;
+  const minGapMs = getMinGapMs(medicine, areScheduled);
+  return minGapMs > 0 && Math.abs(getGivenTime(left) - getGivenTime(right)) < minGapMs;
 }
 
 export function listGivenDoses(medicine: Medicine, completions: readonly Completion[]): Completion[] {
@@ -64,33 +69,36 @@ export function findConflictingDose(
   completions: readonly Completion[],
   { at, occurrence }: { at: string; occurrence: Occurrence | undefined },
 ): Completion | undefined {
-  const candidates = (occurrence?.aliases ?? [null]).map((dueAt) => ({ at: Date.parse(at), dueAt }));
+  const candidates = (occurrence?.aliases.map(toIsoInstant) ?? [null]).map((dueAt) => ({ at, dueAt }));
   return listGivenDoses(medicine, completions).find((dose) =>
-    candidates.some((candidate) => areDosesInConflict(medicine, getDoseTimes(dose), candidate)),
+    candidates.some((candidate) => areDosesInConflict(medicine, dose, candidate)),
   );
 }
 
 /** Maps each instant of an occurrence that a schedule change moved to the occurrence's final instant. */
-function mapMovedDueTimes(medicine: Medicine): Map<number, number> {
+function mapMovedDueTimes(medicine: Medicine): Map<string, string> {
   const occurrences = medicine.pastSchedules.flatMap(({ until }) =>
     listOccurrences(medicine, { start: Date.parse(until) - DAY_MS, end: Date.parse(until) + DAY_MS }),
   );
-  return new Map(occurrences.flatMap(({ dueAt, aliases }) => aliases.map((alias) => [alias, dueAt])));
+  return new Map(
+    occurrences.flatMap(({ dueAt, aliases }) =>
+      aliases.map((alias) => [toIsoInstant(alias), toIsoInstant(dueAt)]),
+    ),
+  );
 }
 
 /** The ids of the given doses that conflict with another. `completions` is sorted by `at`. */
 export function findPossibleDoubleIds(medicine: Medicine, completions: readonly Completion[]): Set<string> {
   const finalDueTimes = mapMovedDueTimes(medicine);
   const doubleIds = new Set<string>();
-  const doseByDueTime = new Map<number, Completion>();
+  const doseByDueTime = new Map<string, Completion>();
   let adjacentDose: Completion | undefined;
   for (const dose of listGivenDoses(medicine, completions)) {
-    const times = getDoseTimes(dose);
-    if (adjacentDose && areDosesInConflict(medicine, getDoseTimes(adjacentDose), times))
+    if (adjacentDose && areDosesInConflict(medicine, adjacentDose, dose))
       doubleIds.add(adjacentDose.id).add(dose.id);
     adjacentDose = dose;
-    if (times.dueAt === null) continue;
-    const dueAt = finalDueTimes.get(times.dueAt) ?? times.dueAt;
+    if (dose.dueAt === null) continue;
+    const dueAt = finalDueTimes.get(dose.dueAt) ?? dose.dueAt;
     const duplicate = doseByDueTime.get(dueAt);
     if (duplicate) doubleIds.add(duplicate.id).add(dose.id);
     doseByDueTime.set(dueAt, dose);
@@ -147,7 +155,7 @@ export function listDoses(
   const missedDoses = listElapsedOccurrences(medicine, query)
     .filter((occurrence) => findCompletions([ownCompletions], medicine.id, occurrence).length === 0)
     .map(({ dueAt }): DoseEntry => {
-      const at = new Date(dueAt).toISOString();
+      const at = toIsoInstant(dueAt);
       return { status: 'missed', at, dueAt: at, isPossibleDouble: false };
     });
   return [...loggedDoses, ...missedDoses].sort((left, right) => compareStrings(right.at, left.at));
