@@ -42,3 +42,6 @@ export const TEXT_VARIANTS = {
     textTransform: 'uppercase',
   },
 } as const;
+
+/** How far beyond the screen a list renders rows. FlashList's default on phones; in a browser it is twice this. */
+export const LIST_DRAW_DISTANCE = 250;

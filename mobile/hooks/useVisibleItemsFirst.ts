@@ -1,5 +1,6 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import { LIST_DRAW_DISTANCE } from '@/constants/tokens';
 import { estimateRowCount } from '@/lib/estimateRowCount';
 
 /** Longer than the pause between keystrokes in fast typing. */
@@ -7,7 +8,10 @@ const OTHER_ITEMS_DELAY_MS = 150;
 /** The next rows may be shorter than the current ones, and rendering too few costs a second pass. */
 const HEIGHT_MARGIN_FACTOR = 1.15;
 
-interface ListProps<Item> extends Pick<FlashListProps<Item>, 'onScroll' | 'onCommitLayoutEffect'> {
+interface ListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'drawDistance' | 'onScroll' | 'onCommitLayoutEffect'
+> {
   ref: RefObject<FlashListRef<Item> | null>;
   items: readonly Item[];
 }
@@ -44,6 +48,8 @@ export function useVisibleItemsFirst<Item>(items: readonly Item[], contentKey: s
       () => (isTruncated ? items.slice(0, visibleCount) : items),
       [isTruncated, items, visibleCount],
     ),
+    // At the top, FlashList adds the unused distance above the screen to that below it.
+    drawDistance: isAtTop ? LIST_DRAW_DISTANCE / 2 : LIST_DRAW_DISTANCE,
     onScroll: ({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0),
     onCommitLayoutEffect() {
       const requiredCount = isTruncated ? estimateVisibleCount(listRef.current) : undefined;

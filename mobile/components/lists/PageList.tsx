@@ -6,7 +6,7 @@ import {
 } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
-import { SPACING } from '@/constants/tokens';
+import { LIST_DRAW_DISTANCE, SPACING } from '@/constants/tokens';
 import { usePagedItems } from '@/hooks/usePagedItems';
 import { Column } from '../ui/Layout';
 import { PAGE_LIST_PADDING } from '../ui/Page';
@@ -14,7 +14,12 @@ import { ListCell } from './ListCell';
 import { RecycledRow } from './RecycledRow';
 
 type ForwardedPropName =
-  'keyboardDismissMode' | 'onCommitLayoutEffect' | 'onEndReached' | 'onScroll' | 'refreshControl';
+  | 'drawDistance'
+  | 'keyboardDismissMode'
+  | 'onCommitLayoutEffect'
+  | 'onEndReached'
+  | 'onScroll'
+  | 'refreshControl';
 
 export interface PageListProps<Item> extends Pick<FlashListProps<Item>, ForwardedPropName> {
   /** Must not change in a transition: FlashList updates its layout while rendering, which React could interrupt. */
@@ -34,9 +39,6 @@ export interface PageListProps<Item> extends Pick<FlashListProps<Item>, Forwarde
   headerGap?: number;
   ref?: RefObject<FlashListRef<Item> | null>;
 }
-
-/** FlashList's default on phones. In a browser it is twice this, and every update renders the extra rows. */
-const DRAW_DISTANCE = 250;
 
 /** A page's long list: recycled rows that scroll together with `header` and `footer`. */
 export function PageList<Item>({
@@ -91,7 +93,7 @@ export function PageList<Item>({
       ListFooterComponent={footer ? <View>{footer}</View> : undefined}
       ListEmptyComponent={emptyNotice}
       onEndReached={loadNextPage}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={LIST_DRAW_DISTANCE}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ ...PAGE_LIST_PADDING, paddingTop }}
