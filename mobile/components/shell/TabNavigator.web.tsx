@@ -1,4 +1,12 @@
-import { memo, useState, type CSSProperties, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useEffect,
+  useRef,
+  useState,
+  type CSSProperties,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Tabs, type TabLayoutProps, type TabNavigatorProps } from './tabs';
 
 const CONTAINER_STYLE: CSSProperties = { position: 'relative', flex: 1 };
@@ -15,6 +23,9 @@ const HIDDEN_SCENE_STYLE: CSSProperties = {
   contentVisibility: 'hidden',
 };
 
+/** A preloaded tab has rendered by this time. */
+const PRELOAD_LAYOUT_DELAY_MS = 1000;
+
 interface TabSceneProps {
   descriptor: TabLayoutProps['descriptors'][string] | undefined;
   isSelected: boolean;
@@ -25,8 +36,22 @@ interface TabSceneProps {
 const TabScene = memo(function TabScene({ descriptor, isSelected, isPreloaded }: TabSceneProps): ReactNode {
   const [isMounted, setIsMounted] = useState(false);
   if (!isMounted && (isSelected || isPreloaded)) setIsMounted(true);
+
+  const sceneRef = useRef<HTMLDivElement>(null);
+  useEffect(() => {
+    if (!isPreloaded) return undefined;
+    // The browser lays out hidden content only when it is measured.
+    const forceLayout = (): unknown => sceneRef.current?.firstElementChild?.getBoundingClientRect();
+    const timer = setTimeout(forceLayout, PRELOAD_LAYOUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isPreloaded]);
+
   return (
-    <div aria-hidden={!isSelected} style={isSelected ? SELECTED_SCENE_STYLE : HIDDEN_SCENE_STYLE}>
+    <div
+      ref={sceneRef}
+      aria-hidden={!isSelected}
+      style={isSelected ? SELECTED_SCENE_STYLE : HIDDEN_SCENE_STYLE}
+    >
       {isMounted && descriptor?.render()}
     </div>
   );
