@@ -54,7 +54,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
           open.some((sheet) => sheet.name === name) ? open : [...open, { name, element, close }],
         );
       },
-      closeAllSheets: () => setSheets(() => []),
+      closeAllSheets: () => setSheets([]),
       // The change that a toast confirms is drawn first.
       showToast: (nextToast) => void waitForFrame().then(() => setToast(nextToast)),
       requestConfirmation: (request) =>
