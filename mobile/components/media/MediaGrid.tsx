@@ -1,8 +1,6 @@
 import { filterKeysByKind, getPosterKey } from '@pawmanac/core/media/keys';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { SPACING } from '@/constants/tokens';
-import { useOverlays } from '@/hooks/useOverlays';
-import { i18n } from '@/lib/i18n';
 import { Column, Row } from '../ui/Layout';
 import { DocumentRow } from './DocumentRow';
 import { PhotoTile } from './PhotoTile';
@@ -14,8 +12,11 @@ interface MediaGridProps {
   size?: number;
 }
 
-export function MediaGrid({ mediaKeys, documentNames, size = 64 }: MediaGridProps): ReactNode {
-  const { openSheet } = useOverlays();
+export const MediaGrid = memo(function MediaGrid({
+  mediaKeys,
+  documentNames,
+  size = 64,
+}: MediaGridProps): ReactNode {
   if (mediaKeys.length === 0) return null;
   const photoKeys = filterKeysByKind(mediaKeys, 'photo');
   return (
@@ -26,14 +27,8 @@ export function MediaGrid({ mediaKeys, documentNames, size = 64 }: MediaGridProp
           const poster = mediaKeys.includes(posterKey) ? { key: posterKey } : undefined;
           return <VideoTile key={key} video={{ key }} poster={poster} height={size} />;
         })}
-        {photoKeys.map((key, index) => (
-          <PhotoTile
-            key={key}
-            mediaKey={key}
-            label={i18n.t('photos.open', { number: index + 1 })}
-            size={size}
-            onPress={() => openSheet('photoViewer', { mediaKeys: photoKeys, initialIndex: index })}
-          />
+        {photoKeys.map((key) => (
+          <PhotoTile key={key} mediaKey={key} photoKeys={photoKeys} size={size} />
         ))}
       </Row>
       {filterKeysByKind(mediaKeys, 'document').map((key) => (
@@ -41,4 +36,4 @@ export function MediaGrid({ mediaKeys, documentNames, size = 64 }: MediaGridProp
       ))}
     </Column>
   );
-}
+});

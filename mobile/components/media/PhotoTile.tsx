@@ -1,21 +1,32 @@
 import { useDeferredValue, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOverlays } from '@/hooks/useOverlays';
 import { Touchable } from '../ui/Touchable';
 import { Thumbnail, ThumbnailFrame } from './Thumbnail';
 
 interface PhotoTileProps {
   mediaKey: string;
-  label: string;
+  /** The photos that the viewer steps through, `mediaKey` among them. */
+  photoKeys: readonly string[];
   size: number;
-  onPress: () => void;
 }
 
-/** A photo never loads within its first frame, so that frame renders only an empty tile. */
-export function PhotoTile({ mediaKey, label, size, onPress }: PhotoTileProps): ReactNode {
-  const isDeferredRender = useDeferredValue(true, false);
-  if (!isDeferredRender) return <ThumbnailFrame size={size} />;
+function PhotoButton({ mediaKey, photoKeys, size }: PhotoTileProps): ReactNode {
+  const { t } = useTranslation();
+  const { openSheet } = useOverlays();
+  const index = photoKeys.indexOf(mediaKey);
   return (
-    <Touchable label={label} onPress={onPress}>
+    <Touchable
+      label={t('photos.open', { number: index + 1 })}
+      onPress={() => openSheet('photoViewer', { mediaKeys: photoKeys, initialIndex: index })}
+    >
       <Thumbnail attachment={{ key: mediaKey }} size={size} />
     </Touchable>
   );
+}
+
+/** A photo never loads within its first frame, so that frame renders only an empty tile. */
+export function PhotoTile(props: PhotoTileProps): ReactNode {
+  const isDeferredRender = useDeferredValue(true, false);
+  return isDeferredRender ? <PhotoButton {...props} /> : <ThumbnailFrame size={props.size} />;
 }
