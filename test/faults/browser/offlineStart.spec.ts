@@ -77,7 +77,11 @@ async function showUpdateOffer(page: Page, projectDirectory: string) {
   await deployUpdatedBuild(projectDirectory);
   await page.clock.pauseAt(Date.now() + MINUTE_MS);
   await dispatchVisibilityChange(page);
-  await expect(getButton(page, 'Reload')).toBeVisible();
+  await expect(async () => {
+    // A toast waits for a frame, which the paused clock also holds back.
+    await page.clock.runFor(50);
+    await expect(getButton(page, 'Reload')).toBeVisible({ timeout: 500 });
+  }).toPass();
 }
 
 function activateWaitingWorker(page: Page) {
