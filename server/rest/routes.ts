@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { idField } from '@pawmanac/core/entities/fields';
+import { idField, instantField } from '@pawmanac/core/entities/fields';
 import { ENTITY_POLICIES, ENTITY_TYPES, type EntityType } from '@pawmanac/core/entities/registry';
 import { ENTITY_DEFINITIONS } from '@pawmanac/core/entities/schemas';
 import { parseInput } from '@pawmanac/core/entities/validate';
@@ -14,10 +14,12 @@ import { assertPetVisible, type RestScope } from './mapping';
 import { REST_MAPPINGS } from './mappings';
 import { findWritableRow, listResources, loadScope, readResource, toResources } from './resources';
 
-/** Ignored in a body, so that a client can send back a resource that it read. */
+/** Never written from a body, so that a client can send back a resource that it read. */
 const READ_ONLY_FIELDS = new Set(['id', 'petId', 'ownerId', 'authorId', 'updatedAt', 'builtIn', 'deleted']);
 
 const bodySchema = z.record(z.string(), z.unknown());
+
+const stampSchema = instantField.transform((instant) => Math.max(Date.parse(instant), 0)).optional();
 
 const listQuerySchema = z.object({
   petId: z
@@ -74,8 +76,11 @@ async function saveResource(
   };
   validateSetFields(type, fields);
   const set = current ? diffFields(type, current.data, fields) : fields;
+  const at = parseInput(stampSchema, body.updatedAt, 'updatedAt');
   const ownWrites =
-    current && Object.keys(set).length === 0 ? [] : [{ type: current?.type ?? type, space, row: id, set }];
+    current && Object.keys(set).length === 0
+      ? []
+      : [{ type: current?.type ?? type, space, row: id, set, at }];
   await applyWrites(context, scope.user, [...ownWrites, ...writes]);
   const [resource] = await toResources(
     await loadScope(context, scope.user),

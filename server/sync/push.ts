@@ -39,19 +39,19 @@ export async function pushMutations(
   }));
 }
 
-/** Applies `writes` as one group stamped with the server's time, and throws if it is refused. */
+/** Applies `writes` as one group, and throws if it is refused. A write without `at` gets the server's time. */
 export async function applyWrites(
   server: ServerContext,
   user: User,
-  writes: readonly Write[],
+  writes: readonly (Write & { at?: number })[],
 ): Promise<void> {
   const group = randomUUID();
   // Clamped to the latest stamp allowed, so the writes win even if another process's clock is ahead.
-  const at = Number.MAX_SAFE_INTEGER;
+  const latestStamp = Number.MAX_SAFE_INTEGER;
   const [result] = await pushMutations(
     server,
     user,
-    writes.map((write) => ({ ...write, id: randomUUID(), at, group })),
+    writes.map((write) => ({ ...write, id: randomUUID(), at: write.at ?? latestStamp, group })),
   );
   if (result?.error) throw new AppError(result.error.code, result.error.message);
 }

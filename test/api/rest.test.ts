@@ -24,6 +24,53 @@ describe.each(BACKENDS)('REST collections on %s', (backend) => {
     expect(pet).toMatchObject({ ownerId: owner.user.id, sex: 'unknown', status: 'healthy', sortIndex: 0 });
   });
 
+  describe('with updatedAt in the body', () => {
+    const EARLIER_INSTANT = '2026-03-01T08:00:00.000Z';
+    const LATER_INSTANT = '2026-03-01T09:00:00.000Z';
+
+    async function updatePet(body: object) {
+      return (await owner.request('PATCH', `/pets/${pet.id}`, body)).body;
+    }
+
+    beforeEach(async () => {
+      pet = await owner.createPet({ updatedAt: '2026-01-01T00:00:00.000Z' });
+    });
+
+    test('an earlier edit that arrives later does not overwrite a field', async () => {
+      await updatePet({ name: 'Tofu', updatedAt: LATER_INSTANT });
+
+      const reply = await updatePet({ name: 'Pepper', updatedAt: EARLIER_INSTANT });
+
+      expect(reply).toMatchObject({ name: 'Tofu', updatedAt: LATER_INSTANT });
+    });
+
+    test('an earlier edit still changes a field that the later one left alone', async () => {
+      await updatePet({ name: 'Tofu', updatedAt: LATER_INSTANT });
+
+      const reply = await updatePet({ breed: 'Siamese', updatedAt: EARLIER_INSTANT });
+
+      expect(reply).toMatchObject({ name: 'Tofu', breed: 'Siamese' });
+    });
+
+    test('a resource can be sent back as it was read, with a change', async () => {
+      const resource = await updatePet({ name: 'Tofu' });
+
+      expect((await updatePet({ ...resource, name: 'Pepper' })).name).toBe('Pepper');
+    });
+
+    test('a time in the future is replaced by the time of the request', async () => {
+      const reply = await updatePet({ name: 'Tofu', updatedAt: '2999-01-01T00:00:00.000Z' });
+
+      expect(Date.parse(reply.updatedAt)).toBeLessThanOrEqual(Date.now());
+    });
+
+    test('a value that is not an instant is refused', async () => {
+      const { error } = await updatePet({ name: 'Tofu', updatedAt: 'yesterday' });
+
+      expect(error).toMatchObject({ code: 'invalid', message: expect.stringContaining('updatedAt') });
+    });
+  });
+
   test('leaving the deceased status clears the death date', async () => {
     await owner.request('PATCH', `/pets/${pet.id}`, { status: 'deceased', deathDate: '2025-01-01' });
     expect((await owner.request('PATCH', `/pets/${pet.id}`, { status: 'ill' })).body.deathDate).toBeNull();
