@@ -1,5 +1,5 @@
 import type { InputDefinition } from '@pawmanac/core/entities/definition';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   get,
   set,
@@ -35,6 +35,8 @@ export type ValidatedForm<Values extends FieldValues> = Submission &
 
 /** A local save ends sooner, so its form closes without rendering a spinner. */
 const PROGRESS_DELAY_MS = 150;
+/** A sheet has slid in by this time. */
+const WARM_UP_DELAY_MS = 250;
 
 export function useValidatedForm<Values extends FieldValues, Schema extends z.ZodObject>({
   defaultValues,
@@ -58,6 +60,13 @@ export function useValidatedForm<Values extends FieldValues, Schema extends z.Zo
       return { values: {}, errors };
     },
   });
+
+  // Zod builds a schema's parser on its first use, which would otherwise delay the first save.
+  const warmUpSchema = useEffectEvent(() => validateInput(definition, toInput(getValues())));
+  useEffect(() => {
+    const timer = setTimeout(() => warmUpSchema(), WARM_UP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const hasFieldErrors = Object.keys(formState.errors).length > 0;
   // `handleSubmit` renders the form at each of its steps, so only invalid values go through it.
