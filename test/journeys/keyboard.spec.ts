@@ -168,6 +168,18 @@ test('the focus never enters an inactive tab', async ({ account, openApp }) => {
   }
 });
 
+test('the focus never enters a hidden month of the calendar', async ({ account, openApp }) => {
+  await account.createPet();
+  const page = await openApp(account, 'records');
+  await activateControl(getButton(page, 'Show calendar'));
+  await activateControl(getButton(page, 'Previous month'));
+
+  for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount++) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[aria-hidden="true"] :focus')).toHaveCount(0);
+  }
+});
+
 test('Alt+T moves the focus to Undo', async ({ account, openApp }) => {
   await account.createRecord((await account.createPet()).id, { text: 'Sneezed' });
   const page = await openApp(account, 'records');

@@ -4,10 +4,12 @@ import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/tokens';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { formatCalendarDate } from '@/lib/format';
 import { getFirstWeekday } from '@/lib/timeline/firstWeekday';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
+import { Offscreen } from '../ui/Offscreen';
 import { PeriodStepper } from '../ui/PeriodStepper';
 import { Typography } from '../ui/Typography';
 import { MonthGrid, type CalendarView } from './MonthGrid';
@@ -17,6 +19,8 @@ interface MonthCalendarProps extends CalendarView {
 }
 
 const REFERENCE_SUNDAY = '2023-01-01';
+/** Keeps the background render from delaying the frame that shows a month. */
+const ADJACENT_MONTHS_DELAY_MS = 30;
 
 function addCalendarMonths(date: string, monthCount: number): string {
   return toCalendarDate(addMonths(toLocalDate(date, '12:00'), monthCount));
@@ -58,7 +62,8 @@ export function MonthCalendar({
     () => ({ selectedDate, petId, typeId, query }),
     [selectedDate, petId, typeId, query],
   );
-  const deferredView = useDeferredValue<CalendarView | null>(shownView, null);
+  const debouncedView = useDebouncedValue(shownView, ADJACENT_MONTHS_DELAY_MS);
+  const deferredView = useDeferredValue<CalendarView | null>(debouncedView, null);
   const views = deferredView ? [...listAdjacentViews(deferredView), shownView] : [shownView];
   const viewByMonth = new Map(views.map((view) => [view.selectedDate.slice(0, 7), view]));
 
@@ -79,16 +84,17 @@ export function MonthCalendar({
         </Typography>
       </PeriodStepper>
       <WeekdayRow firstDay={firstDay} />
-      {[...viewByMonth].map(([month, view]) => (
-        <View key={month} style={view !== shownView && styles.hidden}>
-          <MonthGrid {...view} firstDay={firstDay} onSelect={onSelect} />
-        </View>
-      ))}
+      <View>
+        {[...viewByMonth].map(([month, view]) => (
+          <Offscreen key={month} isHidden={view !== shownView}>
+            <MonthGrid {...view} firstDay={firstDay} onSelect={onSelect} />
+          </Offscreen>
+        ))}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, marginTop: SPACING.xs, padding: SPACING.sm },
-  hidden: { display: 'none' },
 });

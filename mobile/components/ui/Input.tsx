@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { memo, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, ROW_GAP, SPACING } from '@/constants/tokens';
 import { createStyles, useTheme } from '@/hooks/useTheme';
@@ -54,7 +54,7 @@ export function Input({ label, icon, unit, hasError, onBlur, ...inputProps }: In
   );
 }
 
-export function SearchInput({
+export const SearchInput = memo(function SearchInput({
   label,
   value,
   onChange,
@@ -77,7 +77,7 @@ export function SearchInput({
       clearButtonMode="while-editing"
     />
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   frame: {
