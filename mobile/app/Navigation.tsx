@@ -25,10 +25,10 @@ function MainTabs(): ReactNode {
   return (
     <TabNavigator
       tabBarPosition="bottom"
-      renderTabBar={({ state, navigation }) => (
+      renderTabBar={({ selectedIndex, selectTab, preloadTab }) => (
         <>
-          <TabBar tabs={MAIN_TABS} activeIndex={state.index} onSelect={navigation.navigate} />
-          <TabPreloader tabs={MAIN_TABS} onPreload={navigation.preload} />
+          <TabBar tabs={MAIN_TABS} activeIndex={selectedIndex} onSelect={selectTab} />
+          <TabPreloader tabs={MAIN_TABS} onPreload={preloadTab} />
         </>
       )}
       // The key remounts each tab on a language change, which discards memoized dates and numbers.

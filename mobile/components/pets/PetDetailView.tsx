@@ -39,14 +39,14 @@ export function PetDetailView({ route }: ScreenProps<'PetDetail'>): ReactNode {
       <TabNavigator
         backBehavior="none"
         tabBarPosition="top"
-        renderTabBar={({ state, navigation }) => (
+        renderTabBar={({ selectedIndex, selectTab }) => (
           <View style={styles.tabBar}>
             <Segments
               isTabList
               label={pet.name}
               options={tabOptions}
-              value={state.routeNames[state.index] ?? ''}
-              onChange={(name) => navigation.navigate(name)}
+              value={tabs[selectedIndex]?.name ?? ''}
+              onChange={selectTab}
             />
           </View>
         )}

@@ -1,4 +1,4 @@
-import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentProps, ReactNode } from 'react';
 
 export const Tabs = createBottomTabNavigator();
@@ -7,10 +7,16 @@ type NavigatorProps = ComponentProps<typeof Tabs.Navigator>;
 
 export type TabLayoutProps = Parameters<NonNullable<NavigatorProps['layout']>>[0];
 
-export interface TabNavigatorProps extends Pick<
-  NavigatorProps,
-  'backBehavior' | 'screenLayout' | 'children'
-> {
-  tabBarPosition: 'top' | 'bottom';
-  renderTabBar: (props: BottomTabBarProps | TabLayoutProps) => ReactNode;
+interface TabControls {
+  selectedIndex: number;
+  selectTab: (name: string) => void;
+  preloadTab: (name: string) => void;
 }
+
+export interface TabBarOptions {
+  tabBarPosition: 'top' | 'bottom';
+  renderTabBar: (controls: TabControls) => ReactNode;
+}
+
+export type TabNavigatorProps = TabBarOptions &
+  Pick<NavigatorProps, 'backBehavior' | 'screenLayout' | 'children'>;
