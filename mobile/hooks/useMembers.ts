@@ -2,7 +2,7 @@ import type { Entity } from '@pawmanac/core/entities/entity';
 import { canChangeRow } from '@pawmanac/core/sync/permissions';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { selectRole } from '@/redux/selectors/account';
+import { selectHasOtherAuthors, selectRole } from '@/redux/selectors/account';
 import type { RootState } from '@/redux/store';
 import { useStoreSelector } from './useSession';
 
@@ -16,11 +16,8 @@ export function useCanChange(entity: Entity): boolean {
   );
 }
 
-/** True if anyone else is, or has been, a member. */
 export function useHasOtherAuthors(spaceId: string): boolean {
-  return useStoreSelector(({ account }) =>
-    account.members.some(({ petId, userId }) => petId === spaceId && userId !== account.user.id),
-  );
+  return useStoreSelector((state) => selectHasOtherAuthors(state, spaceId));
 }
 
 export function getAuthorName(

@@ -12,3 +12,8 @@ export function selectRole({ account }: RootState, spaceId: string): Role {
     'owner'
   );
 }
+
+/** True if anyone else is, or has been, a member. */
+export function selectHasOtherAuthors({ account }: RootState, spaceId: string): boolean {
+  return account.members.some(({ petId, userId }) => petId === spaceId && userId !== account.user.id);
+}
