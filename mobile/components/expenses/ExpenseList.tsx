@@ -1,7 +1,9 @@
 import type { LedgerEntry } from '@pawmanac/core/expenses/ledger';
 import { type ReactNode } from 'react';
+import { LIST_DRAW_DISTANCE } from '@/constants/tokens';
 import { useDayItems, type DayItem } from '@/hooks/expenses/useDayItems';
 import { useToday } from '@/hooks/useClock';
+import { useIsAtTop } from '@/hooks/useIsAtTop';
 import { PageList, type PageListProps } from '../lists/PageList';
 import { ExpenseListItem } from './ExpenseListItem';
 
@@ -12,12 +14,16 @@ interface ExpenseListProps extends Pick<PageListProps<DayItem>, 'scrollResetKey'
 export function ExpenseList({ entries, ...listProps }: ExpenseListProps): ReactNode {
   const today = useToday();
   const { items, loadNextPage } = useDayItems(entries);
+  const [isAtTop, handleScroll] = useIsAtTop();
   return (
     <PageList
       {...listProps}
       items={items}
       getKey={({ key }) => key}
       renderRow={(item) => <ExpenseListItem item={item} today={today} />}
+      onScroll={handleScroll}
+      // FlashList renders a screenful of rows, so the header's height is already drawn ahead.
+      drawDistance={isAtTop ? 0 : LIST_DRAW_DISTANCE}
       pageSize={Infinity}
       onEndReached={loadNextPage}
       paddingTop={0}
