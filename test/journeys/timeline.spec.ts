@@ -17,15 +17,27 @@ function getEntry(page: Page, text: string) {
   return page.getByTestId('timeline-entry').filter({ hasText: text });
 }
 
-/** Types `query`, and returns the lowest edge of the entries in the next frame. */
-function searchAndReadBottomEdge(page: Page, query: string) {
+/** Types `query`, and returns the text and the edges of each entry in the next frame. */
+function searchAndReadFirstFrame(page: Page, query: string) {
   return page.getByLabel('Search records').evaluate(async (input, text) => {
     input.focus();
     document.execCommand('insertText', false, text);
     await new Promise(requestAnimationFrame);
     const entries = [...document.querySelectorAll('[data-testid="timeline-entry"]')];
-    return Math.max(...entries.map((entry) => entry.getBoundingClientRect().bottom));
+    return entries.map((entry) => {
+      const { top, bottom } = entry.getBoundingClientRect();
+      return { text: entry.textContent, top, bottom };
+    });
   }, query);
+}
+
+/** The numbers of the rendered walks, from top to bottom. */
+function readWalkNumbers(page: Page) {
+  return getEntry(page, 'Walk').evaluateAll((entries) =>
+    entries
+      .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)
+      .map((entry) => Number(/Walk (\d+)/.exec(entry.textContent)[1])),
+  );
 }
 
 async function scrollToEntry(page: Page, text: string) {
@@ -47,13 +59,47 @@ test.beforeEach(async ({ account }) => {
 test('short results replace tall rows without a gap in their first frame', async ({ account, openApp }) => {
   const page = await openApp(account, 'records');
   await expect(getEntry(page, 'Walk 5,')).toBeVisible();
-  await page.clock.install();
-  // After a blank search has settled, the list expects the next rows to be as tall as these.
-  await page.getByLabel('Search records').fill(' ');
-  await page.clock.runFor(1000);
   const { y: tabBarTop } = await page.getByRole('tablist').boundingBox();
 
-  expect(await searchAndReadBottomEdge(page, 'nap')).toBeGreaterThan(tabBarTop - 5);
+  const entries = await searchAndReadFirstFrame(page, 'nap');
+
+  const results = entries.filter(({ text }) => text.includes('Nap'));
+  expect(Math.max(...results.map(({ bottom }) => bottom))).toBeGreaterThan(tabBarTop - 5);
+});
+
+test('no earlier row is on screen in the first frame of a single result', async ({ account, openApp }) => {
+  const page = await openApp(account, 'records');
+  await expect(getEntry(page, 'Walk 9,')).toBeAttached();
+  const { y: tabBarTop } = await page.getByRole('tablist').boundingBox();
+
+  const entries = await searchAndReadFirstFrame(page, 'nap 30');
+
+  const textsOnScreen = entries.filter(({ top }) => top < tabBarTop).map(({ text }) => text);
+  expect(textsOnScreen).toEqual([expect.stringContaining('Nap 30.')]);
+});
+
+test('after a save, the rows across the bottom of the screen are listed once each', async ({
+  account,
+  openApp,
+}) => {
+  const page = await openApp(account, 'records');
+
+  await getButton(page, 'Add record').click();
+  await fillField(page, 'Notes', 'Walk 0, new');
+  await saveSheet(page);
+
+  await expect
+    .poll(async () => (await readWalkNumbers(page)).slice(0, 9))
+    .toEqual([0, 1, 2, 3, 4, 5, 6, 7, 8]);
+});
+
+test('a search from further down starts at its first result', async ({ account, openApp }) => {
+  const page = await openApp(account, 'records');
+  await scrollToEntry(page, 'Walk 20,');
+
+  await page.getByLabel('Search records').fill('nap');
+
+  await expect(getEntry(page, 'Nap 1.')).toBeInViewport();
 });
 
 test('search results scroll to the last match', async ({ account, openApp }) => {

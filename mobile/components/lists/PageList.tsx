@@ -16,8 +16,9 @@ import { RecycledRow } from './RecycledRow';
 type ForwardedPropName =
   | 'drawDistance'
   | 'keyboardDismissMode'
-  | 'onCommitLayoutEffect'
+  | 'maxItemsInRecyclePool'
   | 'onEndReached'
+  | 'onLayout'
   | 'onScroll'
   | 'refreshControl';
 

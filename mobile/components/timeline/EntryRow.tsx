@@ -18,16 +18,10 @@ interface EntryRowProps {
   entry: TimelineEntry;
   types: RecordTypes;
   showsPetName: boolean;
-  heading: string | undefined;
 }
 
 /** One component for every kind of entry, so that the list can recycle any row for any other. */
-export const EntryRow = memo(function EntryRow({
-  entry,
-  types,
-  showsPetName,
-  heading,
-}: EntryRowProps): ReactNode {
+export const EntryRow = memo(function EntryRow({ entry, types, showsPetName }: EntryRowProps): ReactNode {
   const record = entry.type === 'record' ? entry : undefined;
   const isPossibleDouble = useIsPossibleDouble(entry.type === 'completion' ? entry : undefined);
   const caption = useEntryCaption(entry, showsPetName);
@@ -54,7 +48,7 @@ export const EntryRow = memo(function EntryRow({
     </>
   );
   return (
-    <TimelineRow at={entry.at} heading={heading} icon={icon} tone={tone}>
+    <TimelineRow at={entry.at} icon={icon} tone={tone}>
       {openEntry ? (
         <Touchable
           label={joinDetails([title, status, record?.text, caption])}

@@ -45,7 +45,7 @@ export function TimelineBrowser({
   }
 
   const header = (
-    <Column gap={0}>
+    <>
       {petFilter}
       <TypeFilter types={types} typeId={typeId} onChange={setTypeId} />
       {(isFiltered || calendarDate !== undefined) && <HistoryBanner />}
@@ -58,7 +58,7 @@ export function TimelineBrowser({
           onSelect={setCalendarDate}
         />
       )}
-    </Column>
+    </>
   );
 
   return (

@@ -1,14 +1,14 @@
 import { useCallback, type ReactNode } from 'react';
 import { useTimelineItems, type TimelineView } from '@/hooks/timeline/useTimelineItems';
 import { useToday } from '@/hooks/useClock';
-import { useVisibleItemsFirst } from '@/hooks/useVisibleItemsFirst';
-import { formatRelativeDay } from '@/lib/format';
 import type { RecordTypes } from '@/lib/records/recordTypes';
+import { getMinRowHeight } from '@/lib/timeline/rowHeight';
 import { getItemKey, type TimelineItem } from '@/lib/timeline/timelineItems';
-import { PageList, type PageListProps } from '../lists/PageList';
+import { SplitList, type SplitListProps } from '../lists/SplitList';
+import { DayHeading } from './DayHeading';
 import { EntryRow } from './EntryRow';
 
-interface TimelineListProps extends Pick<PageListProps<TimelineItem>, 'header' | 'emptyNotice'> {
+interface TimelineListProps extends Pick<SplitListProps<TimelineItem>, 'header' | 'emptyNotice'> {
   view: TimelineView;
   types: RecordTypes;
 }
@@ -16,33 +16,27 @@ interface TimelineListProps extends Pick<PageListProps<TimelineItem>, 'header' |
 export function TimelineList({ view, types, ...listProps }: TimelineListProps): ReactNode {
   const today = useToday();
   const { items, loadNextPage } = useTimelineItems(view, types);
-  const contentKey = JSON.stringify([view, items[0]?.key]);
-  const itemProps = useVisibleItemsFirst(items, contentKey);
 
   const showsPetName = view.petId === undefined;
   const renderRow = useCallback(
     ({ entry, date, isFirstOfDay }: TimelineItem) => (
-      <EntryRow
-        entry={entry}
-        heading={isFirstOfDay ? formatRelativeDay(date, today) : undefined}
-        types={types}
-        showsPetName={showsPetName}
-      />
+      <>
+        {isFirstOfDay && <DayHeading date={date} today={today} />}
+        <EntryRow entry={entry} types={types} showsPetName={showsPetName} />
+      </>
     ),
     [types, showsPetName, today],
   );
 
   return (
-    <PageList
+    <SplitList
       {...listProps}
-      {...itemProps}
-      onEndReached={itemProps.items === items ? loadNextPage : undefined}
-      scrollResetKey={`${view.query}/${view.calendarDate === undefined}`}
+      items={items}
       getKey={getItemKey}
       renderRow={renderRow}
-      pageSize={Infinity}
-      paddingTop={0}
-      rowGap={0}
+      getMinRowHeight={(item) => getMinRowHeight(item, showsPetName)}
+      onEndReached={loadNextPage}
+      scrollResetKey={`${view.query}/${view.calendarDate === undefined}`}
     />
   );
 }

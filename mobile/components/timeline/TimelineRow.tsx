@@ -10,7 +10,6 @@ import { NODE_SIZE, TimelineNode } from './TimelineNode';
 
 interface TimelineRowProps {
   at: string;
-  heading: string | undefined;
   icon: SubjectIconName;
   tone: Tone;
   children: ReactNode;
@@ -24,32 +23,30 @@ const TimelineLine = memo(function TimelineLine(): ReactNode {
   return <View style={useStyles().line} />;
 });
 
-export function TimelineRow({ at, heading, icon, tone, children }: TimelineRowProps): ReactNode {
+export function TimelineRow({ at, icon, tone, children }: TimelineRowProps): ReactNode {
   const styles = useStyles();
   return (
-    <>
-      {heading ? (
-        <Typography role="heading" variant="strong" color="heading" style={styles.heading}>
-          {heading}
-        </Typography>
-      ) : null}
-      <View style={styles.row}>
-        <Typography variant="small" color="muted" style={styles.time}>
-          {formatInstant(at, 'time')}
-        </Typography>
-        <TimelineLine />
-        <TimelineNode icon={icon} tone={tone} />
-        <View testID="timeline-entry" style={styles.card}>
-          {children}
-        </View>
+    <View style={styles.row}>
+      <Typography variant="small" color="muted" style={styles.time}>
+        {formatInstant(at, 'time')}
+      </Typography>
+      <TimelineLine />
+      <TimelineNode icon={icon} tone={tone} />
+      <View testID="timeline-entry" style={styles.card}>
+        {children}
       </View>
-    </>
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
-  heading: { paddingTop: ROW_GAP, paddingBottom: SPACING.xs },
-  row: { flexDirection: 'row', gap: COLUMN_GAP },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: COLUMN_GAP,
+    // A browser moves a transformed row without repainting it when an entry is added above.
+    transform: [{ translateY: 0 }],
+  },
   time: { width: TIME_WIDTH, paddingTop: 24, textAlign: 'right' },
   line: {
     position: 'absolute',

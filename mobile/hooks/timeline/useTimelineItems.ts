@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { RecordTypes } from '@/lib/records/recordTypes';
 import { listDayEntries, type TimelineFilter } from '@/lib/timeline/filterTimeline';
 import { toTimelineItems, type TimelineItem } from '@/lib/timeline/timelineItems';
@@ -23,10 +23,9 @@ export function useTimelineItems(
     () => toTimelineItems(calendarDate ? listDayEntries(entries, calendarDate) : entries),
     [entries, calendarDate],
   );
-  return {
-    items,
-    loadNextPage() {
-      if (entries.length === limit) setPageCount(pageCount + 1);
-    },
-  };
+  const isPageFull = entries.length === limit;
+  const loadNextPage = useCallback(() => {
+    if (isPageFull) setPageCount(pageCount + 1);
+  }, [isPageFull, pageCount]);
+  return { items, loadNextPage };
 }

@@ -20,7 +20,8 @@ function focusControlAfterList(event: KeyboardEvent): void {
   // The default action scrolls the list to its end.
   event.preventDefault();
   for (const control of document.querySelectorAll<HTMLElement>('[tabindex="0"]')) {
-    if (list.compareDocumentPosition(control) === Node.DOCUMENT_POSITION_FOLLOWING) control.focus();
+    const isFollowing = list.compareDocumentPosition(control) === Node.DOCUMENT_POSITION_FOLLOWING;
+    if (isFollowing && !control.closest(CELL_SELECTOR)) control.focus();
     // A hidden or inert control does not take the focus.
     if (!list.contains(document.activeElement)) return;
   }
