@@ -48,6 +48,23 @@ test('a search narrows the timeline', async () => {
   expect(screen.getByTestId('timeline-entry')).toHaveTextContent(/Ate well/);
 });
 
+test('the timeline continues below its first screen without repeating a record', async () => {
+  const expectedTexts = Array.from({ length: 20 }, (_, index) => `Walk ${index}`);
+  const recordWrites = expectedTexts.map((text, index) =>
+    buildRecordWrite(pet.row, { text, at: `2026-06-01T12:${59 - index}:00.000Z` }),
+  );
+  await renderApp('records', { writes: [pet, ...recordWrites] });
+  await screen.findByText('Walk 19');
+  expect(screen.getAllByText(/^Walk/).map(({ props }) => props.children)).toEqual(expectedTexts);
+});
+
+test('the calendar shows the days of one month after a step', async () => {
+  await renderApp('records', { writes });
+  await pressLabel('Show calendar');
+  await pressLabel('Previous month');
+  expect(screen.getAllByText('15')).toHaveLength(1);
+});
+
 test('the calendar dots the day of a record', async () => {
   await renderApp('records', { writes });
   await pressLabel('Show calendar');
