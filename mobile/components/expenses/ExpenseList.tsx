@@ -22,7 +22,7 @@ export function ExpenseList({ entries, ...listProps }: ExpenseListProps): ReactN
       getKey={({ key }) => key}
       renderRow={(item) => <ExpenseListItem item={item} today={today} />}
       onScroll={handleScroll}
-      // FlashList renders a screenful of rows, so the header's height is already drawn ahead.
+      // At the top, FlashList already renders a screenful of rows below the header.
       drawDistance={isAtTop ? 0 : LIST_DRAW_DISTANCE}
       pageSize={Infinity}
       onEndReached={loadNextPage}
