@@ -84,7 +84,7 @@ test('after a save, the rows across the bottom of the screen are listed once eac
 }) => {
   const page = await openApp(account, 'records');
 
-  await getButton(page, 'Add record').click();
+  await getButton(page, 'Add record').press('Enter');
   await fillField(page, 'Notes', 'Walk 0, new');
   await saveSheet(page);
 
