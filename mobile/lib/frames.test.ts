@@ -5,7 +5,8 @@ beforeEach(() => {
   vi.useFakeTimers();
   vi.stubGlobal('requestAnimationFrame', vi.fn());
 });
-afterEach(() => {
+afterEach(async () => {
+  await vi.runAllTimersAsync();
   vi.useRealTimers();
   vi.unstubAllGlobals();
 });
@@ -23,8 +24,27 @@ test('resolves after the next frame', async () => {
   expect(onResolve).toHaveBeenCalled();
 });
 
+test('a wait that starts during a frame lasts until the following frame', async () => {
+  void waitForFrame();
+  const [frameCallback] = requestAnimationFrame.mock.lastCall;
+  frameCallback();
+  await Promise.resolve();
+
+  const onResolve = vi.fn();
+  void waitForFrame().then(onResolve);
+  await vi.advanceTimersByTimeAsync(16);
+
+  expect(onResolve).not.toHaveBeenCalled();
+});
+
+test('waits for the same frame share one request', () => {
+  void waitForFrame();
+  void waitForFrame();
+  expect(requestAnimationFrame).toHaveBeenCalledTimes(1);
+});
+
 test('resolves while no frames are drawn', async () => {
   const waiting = waitForFrame();
-  await vi.advanceTimersByTimeAsync(100);
+  await vi.runAllTimersAsync();
   await expect(waiting).resolves.toBeUndefined();
 });

@@ -1,5 +1,6 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsAfterFirstFrame } from '@/hooks/useIsAfterFirstFrame';
 import { useOverlays } from '@/hooks/useOverlays';
 import { Touchable } from '../ui/Touchable';
 import { Thumbnail, ThumbnailFrame } from './Thumbnail';
@@ -27,6 +28,5 @@ function PhotoButton({ mediaKey, photoKeys, size }: PhotoTileProps): ReactNode {
 
 /** A photo never loads within its first frame, so that frame renders only an empty tile. */
 export function PhotoTile(props: PhotoTileProps): ReactNode {
-  const isDeferredRender = useDeferredValue(true, false);
-  return isDeferredRender ? <PhotoButton {...props} /> : <ThumbnailFrame size={props.size} />;
+  return useIsAfterFirstFrame() ? <PhotoButton {...props} /> : <ThumbnailFrame size={props.size} />;
 }
