@@ -1,7 +1,8 @@
 import { filterKeysByKind, getPosterKey } from '@pawmanac/core/media/keys';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/tokens';
-import { Column, Row } from '../ui/Layout';
+import { PlainView } from '../plain/PlainView';
 import { DocumentRow } from './DocumentRow';
 import { PhotoTile } from './PhotoTile';
 import { VideoTile } from './VideoTile';
@@ -20,8 +21,8 @@ export const MediaGrid = memo(function MediaGrid({
   if (mediaKeys.length === 0) return null;
   const photoKeys = filterKeysByKind(mediaKeys, 'photo');
   return (
-    <Column gap={SPACING.xs}>
-      <Row gap={SPACING.xs} isWrapping>
+    <PlainView style={styles.grid}>
+      <PlainView style={styles.tiles}>
         {filterKeysByKind(mediaKeys, 'video').map((key) => {
           const posterKey = getPosterKey(key);
           const poster = mediaKeys.includes(posterKey) ? { key: posterKey } : undefined;
@@ -30,10 +31,15 @@ export const MediaGrid = memo(function MediaGrid({
         {photoKeys.map((key) => (
           <PhotoTile key={key} mediaKey={key} photoKeys={photoKeys} size={size} />
         ))}
-      </Row>
+      </PlainView>
       {filterKeysByKind(mediaKeys, 'document').map((key) => (
         <DocumentRow key={key} attachment={{ key, name: documentNames?.[key] }} />
       ))}
-    </Column>
+    </PlainView>
   );
+});
+
+const styles = StyleSheet.create({
+  grid: { gap: SPACING.xs },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
 });

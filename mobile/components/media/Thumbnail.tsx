@@ -1,14 +1,20 @@
 import type { Attachment } from '@pawmanac/core/media/keys';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RADIUS } from '@/constants/tokens';
 import { useMediaUri } from '@/hooks/useMediaUri';
 import { createStyles } from '@/hooks/useTheme';
+import { PlainView } from '../plain/PlainView';
 import { ControlIcon } from '../ui/Icon';
 import { UploadMark } from './UploadMark';
 
 const VIDEO_ASPECT_RATIO = 1.5;
+
+const getSquareStyle = weakMapMemoize(
+  (size: number) => StyleSheet.create({ square: { width: size, height: size } }).square,
+);
 
 function ThumbnailImage({
   attachment: { key, localUri },
@@ -32,7 +38,7 @@ function ThumbnailImage({
 }
 
 export function ThumbnailFrame({ size, children }: { size: number; children?: ReactNode }): ReactNode {
-  return <View style={[useStyles().frame, { width: size, height: size }]}>{children}</View>;
+  return <PlainView style={[useStyles().frame, getSquareStyle(size)]}>{children}</PlainView>;
 }
 
 export function Thumbnail({ attachment, size }: { attachment: Attachment; size: number }): ReactNode {
@@ -56,13 +62,13 @@ interface VideoThumbnailProps {
 export function VideoThumbnail({ video, poster, height }: VideoThumbnailProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.frame, { width: height * VIDEO_ASPECT_RATIO, height }]}>
+    <PlainView style={[styles.frame, { width: height * VIDEO_ASPECT_RATIO, height }]}>
       {poster && <ThumbnailImage attachment={poster} />}
-      <View style={styles.playMark}>
+      <PlainView style={styles.playMark}>
         <ControlIcon name="play" color="onHero" size={18} />
-      </View>
+      </PlainView>
       <UploadMark mediaKey={video.key} />
-    </View>
+    </PlainView>
   );
 }
 

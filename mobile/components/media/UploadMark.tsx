@@ -7,17 +7,12 @@ import { ControlIcon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { Typography } from '../ui/Typography';
 
-/** Shown over the bottom-right corner of its parent until the server has the file. */
-export function UploadMark({ mediaKey }: { mediaKey: string }): ReactNode {
+function PendingUploadMark({ mediaKey }: { mediaKey: string }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const isPending = useStoreSelector(({ queue }) =>
-    queue.uploads.some(({ key, isUploaded }) => key === mediaKey && !isUploaded),
-  );
   const percent = useStoreSelector(({ sync: { activeUpload } }) =>
     activeUpload?.key === mediaKey ? Math.round(activeUpload.fraction * 100) : undefined,
   );
-  if (!isPending) return null;
   return (
     <Row role="img" aria-label={t('photos.pending')} style={styles.mark}>
       {percent === undefined ? (
@@ -29,6 +24,14 @@ export function UploadMark({ mediaKey }: { mediaKey: string }): ReactNode {
       )}
     </Row>
   );
+}
+
+/** Shown over the bottom-right corner of its parent until the server has the file. */
+export function UploadMark({ mediaKey }: { mediaKey: string }): ReactNode {
+  const isPending = useStoreSelector(({ queue }) =>
+    queue.uploads.some(({ key, isUploaded }) => key === mediaKey && !isUploaded),
+  );
+  return isPending ? <PendingUploadMark mediaKey={mediaKey} /> : null;
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/tokens';
 import { createStyles } from '@/hooks/useTheme';
 import { formatCalendarDate } from '@/lib/format';
 import { i18n } from '@/lib/i18n';
+import { PlainView } from '../plain/PlainView';
 import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
 
@@ -23,7 +23,7 @@ const EntryDot = memo(function EntryDot({
   isSelected: boolean;
 }): ReactNode {
   const styles = useStyles();
-  return <View style={[styles.dot, isShown && (isSelected ? styles.selectedDot : styles.markedDot)]} />;
+  return <PlainView style={[styles.dot, isShown && (isSelected ? styles.selectedDot : styles.markedDot)]} />;
 });
 
 export function CalendarDay({ date, state, marking, onPress }: CalendarDayProps): ReactNode {

@@ -1,10 +1,11 @@
 import { mapValues } from '@pawmanac/core/collections';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Tone } from '@/constants/themes';
 import { RADIUS } from '@/constants/tokens';
 import { createStyles } from '@/hooks/useTheme';
 import type { SubjectIconName } from '@/lib/icons';
+import { PlainView } from '../plain/PlainView';
 import { SubjectIcon } from '../ui/Icon';
 
 export const NODE_SIZE = 34;
@@ -19,9 +20,9 @@ export const TimelineNode = memo(function TimelineNode({
 }): ReactNode {
   const toneStyles = useToneStyles();
   return (
-    <View style={[styles.node, toneStyles[tone]]}>
+    <PlainView style={[styles.node, toneStyles[tone]]}>
       <SubjectIcon name={icon} tone={tone} size={17} />
-    </View>
+    </PlainView>
   );
 });
 

@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Tone } from '@/constants/themes';
 import { RADIUS, ROW_GAP, SPACING } from '@/constants/tokens';
 import { createStyles } from '@/hooks/useTheme';
 import { formatInstant } from '@/lib/format';
 import type { SubjectIconName } from '@/lib/icons';
+import { PlainView } from '../plain/PlainView';
 import { Typography } from '../ui/Typography';
 import { NODE_SIZE, TimelineNode } from './TimelineNode';
 
@@ -20,22 +20,22 @@ const COLUMN_GAP = 6;
 const LINE_WIDTH = 1.5;
 
 const TimelineLine = memo(function TimelineLine(): ReactNode {
-  return <View style={useStyles().line} />;
+  return <PlainView style={useStyles().line} />;
 });
 
 export function TimelineRow({ at, icon, tone, children }: TimelineRowProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.row}>
+    <PlainView style={styles.row}>
       <Typography variant="small" color="muted" style={styles.time}>
         {formatInstant(at, 'time')}
       </Typography>
       <TimelineLine />
       <TimelineNode icon={icon} tone={tone} />
-      <View testID="timeline-entry" style={styles.card}>
+      <PlainView testID="timeline-entry" style={styles.card}>
         {children}
-      </View>
-    </View>
+      </PlainView>
+    </PlainView>
   );
 }
 

@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { ColorName } from '@/constants/themes';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/tokens';
 import { createStyles } from '@/hooks/useTheme';
 import type { ControlIconName } from '@/lib/icons';
+import { PlainView } from '../plain/PlainView';
 import { ControlIcon } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -38,11 +38,11 @@ export const RoundButton = memo(function RoundButton({
     <Touchable label={label} onPress={onPress} disabled={isDisabled} style={[styles.button, styles[variant]]}>
       <ControlIcon name={icon} color={ICON_COLORS[variant]} size={variant === 'floating' ? 28 : 21} />
       {badgeCount > 0 && (
-        <View style={styles.badge}>
+        <PlainView style={styles.badge}>
           <Typography variant="small" color="onError">
             {badgeCount}
           </Typography>
-        </View>
+        </PlainView>
       )}
     </Touchable>
   );

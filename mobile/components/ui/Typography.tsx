@@ -1,10 +1,12 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ColorName, Tone } from '@/constants/themes';
 import { TEXT_VARIANTS } from '@/constants/tokens';
+import type { PlainTextProps } from '../plain/contract';
+import { PlainText } from '../plain/PlainText';
 import { useTextColorStyle } from './textColors';
 
-interface TypographyProps extends TextProps {
+interface TypographyProps extends PlainTextProps {
   variant?: keyof typeof TEXT_VARIANTS;
   color?: ColorName;
   /** Overrides `color` with a subject's colour. */
@@ -21,7 +23,9 @@ export const Typography = memo(function Typography({
   ...textProps
 }: TypographyProps): ReactNode {
   const colorStyle = useTextColorStyle(color, tone);
-  return <Text {...textProps} style={[styles[variant], isCentered && styles.centered, colorStyle, style]} />;
+  return (
+    <PlainText {...textProps} style={[styles[variant], isCentered && styles.centered, colorStyle, style]} />
+  );
 });
 
 const styles = StyleSheet.create({ ...TEXT_VARIANTS, centered: { textAlign: 'center' } });
