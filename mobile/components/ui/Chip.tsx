@@ -115,7 +115,8 @@ const useStyles = createStyles(({ colors }) => ({
   },
   selected: { borderColor: colors.brand, backgroundColor: colors.brand },
   label: { flexShrink: 1 },
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.md },
+  // In a browser, the empty transform replaces the one that gives a scroll view its own compositor layers.
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.md, transform: [] },
   scrollerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 }));
