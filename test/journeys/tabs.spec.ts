@@ -37,3 +37,14 @@ test('of two tabs pressed within one frame, the second stays selected', async ({
   await expect(page).toHaveURL(/\/app\/expenses$/);
   await expect(getSelectedTab(page)).toHaveAccessibleName('Expenses');
 });
+
+test('Home shows a pet that arrived while another tab was selected', async ({ account, openApp }) => {
+  const page = await openApp(account);
+  await openTab(page, 'Records');
+  await account.createPet({ name: 'Tofu' });
+  await page.getByRole('radio', { name: 'Tofu' }).waitFor();
+
+  await openTab(page, 'Home');
+
+  await expect(page.getByTestId('pet-name').filter({ hasText: 'Tofu' })).toBeVisible();
+});

@@ -9,6 +9,7 @@ import { useOverlays } from '@/hooks/useOverlays';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { TodaySummary } from '../care/agenda/TodaySummary';
 import { NoPetsNotice } from '../pets/NoPetsNotice';
+import { PauseWhileHidden } from '../shell/PauseWhileHidden';
 import { TabPage } from '../shell/TabPage';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Layout';
@@ -29,7 +30,7 @@ function getDayPart(time: number): 'morning' | 'afternoon' | 'evening' {
   return hour < 12 ? 'morning' : 'afternoon';
 }
 
-export function HomeView(): ReactNode {
+function HomeContent(): ReactNode {
   const { t } = useTranslation();
   const pets = usePets();
   const isLoading = useArePetsLoading();
@@ -39,7 +40,6 @@ export function HomeView(): ReactNode {
   const [todayOffset, setTodayOffset] = useState(0);
   const isMotionReduced = useReducedMotion();
   const hasTasks = useEntities('medicine').length + useEntities('reminder').length > 0;
-  const dayPart = getDayPart(useCurrentMinute());
 
   const petActions = (
     <>
@@ -55,28 +55,38 @@ export function HomeView(): ReactNode {
   );
 
   return (
+    <PageScroll ref={scrollRef}>
+      <Slot name="homeNotices" props={{}} />
+      {pets.length === 0 && (isLoading ? <LoadingRows /> : <NoPetsNotice />)}
+      {pets.length > 0 && (
+        <>
+          <Column onLayout={({ nativeEvent: { layout } }) => setTodayOffset(layout.y + layout.height)}>
+            {hasTasks && pets.length > MAX_PETS_WITHOUT_SUMMARY && (
+              <TodaySummary
+                onPress={() => scrollRef.current?.scrollTo({ y: todayOffset, animated: !isMotionReduced })}
+              />
+            )}
+            <Section title={t('home.myPets')} actions={petActions}>
+              <PetList pets={pets} scrollRef={scrollRef} />
+            </Section>
+            <QuickActionsRow />
+          </Column>
+          <Slot name="homeSections" props={{}} />
+        </>
+      )}
+      <Slot name="homeFooter" props={{}} />
+    </PageScroll>
+  );
+}
+
+export function HomeView(): ReactNode {
+  const { t } = useTranslation();
+  const dayPart = getDayPart(useCurrentMinute());
+  return (
     <TabPage title={t(`home.greeting.${dayPart}`)}>
-      <PageScroll ref={scrollRef}>
-        <Slot name="homeNotices" props={{}} />
-        {pets.length === 0 && (isLoading ? <LoadingRows /> : <NoPetsNotice />)}
-        {pets.length > 0 && (
-          <>
-            <Column onLayout={({ nativeEvent: { layout } }) => setTodayOffset(layout.y + layout.height)}>
-              {hasTasks && pets.length > MAX_PETS_WITHOUT_SUMMARY && (
-                <TodaySummary
-                  onPress={() => scrollRef.current?.scrollTo({ y: todayOffset, animated: !isMotionReduced })}
-                />
-              )}
-              <Section title={t('home.myPets')} actions={petActions}>
-                <PetList pets={pets} scrollRef={scrollRef} />
-              </Section>
-              <QuickActionsRow />
-            </Column>
-            <Slot name="homeSections" props={{}} />
-          </>
-        )}
-        <Slot name="homeFooter" props={{}} />
-      </PageScroll>
+      <PauseWhileHidden updatesWhileCovered>
+        <HomeContent />
+      </PauseWhileHidden>
     </TabPage>
   );
 }
