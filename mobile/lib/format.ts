@@ -24,6 +24,8 @@ const DATE_STYLES = {
   monthAndYear: { year: 'numeric', month: 'long' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+type DateStyle = keyof typeof DATE_STYLES;
+
 const [deviceLocale] = getLocales();
 
 // Constructing a formatter costs far more than using one.
@@ -36,18 +38,27 @@ export function getFormatLocale(): string {
   return deviceLocale.regionCode ? `${tag}-${deviceLocale.regionCode}` : tag;
 }
 
-export function formatInstant(instant: Date | number | string, style: keyof typeof DATE_STYLES): string {
+function getDateFormatter(style: DateStyle): Intl.DateTimeFormat {
   const key = `${i18n.language}/${style}`;
   const formatter =
     dateFormatters.get(key) ??
     new Intl.DateTimeFormat(getFormatLocale(), { ...DATE_STYLES[style], timeZone: 'UTC' });
   dateFormatters.set(key, formatter);
-  // A cached formatter would keep the time zone it was made in, so the local offset is applied here.
-  const date = new Date(instant);
-  return formatter.format(date.getTime() - date.getTimezoneOffset() * MINUTE_MS);
+  return formatter;
 }
 
-export function formatCalendarDate(calendarDate: string, style: keyof typeof DATE_STYLES = 'date'): string {
+/** Builds the date formatters before an interaction needs them. */
+export function prepareDateFormatters(): void {
+  for (const style of Object.keys(DATE_STYLES)) getDateFormatter(style as DateStyle);
+}
+
+export function formatInstant(instant: Date | number | string, style: DateStyle): string {
+  // A cached formatter would keep the time zone it was made in, so the local offset is applied here.
+  const date = new Date(instant);
+  return getDateFormatter(style).format(date.getTime() - date.getTimezoneOffset() * MINUTE_MS);
+}
+
+export function formatCalendarDate(calendarDate: string, style: DateStyle = 'date'): string {
   return formatInstant(toLocalDate(calendarDate, '12:00'), style);
 }
 
