@@ -4,6 +4,7 @@ import { fillField, getButton, saveSheet, waitUntilSynced } from './support/acti
 import { expect, test } from './support/fixtures';
 
 const RECORD_COUNT = 30;
+const NOTE_LINE_HEIGHT = 21;
 const LONG_TEXT = 'with a note that is long enough to wrap over three lines of its card in the timeline';
 
 /** Records numbered from 1, the newest, a minute apart on `date`. */
@@ -122,4 +123,35 @@ test('saving a record keeps the scroll position', async ({ account, openApp }) =
   await waitUntilSynced(page);
 
   await expect(getEntry(page, 'Walk 19,')).toBeInViewport();
+});
+
+test('clearing the filters empties the search field', async ({ account, openApp }) => {
+  const page = await openApp(account, 'records');
+  await page.getByLabel('Search records').fill('swim');
+
+  await getButton(page, 'Clear filters').click();
+
+  await expect(page.getByLabel('Search records')).toBeEmpty();
+  await expect(getEntry(page, 'Walk 1,')).toBeVisible();
+});
+
+test('the same search works again after the filters were cleared', async ({ account, openApp }) => {
+  const page = await openApp(account, 'records');
+  await page.getByLabel('Search records').fill('swim');
+  await getButton(page, 'Clear filters').click();
+  await expect(getEntry(page, 'Walk 1,')).toBeVisible();
+
+  await page.getByLabel('Search records').fill('swim');
+
+  await expect(getEntry(page, 'Walk')).toHaveCount(0);
+});
+
+test('a long note is cut after three lines', async ({ account, openApp }) => {
+  const pet = await account.createPet({ name: 'Tofu' });
+  await account.pushWrites([buildRecordWrite(pet.id, { text: 'Scratched her ear. '.repeat(30) })]);
+  const page = await openApp(account, 'records');
+
+  const { height } = await page.getByText('Scratched her ear.').boundingBox();
+
+  expect(height).toBe(3 * NOTE_LINE_HEIGHT);
 });

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { buildPetWrite, buildRecordWrite } from '../support/writes';
 import { enterText, pressLabel, renderApp, renderSignedOutApp } from './support/renderApp';
 
@@ -46,6 +47,14 @@ test('a search narrows the timeline', async () => {
   await screen.findByText('Slept all day');
   await enterText('Search records', 'well');
   expect(screen.getByTestId('timeline-entry')).toHaveTextContent(/Ate well/);
+});
+
+test('clearing the filters empties the search field', async () => {
+  await renderApp('records', { writes });
+  await enterText('Search records', 'swim');
+  await pressLabel('Clear filters');
+  expect(TextInput.prototype.clear).toHaveBeenCalledTimes(1);
+  expect(screen.getByText('Slept all day')).toBeOnTheScreen();
 });
 
 test('the timeline continues below its first screen without repeating a record', async () => {

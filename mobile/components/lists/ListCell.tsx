@@ -26,7 +26,7 @@ export function ListCell({ index: _index, onLayout, ...viewProps }: ListCellProp
       <View
         {...viewProps}
         {...LIST_CELL_PROPS}
-        onLayout={(event) => currentHandler.current?.(event)}
+        onLayout={onLayout && ((event) => currentHandler.current?.(event))}
         onFocus={() => setFocusCount(focusCount + 1)}
       />
     </FocusCountContext>

@@ -1,5 +1,14 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { createContext, memo, useContext, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import {
+  createContext,
+  memo,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  type ReactNode,
+} from 'react';
 import { Dimensions, View } from 'react-native';
 import { LIST_DRAW_DISTANCE } from '@/constants/tokens';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -64,9 +73,10 @@ export function SplitList<Item>({
   const tail = isAtTop ? debouncedTail : currentTail;
   const hasStaleRows = tail !== currentTail && tail.items.length > 0;
 
-  useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
-  }, [scrollResetKey]);
+  const scrollToTop = useEffectEvent(() => {
+    if (!isAtTop) listRef.current?.scrollToTop({ animated: false });
+  });
+  useEffect(() => scrollToTop(), [scrollResetKey]);
 
   // A fixed height keeps the stale rows below the screen, and spares moving them.
   const headStyle = hasStaleRows && { height: Math.max(headHeight, listHeight) };

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '@/constants/tokens';
 import { useIsPossibleDouble } from '@/hooks/care/useDoseStatus';
-import { useEntryCaption } from '@/hooks/timeline/useEntryCaption';
+import type { EntryContext } from '@/hooks/timeline/useEntryContext';
 import { useOpenEntry } from '@/hooks/timeline/useOpenEntry';
 import { joinDetails } from '@/lib/format';
 import { i18n } from '@/lib/i18n';
@@ -10,6 +10,7 @@ import type { RecordTypes } from '@/lib/records/recordTypes';
 import { describeEntry } from '@/lib/timeline/describeEntry';
 import type { TimelineEntry } from '@/lib/timeline/entries';
 import { MediaGrid } from '../media/MediaGrid';
+import { PlainView } from '../plain/PlainView';
 import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
 import { TimelineRow } from './TimelineRow';
@@ -17,23 +18,21 @@ import { TimelineRow } from './TimelineRow';
 interface EntryRowProps {
   entry: TimelineEntry;
   types: RecordTypes;
-  showsPetName: boolean;
+  context: EntryContext;
 }
 
 /** One component for every kind of entry, so that the list can recycle any row for any other. */
-export const EntryRow = memo(function EntryRow({ entry, types, showsPetName }: EntryRowProps): ReactNode {
+export const EntryRow = memo(function EntryRow({ entry, types, context }: EntryRowProps): ReactNode {
   const record = entry.type === 'record' ? entry : undefined;
   const isPossibleDouble = useIsPossibleDouble(entry.type === 'completion' ? entry : undefined);
-  const caption = useEntryCaption(entry, showsPetName);
-  const openEntry = useOpenEntry(entry);
+  const openEntry = useOpenEntry(entry, context.canChange(entry));
+  const caption = context.getCaption(entry);
   const { icon, tone, title, value } = describeEntry(entry, types);
   const status = joinDetails([value, isPossibleDouble && i18n.t('medicines.possibleDouble')]);
 
   const summary = (
     <>
-      <Typography variant="strong" numberOfLines={2}>
-        {title}
-      </Typography>
+      <Typography variant="strong">{title}</Typography>
       {status ? (
         <Typography variant={record ? 'strong' : 'label'} tone={isPossibleDouble ? 'danger' : tone}>
           {status}
@@ -58,7 +57,7 @@ export const EntryRow = memo(function EntryRow({ entry, types, showsPetName }: E
           {summary}
         </Touchable>
       ) : (
-        <View style={styles.summary}>{summary}</View>
+        <PlainView style={styles.summary}>{summary}</PlainView>
       )}
       {record && record.mediaKeys.length > 0 && (
         <MediaGrid mediaKeys={record.mediaKeys} documentNames={record.documentNames} />

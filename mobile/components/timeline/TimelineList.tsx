@@ -1,4 +1,5 @@
 import { useCallback, type ReactNode } from 'react';
+import { useEntryContext } from '@/hooks/timeline/useEntryContext';
 import { useTimelineItems, type TimelineView } from '@/hooks/timeline/useTimelineItems';
 import { useToday } from '@/hooks/useClock';
 import type { RecordTypes } from '@/lib/records/recordTypes';
@@ -18,14 +19,15 @@ export function TimelineList({ view, types, ...listProps }: TimelineListProps): 
   const { items, loadNextPage } = useTimelineItems(view, types);
 
   const showsPetName = view.petId === undefined;
+  const context = useEntryContext(showsPetName);
   const renderRow = useCallback(
     ({ entry, date, isFirstOfDay }: TimelineItem) => (
       <>
         {isFirstOfDay && <DayHeading date={date} today={today} />}
-        <EntryRow entry={entry} types={types} showsPetName={showsPetName} />
+        <EntryRow entry={entry} types={types} context={context} />
       </>
     ),
-    [types, showsPetName, today],
+    [types, context, today],
   );
 
   return (

@@ -54,17 +54,19 @@ export function Input({ label, icon, unit, hasError, onBlur, ...inputProps }: In
   );
 }
 
+interface SearchInputProps extends Pick<InputProps, 'label' | 'value' | 'ref'> {
+  onChange: (query: string) => void;
+}
+
 export const SearchInput = memo(function SearchInput({
   label,
   value,
+  ref,
   onChange,
-}: {
-  label: string;
-  value: string;
-  onChange: (query: string) => void;
-}): ReactNode {
+}: SearchInputProps): ReactNode {
   return (
     <Input
+      ref={ref}
       role="searchbox"
       label={label}
       placeholder={label}

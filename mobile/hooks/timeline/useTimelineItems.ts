@@ -4,7 +4,7 @@ import { listDayEntries, type TimelineFilter } from '@/lib/timeline/filterTimeli
 import { toTimelineItems, type TimelineItem } from '@/lib/timeline/timelineItems';
 import { useTimelineEntries } from './useTimelineEntries';
 
-const PAGE_SIZE = 50;
+const PAGE_SIZE = 30;
 
 export interface TimelineView extends Pick<TimelineFilter, 'petId' | 'typeId' | 'query'> {
   /** Undefined while the timeline shows instead of the calendar. */

@@ -6,7 +6,7 @@ export function selectIsPremium({ account }: RootState): boolean {
 }
 
 /** The user owns their private space and any pet that the server has not listed yet. */
-export function selectRole({ account }: RootState, spaceId: string): Role {
+export function selectRole({ account }: Pick<RootState, 'account'>, spaceId: string): Role {
   return (
     account.members.find(({ petId, userId }) => petId === spaceId && userId === account.user.id)?.role ??
     'owner'
@@ -14,6 +14,6 @@ export function selectRole({ account }: RootState, spaceId: string): Role {
 }
 
 /** True if anyone else is, or has been, a member. */
-export function selectHasOtherAuthors({ account }: RootState, spaceId: string): boolean {
+export function selectHasOtherAuthors({ account }: Pick<RootState, 'account'>, spaceId: string): boolean {
   return account.members.some(({ petId, userId }) => petId === spaceId && userId !== account.user.id);
 }

@@ -1,25 +1,36 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput } from 'react-native';
+import { ROW_GAP, SPACING } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
+import { SearchInput } from '../ui/Input';
+import { Column, Row } from '../ui/Layout';
 import { RoundButton } from '../ui/RoundButton';
 
-interface TimelineActionsProps {
+interface TimelineToolbarProps {
+  searchRef: Ref<TextInput>;
+  onSearch: (query: string) => void;
   isCalendarShown: boolean;
   /** Receives undefined to show the timeline. */
   onSelectDate: (date: string | undefined) => void;
 }
 
-/** The buttons beside the search field. */
-export const TimelineActions = memo(function TimelineActions({
+/** The search field is uncontrolled, so that a keystroke renders only the results. */
+export const TimelineToolbar = memo(function TimelineToolbar({
+  searchRef,
+  onSearch,
   isCalendarShown,
   onSelectDate,
-}: TimelineActionsProps): ReactNode {
+}: TimelineToolbarProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
   return (
-    <>
+    <Row style={styles.toolbar}>
+      <Column isFlexible>
+        <SearchInput ref={searchRef} label={t('records.search')} onChange={onSearch} />
+      </Column>
       <RoundButton
         icon={isCalendarShown ? 'list' : 'calendar-outline'}
         label={t(isCalendarShown ? 'records.showTimeline' : 'records.showCalendar')}
@@ -30,6 +41,10 @@ export const TimelineActions = memo(function TimelineActions({
         label={t('recordTypes.manage')}
         onPress={() => navigation.navigate('RecordTypes')}
       />
-    </>
+    </Row>
   );
+});
+
+const styles = StyleSheet.create({
+  toolbar: { paddingTop: ROW_GAP, paddingBottom: SPACING.xs, paddingHorizontal: SPACING.md },
 });
