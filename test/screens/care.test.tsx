@@ -196,6 +196,20 @@ describe('screens', () => {
     expect(await screen.findByLabelText('Use one · Litter')).toBeOnTheScreen();
   });
 
+  test('item categories are offered by name', async () => {
+    const items = ['toys', 'dryFood', 'wetFood', 'grooming'].map((category) =>
+      buildCareWrite('item', TEST_USER.id, { name: 'Pack', category }),
+    );
+    await renderApp('items', { writes: items });
+    const chips = await screen.findAllByRole('radio', { name: /food|Grooming|Toys/ });
+    expect(chips.map(({ props }) => props.accessibilityLabel)).toEqual([
+      'Dry food',
+      'Grooming',
+      'Toys',
+      'Wet food',
+    ]);
+  });
+
   test('an invite shows as a QR code', async () => {
     const replies = { 'GET /invites': { items: [{ code: 'ACDEFGHJ', expiresAt: '2099-01-01T00:00:00Z' }] } };
     await renderApp(`pets/${pet.row}/members`, { writes: [pet], members, replies });

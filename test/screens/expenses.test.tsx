@@ -33,6 +33,16 @@ test('an expense opens from Pet detail into its form', async () => {
   expect(await screen.findByDisplayValue('12.50')).toBeOnTheScreen();
 });
 
+test('a shared expense lists its pets by name', async () => {
+  const pets = ['Pet C', 'Pet A', 'Pet D', 'Pet B'].map((name) => buildPetWrite({ name }));
+  const sharedExpense = { ...expense, set: { ...expense.set, petIds: pets.map(({ row }) => row) } };
+  await renderApp('expenses', { writes: [...pets, sharedExpense] });
+  await pressLabel(/^Kibble/);
+  await screen.findByLabelText('Repeat today');
+  const names = screen.getAllByText(/^Pet \w$/).map(({ props }) => props.children);
+  expect(names).toEqual(['Pet A', 'Pet B', 'Pet C', 'Pet D']);
+});
+
 test('a budget shows on the hero card', async () => {
   await renderApp('expenses', { writes: [pet] });
   await pressLabel('Set budget');

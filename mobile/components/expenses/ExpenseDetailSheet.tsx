@@ -57,6 +57,9 @@ function ExpenseDetail({ entry }: { entry: LedgerEntry }): ReactNode {
   const getPetName = usePetNameLookup();
   const authorName = useAuthorName(source.authorId);
   const isOwn = source.type === 'expense';
+  const portions = entry.portions
+    .map((portion) => ({ ...portion, petName: getPetName(portion.petId) }))
+    .sort((left, right) => left.petName.localeCompare(right.petName));
   return (
     <Sheet
       icon={getCategoryAppearance(category).icon}
@@ -76,11 +79,11 @@ function ExpenseDetail({ entry }: { entry: LedgerEntry }): ReactNode {
       </Column>
       {source.note ? <Typography selectable>{source.note}</Typography> : null}
       <Column gap={SPACING.sm}>
-        {entry.portions.map(({ petId, hundredths }) => (
+        {portions.map(({ petId, petName, hundredths }) => (
           <Row key={petId}>
             <PetBadge petId={petId} />
             <Column isFlexible>
-              <Typography>{getPetName(petId)}</Typography>
+              <Typography>{petName}</Typography>
             </Column>
             <Typography variant="strong">{formatMoney(hundredths, currency)}</Typography>
           </Row>

@@ -36,7 +36,9 @@ export function ItemsView(): ReactNode {
   const [filter, setFilter] = useState(NO_FILTER);
   const sortedItems = useMemo(() => sortItems(items), [items]);
 
-  const categoryOptions = listUnique(items.map(({ category }) => category)).map(toCategoryOption);
+  const categoryOptions = listUnique(items.map(({ category }) => category))
+    .map(toCategoryOption)
+    .sort((left, right) => left.label.localeCompare(right.label));
   const labelByCategory = new Map(categoryOptions.map(({ value, label }) => [value, label]));
   const visibleItems = searchItems(sortedItems, filter.query, ({ name, category }) =>
     normalizeText(`${name} ${labelByCategory.get(category)}`),
