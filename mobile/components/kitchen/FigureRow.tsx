@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ROW_GAP, SPACING } from '@/constants/tokens';
 import { createStyles } from '@/hooks/useTheme';
-import { Column, Row } from '../ui/Layout';
+import { PlainView } from '../plain/PlainView';
 import { Typography } from '../ui/Typography';
 
 interface FigureRowProps {
@@ -17,21 +17,23 @@ interface FigureRowProps {
 export function FigureRow({ label, caption, value, isTotal, children }: FigureRowProps): ReactNode {
   const styles = useStyles();
   return (
-    <Row gap={ROW_GAP} style={isTotal && styles.total}>
-      <Column gap={0} isFlexible>
+    <PlainView style={[styles.row, isTotal && styles.total]}>
+      <PlainView style={styles.labels}>
         <Typography variant={isTotal ? 'strong' : 'body'}>{label}</Typography>
         {caption ? (
           <Typography variant="caption" color="muted">
             {caption}
           </Typography>
         ) : null}
-      </Column>
+      </PlainView>
       {value ? <Typography variant="strong">{value}</Typography> : null}
       {children}
-    </Row>
+    </PlainView>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: ROW_GAP },
+  labels: { flex: 1 },
   total: { paddingTop: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '@/constants/themes';
 import { RADIUS, ROW_GAP } from '@/constants/tokens';
@@ -14,7 +14,7 @@ interface BannerProps {
   action?: { label: string; onPress: () => void };
 }
 
-export function Banner({ message, tone = 'neutral', action }: BannerProps): ReactNode {
+export const Banner = memo(function Banner({ message, tone = 'neutral', action }: BannerProps): ReactNode {
   const backgroundColor = useTheme().tones[tone].background;
   const isProblem = tone === 'danger' || tone === 'warning';
   return (
@@ -30,7 +30,7 @@ export function Banner({ message, tone = 'neutral', action }: BannerProps): Reac
       {action && <Button {...action} variant="plain" isCompact />}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   banner: { paddingLeft: ROW_GAP, borderRadius: RADIUS.md },

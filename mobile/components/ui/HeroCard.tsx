@@ -1,22 +1,28 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactNode } from 'react';
 import { RADIUS, ROW_GAP, SPACING } from '@/constants/tokens';
 import { createStyles } from '@/hooks/useTheme';
+import { PlainView } from '../plain/PlainView';
 import { Decoration } from './Decoration';
 import { Gradient, type GradientProps } from './Gradient';
 import { SubjectIcon } from './Icon';
 import { Typography } from './Typography';
 
+const Watermark = memo(function Watermark(): ReactNode {
+  return (
+    <Decoration>
+      <PlainView style={useStyles().watermark}>
+        <SubjectIcon name="paw" size={132} color="heroDecoration" />
+      </PlainView>
+    </Decoration>
+  );
+});
+
 export function HeroCard({ children, style, gradient, ...viewProps }: GradientProps): ReactNode {
   const styles = useStyles();
   return (
     <Gradient {...viewProps} gradient={gradient} style={[styles.card, style]}>
-      <Decoration>
-        <View style={styles.watermark}>
-          <SubjectIcon name="paw" size={132} color="heroDecoration" />
-        </View>
-      </Decoration>
-      {gradient !== 'memorial' && <View style={styles.trim} />}
+      <Watermark />
+      {gradient !== 'memorial' && <PlainView style={styles.trim} />}
       {children}
     </Gradient>
   );
@@ -25,14 +31,14 @@ export function HeroCard({ children, style, gradient, ...viewProps }: GradientPr
 /** A translucent fact on a hero card; tiles in a row share its width. */
 export function HeroTile({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <View style={useStyles().tile}>
+    <PlainView style={useStyles().tile}>
       <Typography variant="overline" color="onHero" isCentered>
         {label}
       </Typography>
       <Typography variant="strong" color="onHero" isCentered>
         {value}
       </Typography>
-    </View>
+    </PlainView>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/themes';
 import { RADIUS, SPACING } from '@/constants/tokens';
@@ -14,7 +14,7 @@ interface TagProps {
   tone?: Tone;
 }
 
-export function Tag({ label, icon, tone }: TagProps): ReactNode {
+export const Tag = memo(function Tag({ label, icon, tone }: TagProps): ReactNode {
   const { colors, tones } = useTheme();
   return (
     <View style={[styles.tag, { backgroundColor: tone ? tones[tone].background : colors.heroTile }]}>
@@ -24,7 +24,7 @@ export function Tag({ label, icon, tone }: TagProps): ReactNode {
       </Typography>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {
