@@ -44,7 +44,9 @@ test('waits for the same frame share one request', () => {
 });
 
 test('resolves while no frames are drawn', async () => {
-  const waiting = waitForFrame();
-  await vi.runAllTimersAsync();
-  await expect(waiting).resolves.toBeUndefined();
+  const onResolve = vi.fn();
+  void waitForFrame().then(onResolve);
+  // The 100 ms frame timeout, then a zero-delay timer.
+  await vi.advanceTimersByTimeAsync(101);
+  expect(onResolve).toHaveBeenCalled();
 });
